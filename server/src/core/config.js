@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { OperationError } from './errors.js';
+
+const environmentSchema = z
+  .object({
+    DATABASE_URL: z.string('is required').regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+    JWT_SECRET: z.string().min(32, 'must have at least 32 characters').optional(),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce.number('must be an integer from 0 to 65535').int().min(0).max(65535).default(4000),
+    TRUST_PROXY: z.string().optional(),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    LLM_BASE_URL: z.url({ protocol: /^https?$/, error: 'must be an http or https URL' }).optional(),
+    LLM_MODEL: z.string().optional(),
+    LLM_API_KEY: z.string().optional(),
+    LLM_TIMEOUT_SECONDS: z.coerce.number('must be a number from 1 to 600').min(1).max(600).default(60),
+  })
+  .refine((environment) => !environment.LLM_BASE_URL || environment.LLM_MODEL, {
+    path: ['LLM_MODEL'],
+    error: 'is required when LLM_BASE_URL is set',
+  });
+
+/** Returns the validated configuration. An empty variable in `environment` counts as unset. */
+export function loadConfig(environment) {
+  const result = environmentSchema.safeParse(
+    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
+  );
+  if (!result.success) {
+    const problems = result.error.issues.map((issue) => `${issue.path[0]}: ${issue.message}`);
+    throw new OperationError('invalid_configuration', `Invalid configuration. ${problems.join('; ')}`);
+  }
+  const { data } = result;
+  return {
+    databaseUrl: data.DATABASE_URL,
+    jwtSecret: data.JWT_SECRET,
+    host: data.HOST,
+    port: data.PORT,
+    trustProxy: data.TRUST_PROXY ?? false,
+    logLevel: data.LOG_LEVEL,
+    model: data.LLM_BASE_URL
+      ? {
+          baseUrl: data.LLM_BASE_URL,
+          name: data.LLM_MODEL,
+          apiKey: data.LLM_API_KEY,
+          timeoutMs: data.LLM_TIMEOUT_SECONDS * 1000,
+        }
+      : null,
+  };
+}

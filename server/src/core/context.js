@@ -1,0 +1,9 @@
+import { createPool } from './database.js';
+import { createLogger } from './logger.js';
+
+const systemClock = { now: () => new Date() };
+
+/** Returns the dependencies that every service takes as its first argument. The caller ends `pool`. */
+export function createContext({ config, clock = systemClock, logger = createLogger(config), modelClient = null }) {
+  return { config, clock, logger, modelClient, pool: createPool({ databaseUrl: config.databaseUrl, logger }) };
+}

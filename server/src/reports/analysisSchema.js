@@ -1,0 +1,102 @@
+import { IMPORTANCE_LEVELS } from '@daymark/common/importance';
+import { METRICS } from '@daymark/common/metrics';
+import { REPORT_PERIODS } from '@daymark/common/periods';
+import { z } from 'zod';
+
+// An "amount" is in the metric's own unit: money, orders, or percentage points for marginPct.
+const metricSchema = z.enum(METRICS);
+const nullableNumberSchema = z.number().nullable();
+const segmentSchema = z.record(z.string(), z.string()).describe('Dimension value by dimension name');
+
+export const seriesSchema = z.array(z.object({ date: z.iso.date(), value: nullableNumberSchema }));
+
+export const comparisonSchema = z.object({
+  value: nullableNumberSchema,
+  priorValue: nullableNumberSchema,
+  deltaPct: nullableNumberSchema,
+});
+
+export const kpiSchema = comparisonSchema.extend({ series: seriesSchema, priorSeries: seriesSchema });
+
+export const kpisSchema = z.object(Object.fromEntries(METRICS.map((metric) => [metric, kpiSchema])));
+
+const driverSchema = z.object({
+  kind: z.enum(['driver', 'breakdown', 'remainder']),
+  metric: metricSchema,
+  dimension: z.string().nullable().describe('"Region" or "Region and channel"; null for the remainder'),
+  value: z.string().describe('"West", "West, Online" or "Everything else"'),
+  segment: segmentSchema,
+  excludedValues: z.array(z.string()).describe('The `value` of each earlier row whose sales this row leaves out'),
+  contributionPct: z.number(),
+  contributionAmount: z.number(),
+  priorValue: nullableNumberSchema,
+  currentValue: nullableNumberSchema,
+  deltaPct: nullableNumberSchema,
+  ratioSplit: z
+    .object({ rateEffect: z.number(), mixEffect: z.number(), weightPct: z.number(), priorWeightPct: z.number() })
+    .nullable()
+    .describe('Ratio metrics only. The weight is the share of sales for marginPct, and of orders for aov'),
+  series: seriesSchema,
+  priorSeries: seriesSchema,
+});
+
+const explanationSchema = z.object({
+  metric: metricSchema,
+  verdict: z.enum(['drivers', 'againstTrend', 'broadBased', 'normalVariation', 'insufficientData', 'noDimensions']),
+  changeAmount: nullableNumberSchema,
+  shareBasis: z.enum(['change', 'movement']).describe('Whether contributionPct divides by the net or the gross change'),
+  hasSharedOrders: z.boolean().describe('Whether the list relies on orders shared among segments'),
+});
+
+const contextSchema = z.object({
+  variation: z
+    .object({
+      metric: metricSchema,
+      isUnusual: z.boolean(),
+      earlierChangeCount: z.int(),
+      largerChangeCount: z.int().describe('Earlier changes at least as large as this one'),
+      largestEarlierChange: z.number().describe('Absolute; in points for marginPct, in percent otherwise'),
+    })
+    .nullable(),
+  salesSplit: z.object({ orderCountEffect: z.number(), orderSizeEffect: z.number() }).nullable(),
+  marginSplit: z.object({ dimension: z.string(), mixEffect: z.number(), rateEffect: z.number() }).nullable(),
+  tradingDays: z
+    .object({
+      count: z.int(),
+      priorCount: z.int(),
+      salesPerDay: comparisonSchema,
+      missingDates: z.array(z.iso.date()).describe('Dates without sales on a weekday that normally has them'),
+      priorMissingDates: z.array(z.iso.date()),
+    })
+    .nullable(),
+  outlier: z
+    .object({
+      kind: z.enum(['order', 'day']),
+      metric: metricSchema,
+      isInPriorPeriod: z.boolean(),
+      date: z.iso.date(),
+      sales: z.number(),
+      profit: z.number(),
+      orders: z.number(),
+      segment: segmentSchema,
+      comparisonWithout: comparisonSchema.describe('The metric with this order or day left out'),
+    })
+    .nullable(),
+  unusualPrior: z.object({ metric: metricSchema, priorValue: z.number(), typicalValue: z.number() }).nullable(),
+});
+
+/** The computed part of a report: everything except its texts, identity and read state. */
+export const analysisSchema = z.object({
+  period: z.enum(REPORT_PERIODS),
+  periodStart: z.iso.date(),
+  periodEnd: z.iso.date(),
+  priorStart: z.iso.date(),
+  priorEnd: z.iso.date(),
+  isPriorPartial: z.boolean(),
+  kpis: kpisSchema,
+  importance: z.enum(IMPORTANCE_LEVELS),
+  primaryMetric: metricSchema,
+  explanations: z.array(explanationSchema).describe('One per list in `drivers`; the primary metric comes first'),
+  drivers: z.array(driverSchema),
+  context: contextSchema,
+});

@@ -1,0 +1,3 @@
+import { applyMigrations } from '../repositories/migrations.js';
+
+export const migrateSchema = (context) => applyMigrations(context);
