@@ -1,0 +1,3 @@
+import { deleteMessagesPastExpiry } from '../repositories/pushMessages.js';
+
+export const deleteExpiredMessages = ({ pool }) => deleteMessagesPastExpiry(pool);
