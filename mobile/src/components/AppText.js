@@ -1,0 +1,23 @@
+import { StyleSheet, Text } from 'react-native';
+import { useTheme } from '../theme/ThemeProvider.js';
+import { TEXT_VARIANTS } from '../theme/typography.js';
+
+const SECONDARY_VARIANTS = ['caption', 'footnote', 'overline', 'axis'];
+
+/** `variant` is a key of TEXT_VARIANTS and `color` a palette token. `isNumeric` selects tabular figures. */
+export function AppText({ variant = 'body', color, isNumeric = false, headingLevel, style, ...textProps }) {
+  const { colors, typography } = useTheme();
+  const colorToken = color ?? (SECONDARY_VARIANTS.includes(variant) ? 'textSecondary' : 'textPrimary');
+  return (
+    <Text
+      maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
+      style={[typography[variant], { color: colors[colorToken] }, isNumeric && styles.numeric, style]}
+      {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  numeric: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,11 @@
+import { View } from 'react-native';
+import { useStyles } from '../theme/ThemeProvider.js';
+
+export function Divider({ style }) {
+  const styles = useStyles(createStyles);
+  return <View style={[styles.divider, style]} />;
+}
+
+const createStyles = ({ colors }) => ({
+  divider: { height: 1, backgroundColor: colors.border },
+});

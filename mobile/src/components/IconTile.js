@@ -1,0 +1,16 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../theme/ThemeProvider.js';
+
+export function IconTile({ icon: Icon, tone = 'accent', size = 40, style }) {
+  const { foreground, background } = useTheme().tones[tone];
+  const tileStyle = { width: size, height: size, borderRadius: size * 0.32, backgroundColor: background };
+  return (
+    <View style={[styles.tile, tileStyle, style]}>
+      <Icon size={size / 2} color={foreground} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center' },
+});

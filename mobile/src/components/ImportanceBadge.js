@@ -1,0 +1,13 @@
+import Zap from 'lucide-react-native/icons/zap';
+import { translate } from '../i18n/index.js';
+import { Badge } from './Badge.js';
+
+const IMPORTANCE_PROPS = {
+  high: { tone: 'warning', icon: Zap },
+  normal: { tone: 'accent' },
+  low: { tone: 'neutral' },
+};
+
+export function ImportanceBadge({ importance, style }) {
+  return <Badge label={translate(`common.importance.${importance}`)} style={style} {...IMPORTANCE_PROPS[importance]} />;
+}

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { useStyles, useTheme } from '../theme/ThemeProvider.js';
+import { TEXT_VARIANTS } from '../theme/typography.js';
+import { AppText } from './AppText.js';
+
+/** A labelled TextInput with its `error` message below. `ref` and all other props go to the TextInput. */
+export function TextField({
+  label,
+  isLabelHidden,
+  icon: Icon,
+  error,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}) {
+  const { colors, scheme } = useTheme();
+  const styles = useStyles(createStyles);
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.field, style]}>
+      {!isLabelHidden && <AppText variant="subheading">{label}</AppText>}
+      <View style={[styles.box, isFocused && styles.focusedBox, Boolean(error) && styles.invalidBox]}>
+        {Icon && (
+          <View>
+            <Icon size={20} color={isLabelHidden ? colors.textSecondary : colors.accent} />
+          </View>
+        )}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={TEXT_VARIANTS.body.maxScale}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.accentFill}
+          style={styles.input}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      {error ? (
+        <AppText variant="caption" color="negative" role="alert" aria-live="polite">
+          {error}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const createStyles = ({ colors, radii, typography }) => ({
+  field: { gap: 8 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: 16,
+    paddingRight: 4,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  focusedBox: { borderColor: colors.accent, boxShadow: `0 0 0 3px ${colors.accentSurface}` },
+  invalidBox: { borderColor: colors.negative },
+  // The box draws the focus indicator in place of the input's outline. iOS misplaces text that has a lineHeight.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 52,
+    padding: 0,
+    color: colors.textPrimary,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,63 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Animated, KeyboardAvoidingView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCREEN_PADDING } from '../theme/layout.js';
+import { useStyles } from '../theme/ThemeProvider.js';
+import { AppText } from './AppText.js';
+import { Button } from './Button.js';
+import { useAnimatedProgress } from './useAnimatedProgress.js';
+
+const TAB_BAR_CLEARANCE = 80;
+
+export function Toast({ toast, onDismiss }) {
+  const { message, actionLabel, onAction, durationMs = 4000 } = toast;
+  const styles = useStyles(createStyles);
+  const marginBottom = useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE;
+  const translateY = useAnimatedProgress(0, 16);
+
+  // `toast` is a dependency so that a repeat of the same message restarts the timer.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(onDismiss, durationMs);
+    return () => clearTimeout(timer);
+  }, [toast, durationMs, onDismiss]);
+
+  function handleAction() {
+    onDismiss();
+    onAction();
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+      <Animated.View role="status" style={[styles.toast, { marginBottom, transform: [{ translateY }] }]}>
+        <AppText style={styles.message}>{message}</AppText>
+        {onAction && <Button variant="text" label={actionLabel} onPress={handleAction} />}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const createStyles = ({ colors, radii }) => ({
+  layer: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: SCREEN_PADDING,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    width: '100%',
+    maxWidth: 480,
+    paddingHorizontal: 16,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.tabBar,
+    boxShadow: `0 8px 24px ${colors.shadow}`,
+  },
+  message: { flex: 1, paddingVertical: 14 },
+});

@@ -1,0 +1,23 @@
+import { I18n } from 'i18n-js';
+import { charts } from './en/charts.js';
+import { common } from './en/common.js';
+import { metrics } from './en/metrics.js';
+import { periods } from './en/periods.js';
+
+const i18n = new I18n(
+  {
+    en: {
+      charts,
+      common,
+      metrics,
+      periods,
+    },
+  },
+  { missingBehavior: 'error' },
+);
+
+// The default implementation rescans inserted values, so a segment named "%{amount}" would act as a placeholder.
+i18n.interpolate = (_, message, values) => message.replace(i18n.placeholder, (__, name) => values[name]);
+
+/** Returns the text at `key`, with each `%{name}` replaced by `values[name]`. `values.count` selects a plural form. */
+export const translate = (key, values) => i18n.t(key, values);
