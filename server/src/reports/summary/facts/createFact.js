@@ -1,0 +1,21 @@
+/** `required` facts are in every summary and `essential` ones in every template; the others fill the word budget. */
+export const PRIORITIES = { required: 0, essential: 1, high: 2, medium: 3, low: 4 };
+
+/**
+ * Returns a fact with its defaults.
+ * - `id`, `text`: what the model receives. `text` is one sentence that is correct in any position.
+ * - `metric`: the metric that `text` is about.
+ * - `names`, `excludedNames`, `dimensionNames`: the imported text in `text`, as `formatName` returned it.
+ * - `factors`: the terms between which `text` splits a change.
+ * - `implications`: other true statements, whose claims a rewording of `text` may also make.
+ * - `dependencyIds`: facts that a summary must include together with this one.
+ */
+export const createFact = (fields) => ({
+  names: [],
+  excludedNames: [],
+  dimensionNames: [],
+  factors: [],
+  implications: [],
+  dependencyIds: [],
+  ...fields,
+});

@@ -1,0 +1,37 @@
+import { formatDeltaPct } from '@daymark/common/numberFormats';
+import { createFormatters, getLinkingVerb, isRoundedToZero, METRIC_NAMES, PERIOD_WORDS } from '../wording.js';
+import { createFact, PRIORITIES } from './createFact.js';
+
+function describeUnusualPrior({ metric, priorValue, typicalValue }, period, currency) {
+  const [priorText, typicalText] = createFormatters(metric, currency).formatPair(priorValue, typicalValue);
+  const subject = `${METRIC_NAMES[metric]} ${PERIOD_WORDS[period].inPrior} ${getLinkingVerb(metric)}`;
+  const level = priorValue > typicalValue ? 'high' : 'low';
+  return `This is a return to normal: ${subject} unusually ${level} at ${priorText}, against a typical ${typicalText}.`;
+}
+
+function describeVariation({ metric, isUnusual, earlierChangeCount, largerChangeCount, largestEarlierChange }, period) {
+  const earlierChanges = `the previous ${earlierChangeCount} ${PERIOD_WORDS[period].cadence} changes`;
+  const describeMove = (assessment) => `A move of this size is ${assessment} for ${METRIC_NAMES[metric]}`;
+  if (largerChangeCount > 0) {
+    const evidence = `${largerChangeCount} of ${earlierChanges} ${largerChangeCount === 1 ? 'was' : 'were'} at least as large`;
+    return `${describeMove(isUnusual ? 'unusual' : 'not unusual')}: ${isUnusual ? 'only ' : ''}${evidence}.`;
+  }
+  const largestText =
+    metric === 'marginPct'
+      ? createFormatters(metric).formatAmount(largestEarlierChange)
+      : formatDeltaPct(largestEarlierChange, { isSigned: false });
+  const evidence = isRoundedToZero(largestText)
+    ? `${earlierChanges} were all ${largestText}`
+    : `the largest of ${earlierChanges} was ${largestText}`;
+  return `${describeMove(isUnusual ? 'unusual' : 'close to the usual range')}: ${evidence}.`;
+}
+
+/** Returns the fact that says whether the move is unusual. A return to normal takes precedence over its size. */
+export function buildHistoryFact({ period, importance, context: { unusualPrior, variation } }, currency) {
+  const buildFact = (id, { metric }, text) =>
+    createFact({ id, metric, priority: PRIORITIES.essential, dependencyIds: [metric], text });
+  if (unusualPrior)
+    return buildFact('unusual-prior', unusualPrior, describeUnusualPrior(unusualPrior, period, currency));
+  if (!variation || (importance === 'low' && !variation.isUnusual)) return null;
+  return buildFact('variation', variation, describeVariation(variation, period));
+}

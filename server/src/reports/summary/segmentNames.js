@@ -1,0 +1,18 @@
+const MAX_NAME_LENGTH = 80;
+const PLAIN_NAME_PATTERN = /^\p{Lu}[\p{L}'’-]*(?: (?:& )?\p{L}[\p{L}'’-]*){0,3}$/u;
+
+/**
+ * Returns imported text as it appears in a sentence: on one line, and in quotation marks when it could be read as a
+ * figure, as markup or as part of the sentence ("3M", "<b>", "Sales").
+ */
+export function formatName(text) {
+  const characters = [...text.replace(/[\s\p{Cc}\p{Bidi_Control}]+/gu, ' ').trim()];
+  const name = characters.slice(0, MAX_NAME_LENGTH).join('') + (characters.length > MAX_NAME_LENGTH ? '…' : '');
+  return PLAIN_NAME_PATTERN.test(name) && !/^(sales|up)$/i.test(name) ? name : `“${name}”`;
+}
+
+/** Returns one name per value of `segment`. A value that is meaningless alone gets its dimension: "Store 2633". */
+export const listSegmentNames = (segment) =>
+  Object.entries(segment).map(([dimension, value]) =>
+    formatName(value === '(not set)' || !/\p{L}/u.test(value) ? `${dimension} ${value}` : value),
+  );
