@@ -38,6 +38,8 @@ CREATE INDEX ON memberships (user_id);
 CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- The refresh token that was used last. It and its direct successors are valid; any other token counts as reuse.
+  current_token_hash bytea NOT NULL,
   created_at timestamptz NOT NULL DEFAULT now(),
   last_active_at timestamptz NOT NULL DEFAULT now()
 );
@@ -49,3 +51,28 @@ SELECT sessions.id, sessions.user_id
 FROM sessions
 JOIN users ON users.id = sessions.user_id
 WHERE NOT users.is_disabled AND sessions.last_active_at > now() - interval '90 days';
+
+CREATE TABLE refresh_tokens (
+  token_hash bytea PRIMARY KEY,
+  session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,
+  -- The token that was exchanged for this one; null for the token of the login.
+  parent_hash bytea,
+  created_at timestamptz NOT NULL DEFAULT now()
+);
+
+CREATE INDEX ON refresh_tokens (session_id);
+
+-- Devices from which a user has logged in. Each has a failed-login limit of its own.
+CREATE TABLE known_devices (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  device_hash bytea NOT NULL,
+  last_login_at timestamptz NOT NULL DEFAULT now(),
+  PRIMARY KEY (user_id, device_hash)
+);
+
+-- The columns are those of rate-limiter-flexible. `expire` is in milliseconds since the epoch.
+CREATE TABLE login_counters (
+  key varchar(255) PRIMARY KEY,
+  points integer NOT NULL DEFAULT 0,
+  expire bigint
+);

@@ -1,5 +1,16 @@
 import { z } from 'zod';
-import { OperationError } from './errors.js';
+import { createConfigurationError } from './errors.js';
+import { buildLinkConfig, checkAndroidVariables, linkVariables } from './linkConfig.js';
+
+const PROXY_ERROR = 'must be comma-separated IP addresses, CIDR ranges other than /0, or "loopback"';
+const proxySchema = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+const isProxyAddress = (text) => proxySchema.safeParse(text).success && !text.endsWith('/0');
 
 const environmentSchema = z
   .object({
@@ -7,13 +18,19 @@ const environmentSchema = z
     JWT_SECRET: z.string().min(32, 'must have at least 32 characters').optional(),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number('must be an integer from 0 to 65535').int().min(0).max(65535).default(4000),
-    TRUST_PROXY: z.string().optional(),
+    TRUST_PROXY: z
+      .string()
+      .transform((text) => text.split(',').map((entry) => entry.trim()))
+      .refine((entries) => entries.every(isProxyAddress), PROXY_ERROR)
+      .optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     LLM_BASE_URL: z.url({ protocol: /^https?$/, error: 'must be an http or https URL' }).optional(),
     LLM_MODEL: z.string().optional(),
     LLM_API_KEY: z.string().optional(),
     LLM_TIMEOUT_SECONDS: z.coerce.number('must be a number from 1 to 600').min(1).max(600).default(60),
+    ...linkVariables,
   })
+  .superRefine(checkAndroidVariables)
   .refine((environment) => !environment.LLM_BASE_URL || environment.LLM_MODEL, {
     path: ['LLM_MODEL'],
     error: 'is required when LLM_BASE_URL is set',
@@ -26,7 +43,7 @@ export function loadConfig(environment) {
   );
   if (!result.success) {
     const problems = result.error.issues.map((issue) => `${issue.path[0]}: ${issue.message}`);
-    throw new OperationError('invalid_configuration', `Invalid configuration. ${problems.join('; ')}`);
+    throw createConfigurationError(problems.join('; '));
   }
   const { data } = result;
   return {
@@ -36,6 +53,7 @@ export function loadConfig(environment) {
     port: data.PORT,
     trustProxy: data.TRUST_PROXY ?? false,
     logLevel: data.LOG_LEVEL,
+    ...buildLinkConfig(data),
     model: data.LLM_BASE_URL
       ? {
           baseUrl: data.LLM_BASE_URL,

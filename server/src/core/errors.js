@@ -16,3 +16,9 @@ export const createNotFoundError = (message) => new OperationError('not_found', 
 
 export const createUnauthorizedError = () =>
   new OperationError('unauthorized', 'The bearer token is missing, expired or revoked', { statusCode: 401 });
+
+export const createConfigurationError = (problem) =>
+  new OperationError('invalid_configuration', `Invalid configuration. ${problem}`);
+
+export const createUnavailableError = (message) =>
+  new OperationError('unavailable', message, { statusCode: 503, headers: { 'retry-after': '5' } });

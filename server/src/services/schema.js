@@ -1,3 +1,8 @@
 import { applyMigrations } from '../repositories/migrations.js';
+import { listPendingMigrations } from './schemaCheck.js';
 
-export const migrateSchema = (context) => applyMigrations(context);
+/** Returns the names of the migrations that this call applied. */
+export async function migrateSchema(context) {
+  await listPendingMigrations(context.pool);
+  return applyMigrations(context.pool);
+}

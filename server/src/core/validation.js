@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { OperationError } from './errors.js';
+
+const MAX_NAME_LENGTH = 200;
+
+/** A name that an administrator types: one line, trimmed. */
+export const nameSchema = z
+  .string('is required')
+  .trim()
+  .normalize()
+  .min(1, 'must not be empty')
+  .max(MAX_NAME_LENGTH, `must have at most ${MAX_NAME_LENGTH} characters`)
+  .refine((name) => !/[\p{Cc}\p{Cs}]/u.test(name), 'must not contain control characters');
+
+/** Returns `value` as parsed by `schema`, or throws an OperationError whose message starts with `label`. */
+export function parseField(label, schema, value) {
+  const result = schema.safeParse(value);
+  if (!result.success) throw new OperationError('invalid_request', `${label} ${result.error.issues[0].message}.`);
+  return result.data;
+}
