@@ -1,6 +1,7 @@
 export const charts = {
   empty: 'Nothing to chart for this period',
   priorValue: '%{date}: %{value}',
+  weekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
   summary: {
     title: '%{label}, %{period}.',
     line: '%{name}: %{description}',
