@@ -8,8 +8,10 @@ import { registerOpenApi } from './openApi.js';
 import { RequestLogController } from './RequestLogController.js';
 import { registerAuthRoutes } from './routes/auth.js';
 import { registerHealthRoutes } from './routes/health.js';
+import { registerKpiRoutes } from './routes/kpis.js';
 import { registerLinkRoutes } from './routes/links.js';
 import { registerPushRoutes } from './routes/push.js';
+import { registerScenarioRoutes } from './routes/scenarios.js';
 import { registerWorkspaceRoutes } from './routes/workspaces.js';
 
 const MAX_BODY_BYTES = 16_384;
@@ -18,6 +20,8 @@ function registerRoutes(api, context) {
   registerHealthRoutes(api, context);
   registerAuthRoutes(api, context);
   registerWorkspaceRoutes(api, context);
+  registerKpiRoutes(api, context);
+  registerScenarioRoutes(api, context);
   registerPushRoutes(api, context);
   registerLinkRoutes(api, context);
 }

@@ -8,6 +8,7 @@ const COMMAND_LOADERS = {
   workspace: async () => (await import('./commands/workspace.js')).registerWorkspaceCommands,
   user: async () => (await import('./commands/user.js')).registerUserCommands,
   member: async () => (await import('./commands/member.js')).registerMemberCommands,
+  scenario: async () => (await import('./commands/scenario.js')).registerScenarioCommands,
 };
 
 const program = new Command('npm run -s admin --')
