@@ -2,6 +2,11 @@ import { z } from 'zod';
 import { createConfigurationError } from './errors.js';
 import { buildLinkConfig, checkAndroidVariables, linkVariables } from './linkConfig.js';
 
+const DATABASE_URL_ERROR =
+  'must have the form postgres://user:password@host:port/database, with the password URL-encoded';
+// The address of a Unix socket can have a user and no host, which the URL standard does not allow.
+const isDatabaseUrl = (text) => /^postgres(ql)?:\/\//.test(text) && URL.canParse(text.replace('@/', '@localhost/'));
+
 const PROXY_ERROR = 'must be comma-separated IP addresses, CIDR ranges other than /0, or "loopback"';
 const proxySchema = z.union([
   z.ipv4(),
@@ -14,7 +19,7 @@ const isProxyAddress = (text) => proxySchema.safeParse(text).success && !text.en
 
 const environmentSchema = z
   .object({
-    DATABASE_URL: z.string('is required').regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+    DATABASE_URL: z.string('is required').refine(isDatabaseUrl, DATABASE_URL_ERROR),
     JWT_SECRET: z.string().min(32, 'must have at least 32 characters').optional(),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number('must be an integer from 0 to 65535').int().min(0).max(65535).default(4000),

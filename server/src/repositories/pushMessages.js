@@ -27,14 +27,28 @@ export async function withdrawReportMessages(client, { workspaceId, reportId }) 
 }
 
 /**
- * Returns `{ index, messages }` for each element of `tokenHashes` whose session is active, where `index` is its position
- * in the array. `messages` has those that the user may see now and has not read, oldest first.
+ * Returns `{ index, messages }` for each element of `tokenHashes` whose session is active, where `index` is its index in
+ * that array. `messages` has those that the user may see now and has not read, oldest first. Also records the activity
+ * of those sessions, at most once an hour.
  */
-export async function selectDeliverableMessages(database, { tokenHashes }) {
+export async function pollDeviceMessages(database, { tokenHashes }) {
   const { rows } = await database.query({
-    name: 'selectDeliverableMessages',
+    name: 'pollDeviceMessages',
     text: `
-      SELECT tokens.position::integer - 1 AS index, (
+      WITH devices AS (
+        SELECT tokens.ordinality::integer - 1 AS index, device_id, registrations.user_id, session_id, enabled
+        FROM unnest($1::bytea[]) WITH ORDINALITY AS tokens (token_hash)
+        JOIN push_registrations AS registrations USING (token_hash)
+        JOIN active_sessions ON active_sessions.id = registrations.session_id
+      ), activity AS (
+        UPDATE sessions SET last_active_at = now()
+        WHERE id IN (
+          SELECT id FROM sessions
+          WHERE id IN (SELECT session_id FROM devices) AND last_active_at < now() - interval '1 hour'
+          FOR NO KEY UPDATE SKIP LOCKED
+        )
+      )
+      SELECT index, (
         SELECT coalesce(json_agg(json_build_object(
           'id', messages.id, 'title', workspaces.name, 'body', reports.headline,
           'reportId', messages.report_id, 'workspaceId', messages.workspace_id
@@ -43,8 +57,8 @@ export async function selectDeliverableMessages(database, { tokenHashes }) {
         JOIN memberships USING (workspace_id, user_id)
         JOIN workspaces ON workspaces.id = messages.workspace_id
         JOIN reports ON (reports.workspace_id, reports.id) = (messages.workspace_id, messages.report_id)
-        WHERE (messages.device_id, messages.user_id) = (registrations.device_id, registrations.user_id)
-          AND registrations.enabled AND messages.expires_at > now()
+        WHERE (messages.device_id, messages.user_id) = (devices.device_id, devices.user_id)
+          AND devices.enabled AND messages.expires_at > now()
           AND reports.status = 'ready' AND reports.importance = 'high'
           AND NOT EXISTS (
             SELECT FROM report_reads AS reads
@@ -52,9 +66,7 @@ export async function selectDeliverableMessages(database, { tokenHashes }) {
               = (messages.workspace_id, messages.user_id, messages.report_id)
           )
       ) AS messages
-      FROM unnest($1::bytea[]) WITH ORDINALITY AS tokens (token_hash, position)
-      JOIN push_registrations AS registrations USING (token_hash)
-      JOIN active_sessions ON active_sessions.id = registrations.session_id`,
+      FROM devices`,
     values: [tokenHashes],
   });
   return rows;
