@@ -8,7 +8,23 @@ CREATE TABLE kpi_points (
   orders integer NOT NULL,
   -- The dimensions that every row of this date was loaded with.
   dimension_ids integer[] NOT NULL DEFAULT '{}',
+  -- True while the date has only the rows of an unfinished day. `workspaces.data_end_date` stays before such a date.
+  is_partial boolean NOT NULL DEFAULT false,
   PRIMARY KEY (workspace_id, date)
+);
+
+-- One row per date and import whose rows are still loaded. The hashes are sums over the rows, so order has no effect.
+CREATE TABLE import_fingerprints (
+  workspace_id uuid NOT NULL REFERENCES workspaces ON DELETE CASCADE,
+  date date NOT NULL,
+  -- Over every imported column, and over sales alone.
+  row_hash numeric NOT NULL,
+  sales_hash numeric NOT NULL,
+  -- The hash of one row that has an order id. A file that contains that row repeats this import.
+  sample_hash bigint,
+  -- Identifies the dimensions and the source of the cost and the order count.
+  mapping_key text NOT NULL,
+  PRIMARY KEY (workspace_id, date, row_hash)
 );
 
 -- The ids of dimensions, dimension values and combinations are unique within a workspace.
@@ -16,7 +32,7 @@ CREATE TABLE dimensions (
   workspace_id uuid NOT NULL REFERENCES workspaces ON DELETE CASCADE,
   id integer NOT NULL,
   name text NOT NULL,
-  -- Whether the latest import had this dimension.
+  -- Whether the import of the latest date had this dimension.
   is_active boolean NOT NULL DEFAULT true,
   PRIMARY KEY (workspace_id, id)
 );
@@ -64,7 +80,8 @@ CREATE TABLE combination_points (
   PRIMARY KEY (workspace_id, date, combination_id)
 );
 
--- The amounts of each date's order with the largest sale, profit and loss. `value_ids` is the order's segment.
+-- The amounts of each date's order with the largest sale, profit and loss. `value_ids` is the order's segment: the
+-- dimension values that all its lines share, in ascending order of dimension id.
 CREATE TABLE extreme_orders (
   workspace_id uuid NOT NULL REFERENCES workspaces ON DELETE CASCADE,
   date date NOT NULL,

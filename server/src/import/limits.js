@@ -1,0 +1,18 @@
+const MEGABYTE = 1024 * 1024;
+
+export const MAX_FILE_BYTES = 10_240 * MEGABYTE;
+export const MAX_UNPACKED_BYTES = 400 * MEGABYTE;
+export const MAX_WORKBOOK_CELLS = 30_000_000;
+export const MAX_LINE_BYTES = MEGABYTE;
+export const MAX_ROWS_ABOVE_HEADER = 100;
+export const MAX_DIMENSIONS = 6;
+export const MAX_DIMENSION_VALUES = 50_000;
+export const MAX_VALUE_LENGTH = 300;
+export const MAX_INTEGER_DIGITS = 15;
+export const MAX_FRACTION_DIGITS = 40;
+export const MAX_DAILY_ORDERS = 1_000_000_000;
+export const MIN_DATE = '1980-01-01';
+
+export const formatCount = (count) => count.toLocaleString('en-US');
+
+export const formatMegabytes = (byteCount) => `${formatCount(byteCount / MEGABYTE)} MB`;
