@@ -42,7 +42,15 @@ const driverSchema = z.object({
 
 const explanationSchema = z.object({
   metric: metricSchema,
-  verdict: z.enum(['drivers', 'againstTrend', 'broadBased', 'normalVariation', 'insufficientData', 'noDimensions']),
+  verdict: z.enum([
+    'drivers',
+    'againstTrend',
+    'broadBased',
+    'normalVariation',
+    'singleOrder',
+    'insufficientData',
+    'noDimensions',
+  ]),
   changeAmount: nullableNumberSchema,
   shareBasis: z.enum(['change', 'movement']).describe('Whether contributionPct divides by the net or the gross change'),
   hasSharedOrders: z.boolean().describe('Whether the list relies on orders shared among segments'),
@@ -79,7 +87,9 @@ const contextSchema = z.object({
       profit: z.number(),
       orders: z.number(),
       segment: segmentSchema,
-      comparisonWithout: comparisonSchema.describe('The metric with this order or day left out'),
+      comparisonWithout: comparisonSchema.describe(
+        'The metric without this order, or without this day and the same weekday of the other period',
+      ),
     })
     .nullable(),
   unusualPrior: z.object({ metric: metricSchema, priorValue: z.number(), typicalValue: z.number() }).nullable(),

@@ -1,0 +1,66 @@
+import { assessImportance } from '@daymark/common/importance';
+import { selectBreakdown } from './breakdown.js';
+import { assessVariation, findUnusualPrior } from './context/history.js';
+import { findOutlier } from './context/outlier.js';
+import { splitMarginChange, splitSalesChange } from './context/splits.js';
+import { compareTradingDays } from './context/tradingDays.js';
+import { buildDataset } from './dataset.js';
+import { buildDriverRows, getChangeAmount } from './driverRows.js';
+import { hasFractionalOrders } from './segmentTable.js';
+import { WEIGHT_FIELDS } from './totals.js';
+import { getBreakdownVerdict } from './verdict.js';
+
+function buildBreakdownList(dataset, metric, context) {
+  const emptyList = { metric, rows: [], shareBasis: 'change' };
+  if (getChangeAmount(dataset.kpis[metric]) === null) return { ...emptyList, verdict: 'insufficientData' };
+  if (dataset.segmentsByDimension.length === 0) {
+    return { ...emptyList, verdict: dataset.isComparable ? 'noDimensions' : 'insufficientData' };
+  }
+  const { segments, breadth } = selectBreakdown(dataset, metric);
+  return {
+    metric,
+    verdict: getBreakdownVerdict(dataset, { metric, breadth, context }),
+    ...buildDriverRows(dataset, { metric, kind: 'breakdown', segments }),
+  };
+}
+
+/**
+ * Returns the figures, driver lists and context facts of one report, as described by `analysisSchema`.
+ *
+ * `input` has `period`, `periodEnd`, `firstDate` (the first loaded date, or null) and, from `getHistoryStart` on:
+ * - `points`: `[{ date, sales, cost, orders }]`, the exact daily totals;
+ * - `dimensions`: `[{ name, labels, valueIndexes }]`, where combination `c` has the value `labels[valueIndexes[c]]`;
+ * - `segmentDays`: `[{ date, combinationIndexes, sales, cost, orders }]`, as parallel arrays of numbers;
+ * - `extremeOrders`: `[{ date, sales, cost, segment }]`, for the current and the prior period only.
+ */
+export function analyzeReport(input) {
+  const dataset = buildDataset(input);
+  const { range, kpis, isPriorPartial, table } = dataset;
+  const { importance, primaryMetric } = assessImportance(kpis);
+  const context = {
+    variation: assessVariation(dataset, primaryMetric),
+    salesSplit: splitSalesChange(dataset),
+    marginSplit: splitMarginChange(dataset),
+    tradingDays: compareTradingDays(dataset),
+    outlier: findOutlier(dataset, primaryMetric),
+    unusualPrior: findUnusualPrior(dataset, primaryMetric),
+  };
+  const lists = [buildBreakdownList(dataset, primaryMetric, context)];
+  return {
+    period: input.period,
+    ...range,
+    isPriorPartial,
+    kpis,
+    importance,
+    primaryMetric,
+    explanations: lists.map(({ metric, verdict, shareBasis, rows }) => ({
+      metric,
+      verdict,
+      changeAmount: getChangeAmount(kpis[metric]),
+      shareBasis,
+      hasSharedOrders: rows.length > 0 && WEIGHT_FIELDS[metric] === 'orders' && hasFractionalOrders(table),
+    })),
+    drivers: lists.flatMap(({ rows }) => rows),
+    context,
+  };
+}

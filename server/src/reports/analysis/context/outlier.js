@@ -1,0 +1,102 @@
+import { compareMetric, computeMetric } from '@daymark/common/metrics';
+import Big from 'big.js';
+import { getChangeAmount } from '../driverRows.js';
+import { computeMedian, findMaxBy, isOutlier } from '../statistics.js';
+import { buildTotals, hasActivity } from '../totals.js';
+import { isSteady } from './history.js';
+import { listSameWeekdays } from './tradingDays.js';
+
+const MIN_EXPLAINED_FRACTION = 0.5;
+// Among fewer orders, each one is a large part of its period.
+const MIN_PERIOD_ORDER_COUNT = 4;
+const MIN_ORDER_SIZE_MULTIPLE = 2;
+const MIN_WEEKDAY_SAMPLE_SIZE = 4;
+const MIN_DAY_Z = 3;
+
+/** Returns the comparison of `metric` without `items`, which are `{ periodIndex, sales, cost, orders }`. */
+function compareWithout({ periodTotals }, metric, items) {
+  const pair = periodTotals.slice(0, 2);
+  for (const item of items) {
+    pair[item.periodIndex] = buildTotals((field) => pair[item.periodIndex][field].minus(item[field]));
+  }
+  return compareMetric(metric, ...pair);
+}
+
+/** Returns the fraction of the change of `metric` that disappears without `items`. */
+function getExplainedFraction(dataset, metric, items) {
+  const remainingChange = getChangeAmount(compareWithout(dataset, metric, items));
+  return remainingChange === null ? 0 : 1 - remainingChange / getChangeAmount(dataset.kpis[metric]);
+}
+
+function findOutlierOrder(dataset, metric) {
+  const getFraction = (...items) => getExplainedFraction(dataset, metric, items);
+  const influentialOrders = [0, 1].flatMap((periodIndex) => {
+    const periodOrders = dataset.extremeOrders.filter((order) => order.periodIndex === periodIndex);
+    return findMaxBy(periodOrders, (order) => Math.abs(getFraction(order))) ?? [];
+  });
+  const order = findMaxBy(influentialOrders, (item) => getFraction(item));
+  if (!order || Math.min(getFraction(order), getFraction(...influentialOrders)) < MIN_EXPLAINED_FRACTION) return null;
+
+  const { sales, orders } = dataset.totalPair[order.periodIndex];
+  const otherOrderSize = Math.abs(sales - order.sales) / (orders - 1);
+  const isExceptional = metric === 'marginPct' || Math.abs(order.sales) >= MIN_ORDER_SIZE_MULTIPLE * otherOrderSize;
+  return orders >= MIN_PERIOD_ORDER_COUNT && isExceptional ? { kind: 'order', items: [order] } : null;
+}
+
+/** Returns the offset of the day in the other period with the same weekday and the nearest position. */
+function getCounterpartOffset(dayOffset, periodLength) {
+  const distance = periodLength - (periodLength % 7);
+  if (dayOffset < periodLength) return dayOffset + distance + (dayOffset + distance < periodLength ? 7 : 0);
+  return dayOffset - distance - (dayOffset - distance >= periodLength ? 7 : 0);
+}
+
+/** Returns how far `metric` on the day at `dayOffset` is from its usual level, or 0 when the day is not an outlier. */
+function measureDayDeviation(days, metric, dayOffset) {
+  const listValues = (list) =>
+    list
+      .filter(hasActivity)
+      .map((day) => computeMetric(metric, day))
+      .filter((value) => value !== null);
+  const weekdayValues = listValues(listSameWeekdays(days, dayOffset));
+  const sample =
+    weekdayValues.length >= MIN_WEEKDAY_SAMPLE_SIZE ? weekdayValues : listValues(days.toSpliced(dayOffset, 1));
+  const [value] = listValues([days[dayOffset]]);
+  const isExceptional = sample.length >= MIN_WEEKDAY_SAMPLE_SIZE && isOutlier(value, sample, MIN_DAY_Z);
+  return isExceptional ? Math.abs(value - computeMedian(sample)) : 0;
+}
+
+// A day is left out together with its counterpart, so that the periods keep equal lengths and weekdays.
+function findOutlierDay(dataset, metric) {
+  const { days, periodLength } = dataset;
+  const getItem = (dayOffset) => ({ ...days[dayOffset], periodIndex: dayOffset < periodLength ? 0 : 1, segment: {} });
+  const candidates = days
+    .slice(0, 2 * periodLength)
+    .map((_, dayOffset) => ({
+      dayOffset,
+      items: [dayOffset, getCounterpartOffset(dayOffset, periodLength)].map(getItem),
+    }))
+    .filter(({ items }) => items.every(hasActivity))
+    .filter(({ items }) => getExplainedFraction(dataset, metric, items) >= MIN_EXPLAINED_FRACTION)
+    .map(({ dayOffset, items }) => ({ kind: 'day', items, deviation: measureDayDeviation(days, metric, dayOffset) }))
+    .filter(({ deviation }) => deviation > 0);
+  return findMaxBy(candidates, ({ deviation }) => deviation);
+}
+
+/** Returns the `outlier` fact: one order, or else one day, without which the change of `metric` is at most half. */
+export function findOutlier(dataset, metric) {
+  if (dataset.isPriorPartial || isSteady(dataset.kpis[metric])) return null;
+  const outlier = findOutlierOrder(dataset, metric) ?? findOutlierDay(dataset, metric);
+  if (!outlier) return null;
+  const [{ periodIndex, date, sales, cost, orders, segment }] = outlier.items;
+  return {
+    kind: outlier.kind,
+    metric,
+    isInPriorPeriod: periodIndex === 1,
+    date,
+    sales: Number(sales),
+    profit: Big(sales).minus(cost).toNumber(),
+    orders,
+    segment,
+    comparisonWithout: compareWithout(dataset, metric, outlier.items),
+  };
+}

@@ -1,0 +1,158 @@
+import { toDayIndex } from '@daymark/common/calendar';
+import { PERIOD_DAY_COUNTS } from '@daymark/common/periods';
+import { clampValue } from './statistics.js';
+import { buildTotals, TOTAL_FIELDS } from './totals.js';
+
+// The digits of a column's gross total that are unaffected by floating-point summation error.
+const SIGNIFICANT_DIGIT_COUNT = 14;
+
+/** Stable counting sort of `indexes` by `keys[index]`. Key `k` occupies `starts[k]` up to `starts[k + 1]`. */
+function sortByKey(indexes, keys, keyCount) {
+  const starts = new Int32Array(keyCount + 1);
+  for (let position = 0; position < indexes.length; position++) starts[keys[indexes[position]] + 1]++;
+  for (let key = 0; key < keyCount; key++) starts[key + 1] += starts[key];
+  const cursors = starts.slice();
+  const sorted = new Int32Array(indexes.length);
+  for (let position = 0; position < indexes.length; position++) {
+    sorted[cursors[keys[indexes[position]]]++] = indexes[position];
+  }
+  return { sorted, starts };
+}
+
+const listIndexes = (length) => new Int32Array(length).map((_, index) => index);
+
+function sortLabels({ name, labels, valueIndexes }) {
+  const order = listIndexes(labels.length).sort((first, second) => (labels[first] < labels[second] ? -1 : 1));
+  const ranks = invertPermutation(order);
+  return {
+    name,
+    labels: Array.from(order, (index) => labels[index]),
+    valueIndexes: valueIndexes.map((index) => ranks[index]),
+  };
+}
+
+function invertPermutation(order) {
+  const ranks = new Int32Array(order.length);
+  order.forEach((index, rank) => (ranks[index] = rank));
+  return ranks;
+}
+
+function buildCells(segmentDays, combinationRanks, periodEnd) {
+  const starts = new Int32Array(combinationRanks.length + 1);
+  for (const day of segmentDays) {
+    for (const index of day.combinationIndexes) starts[combinationRanks[index] + 1]++;
+  }
+  for (let rank = 0; rank < combinationRanks.length; rank++) starts[rank + 1] += starts[rank];
+
+  const dayOffsets = new Uint16Array(starts.at(-1));
+  const { sales, cost, orders } = buildTotals(() => new Float64Array(dayOffsets.length));
+  const cursors = starts.slice();
+  for (const day of segmentDays.toSorted((first, second) => (first.date < second.date ? 1 : -1))) {
+    const dayOffset = toDayIndex(periodEnd) - toDayIndex(day.date);
+    for (let position = 0; position < day.combinationIndexes.length; position++) {
+      const cell = cursors[combinationRanks[day.combinationIndexes[position]]]++;
+      dayOffsets[cell] = dayOffset;
+      sales[cell] = day.sales[position];
+      cost[cell] = day.cost[position];
+      orders[cell] = day.orders[position];
+    }
+  }
+  return { starts, dayOffsets, sales, cost, orders };
+}
+
+/** Returns the `sums` of `field` at `2 * combination + periodIndex`, and the `scale` to which their sums round. */
+function buildPeriodColumn(cells, field, periodLength) {
+  const { starts, dayOffsets, [field]: values } = cells;
+  const sums = new Float64Array(2 * (starts.length - 1));
+  let grossTotal = 0;
+  for (let combination = 0; combination < starts.length - 1; combination++) {
+    for (let cell = starts[combination]; cell < starts[combination + 1]; cell++) {
+      if (dayOffsets[cell] >= 2 * periodLength) break;
+      sums[2 * combination + (dayOffsets[cell] < periodLength ? 0 : 1)] += values[cell];
+      grossTotal += Math.abs(values[cell]);
+    }
+  }
+  const decimalCount = SIGNIFICANT_DIGIT_COUNT - Math.ceil(Math.log10(grossTotal));
+  return { sums, scale: 10 ** clampValue(decimalCount, 0, SIGNIFICANT_DIGIT_COUNT) };
+}
+
+/**
+ * Returns the segment rows of a report input in columnar form. A "combination" is the index of one value of every
+ * dimension, and a "cell" is one combination on one day. The cells of combination `c` are `cells.starts[c]` up to
+ * `cells.starts[c + 1]`, newest first; day offset 0 is `periodEnd`. Combinations are ordered by their labels, so no
+ * sum depends on the order in which rows were imported.
+ */
+export function buildSegmentTable({ period, periodEnd, dimensions: inputDimensions, segmentDays }) {
+  const periodLength = PERIOD_DAY_COUNTS[period];
+  const dimensions = inputDimensions.map(sortLabels);
+  const combinations = listIndexes(dimensions[0]?.valueIndexes.length ?? 0);
+  const order = dimensions.reduceRight(
+    (indexes, { labels, valueIndexes }) => sortByKey(indexes, valueIndexes, labels.length).sorted,
+    combinations,
+  );
+  const cells = buildCells(segmentDays, invertPermutation(order), periodEnd);
+  return {
+    periodLength,
+    combinations,
+    cells,
+    periodColumns: buildTotals((field) => buildPeriodColumn(cells, field, periodLength)),
+    dimensions: dimensions
+      .filter(({ labels }) => labels.length > 1)
+      .map((dimension) => ({ ...dimension, valueIndexes: order.map((index) => dimension.valueIndexes[index]) })),
+  };
+}
+
+/**
+ * Returns one segment for each value of `dimension` among `combinations`. A segment is `{ conditions, combinations }`,
+ * and a condition is `{ dimension, label }`.
+ */
+export function splitByDimension(combinations, dimension) {
+  const { sorted, starts } = sortByKey(combinations, dimension.valueIndexes, dimension.labels.length);
+  return dimension.labels.flatMap((label, index) =>
+    starts[index] === starts[index + 1]
+      ? []
+      : { conditions: [{ dimension, label }], combinations: sorted.subarray(starts[index], starts[index + 1]) },
+  );
+}
+
+/** Returns those of `combinations` that have a cell in the current or the prior period. */
+export const filterCompared = ({ cells, periodLength }, combinations) =>
+  combinations.filter((combination) => cells.dayOffsets[cells.starts[combination]] < 2 * periodLength);
+
+// Rounding makes amounts that cancel, such as a sale and its refund, sum to exactly 0.
+const roundSum = (sum, { scale }) => Math.round(sum * scale) / scale + 0;
+
+/** Returns the totals of `combinations` as `[current period, prior period]`. */
+export function sumPeriods({ periodColumns }, combinations) {
+  return [0, 1].map((periodIndex) =>
+    buildTotals((field) => {
+      const { sums } = periodColumns[field];
+      let sum = 0;
+      for (let index = 0; index < combinations.length; index++) sum += sums[2 * combinations[index] + periodIndex];
+      return roundSum(sum, periodColumns[field]);
+    }),
+  );
+}
+
+/** Returns the totals of `combinations` by day offset, for the current and the prior period. */
+export function sumDays({ cells, periodColumns, periodLength }, combinations) {
+  const sums = buildTotals(() => new Float64Array(2 * periodLength));
+  for (const field of TOTAL_FIELDS) {
+    const [values, daySums] = [cells[field], sums[field]];
+    for (const combination of combinations) {
+      for (let cell = cells.starts[combination]; cell < cells.starts[combination + 1]; cell++) {
+        if (cells.dayOffsets[cell] >= daySums.length) break;
+        daySums[cells.dayOffsets[cell]] += values[cell];
+      }
+    }
+  }
+  return Array.from({ length: 2 * periodLength }, (_, dayOffset) =>
+    buildTotals((field) => roundSum(sums[field][dayOffset], periodColumns[field])),
+  );
+}
+
+/** Returns whether an order of the current or the prior period has lines in several combinations. */
+export const hasFractionalOrders = ({ cells, periodLength }) =>
+  cells.orders.some(
+    (orders, cell) => cells.dayOffsets[cell] < 2 * periodLength && Math.abs(orders - Math.round(orders)) > 1e-6,
+  );
