@@ -1,16 +1,24 @@
 import { I18n } from 'i18n-js';
+import { account } from './en/account.js';
 import { charts } from './en/charts.js';
 import { common } from './en/common.js';
 import { metrics } from './en/metrics.js';
 import { periods } from './en/periods.js';
+import { shell } from './en/shell.js';
+import { signIn } from './en/signIn.js';
+import { workspaces } from './en/workspaces.js';
 
 const i18n = new I18n(
   {
     en: {
+      account,
       charts,
       common,
       metrics,
       periods,
+      shell,
+      signIn,
+      workspaces,
     },
   },
   { missingBehavior: 'error' },

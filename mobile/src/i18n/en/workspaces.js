@@ -1,0 +1,5 @@
+export const workspaces = {
+  title: 'Choose a workspace',
+  signedInAs: 'Signed in as %{email}',
+  accessLost: 'You no longer have access to the workspace that you were using.',
+};

@@ -1,0 +1,44 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { selectCurrentWorkspaceId, selectIsSignedIn } from '../redux/session/selectors.js';
+import { SignInScreen } from '../screens/signIn/SignInScreen.js';
+import { WorkspacePickerScreen } from '../screens/workspaces/WorkspacePickerScreen.js';
+import { useTheme } from '../theme/ThemeProvider.js';
+import { MainTabs } from './MainTabs.js';
+import { navigationRef } from './navigationRef.js';
+
+const Stack = createNativeStackNavigator();
+
+const createNavigationTheme = ({ scheme, colors }) => ({
+  ...DefaultTheme,
+  dark: scheme === 'dark',
+  colors: {
+    primary: colors.accent,
+    background: colors.background,
+    card: colors.surface,
+    text: colors.textPrimary,
+    border: colors.border,
+    notification: colors.accentFill,
+  },
+});
+
+/** The session decides which routes exist. `navigationKey` resets every tab when the workspace changes. */
+export function RootNavigator() {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const isSignedIn = useSelector(selectIsSignedIn);
+  const workspaceId = useSelector(selectCurrentWorkspaceId);
+  return (
+    <NavigationContainer ref={navigationRef} theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Group screenOptions={{ animation: 'fade' }}>
+          {!isSignedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
+          {isSignedIn && !workspaceId && <Stack.Screen name="WorkspacePicker" component={WorkspacePickerScreen} />}
+          {workspaceId && <Stack.Screen name="Tabs" navigationKey={workspaceId} component={MainTabs} />}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
