@@ -2,7 +2,10 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
+import { selectIsLinkUnresolved } from '../redux/links/pendingLinkSlice.js';
 import { selectCurrentWorkspaceId, selectIsSignedIn } from '../redux/session/selectors.js';
+import { PendingLinkScreen } from '../screens/links/PendingLinkScreen.js';
+import { PlatformPageScreen } from '../screens/links/PlatformPageScreen.js';
 import { SignInScreen } from '../screens/signIn/SignInScreen.js';
 import { WorkspacePickerScreen } from '../screens/workspaces/WorkspacePickerScreen.js';
 import { useTheme } from '../theme/ThemeProvider.js';
@@ -30,14 +33,20 @@ export function RootNavigator() {
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const isSignedIn = useSelector(selectIsSignedIn);
   const workspaceId = useSelector(selectCurrentWorkspaceId);
+  const isLinkUnresolved = useSelector(selectIsLinkUnresolved);
+  const isBrowsing = isSignedIn && !isLinkUnresolved;
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Group screenOptions={{ animation: 'fade' }}>
           {!isSignedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
-          {isSignedIn && !workspaceId && <Stack.Screen name="WorkspacePicker" component={WorkspacePickerScreen} />}
-          {workspaceId && <Stack.Screen name="Tabs" navigationKey={workspaceId} component={MainTabs} />}
+          {isSignedIn && isLinkUnresolved && <Stack.Screen name="PendingLink" component={PendingLinkScreen} />}
+          {isBrowsing && !workspaceId && <Stack.Screen name="WorkspacePicker" component={WorkspacePickerScreen} />}
+          {isBrowsing && workspaceId && <Stack.Screen name="Tabs" navigationKey={workspaceId} component={MainTabs} />}
         </Stack.Group>
+        {isBrowsing && (
+          <Stack.Screen name="PlatformPage" navigationKey={workspaceId ?? 'none'} component={PlatformPageScreen} />
+        )}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -3,6 +3,8 @@ import { configureStore } from '@reduxjs/toolkit';
 import { PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist';
 
 import { createSnapshotStorage } from '../services/snapshotStorage.js';
+import { pendingLinkSlice } from './links/pendingLinkSlice.js';
+import { notificationsSlice } from './notifications/notificationsSlice.js';
 import { preferencesSlice } from './preferencesSlice.js';
 import { serverApi } from './serverApi.js';
 import { accountSlice } from './session/accountSlice.js';
@@ -28,6 +30,8 @@ export function createStore(services) {
   const store = configureStore({
     reducer: {
       account: persistSlice(accountSlice),
+      notifications: persistSlice(notificationsSlice),
+      pendingLink: pendingLinkSlice.reducer,
       preferences: persistSlice(preferencesSlice),
       serverApi: serverApi.reducer,
       session: sessionSlice.reducer,

@@ -1,12 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as BackgroundTask from 'expo-background-task';
+import * as Linking from 'expo-linking';
 import * as LocalAuthentication from 'expo-local-authentication';
 import * as Network from 'expo-network';
+import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
-import { Platform } from 'react-native';
+import * as TaskManager from 'expo-task-manager';
+import { AppState, Platform } from 'react-native';
+import { WebView } from 'react-native-webview';
 
 import { appearance } from './appearance.js';
 import { createBiometrics } from './biometrics.js';
 import { createKeychain } from './keychain.js';
+import { createLinkService } from './linkService.js';
 import { createNetwork } from './network.js';
+import { createPushService } from './push/createPushService.js';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const keychain = createKeychain(SecureStore);
@@ -22,5 +30,18 @@ export const services = {
     platform: Platform.OS,
   }),
   keychain,
+  links: createLinkService(Linking),
   network,
+  push: createPushService({
+    apiUrl,
+    appState: AppState,
+    backgroundTask: BackgroundTask,
+    keychain,
+    network,
+    notifications: Notifications,
+    platform: Platform.OS,
+    storage: AsyncStorage,
+    taskManager: TaskManager,
+  }),
+  WebView,
 };

@@ -41,11 +41,11 @@ const renderPage = (content) => `<!doctype html>
 <title>Daymark report</title>
 <style>${STYLE}</style>
 <main>
-<svg viewBox="0 0 88 88" aria-hidden="true">
-<rect x="26" y="48" width="9" height="14" rx="3" opacity="0.45"/>
-<rect x="39.5" y="42" width="9" height="20" rx="3" opacity="0.7"/>
-<rect x="53" y="37" width="9" height="25" rx="3"/>
-<circle cx="57.5" cy="29.5" r="4.5"/>
+<svg viewBox="-28 -28 104 104" aria-hidden="true">
+<rect x="2" y="30" width="11" height="18" rx="4" opacity="0.45"/>
+<rect x="18.5" y="23" width="11" height="25" rx="4" opacity="0.72"/>
+<rect x="35" y="16" width="11" height="32" rx="4"/>
+<circle cx="40.5" cy="6" r="6"/>
 </svg>
 ${content}
 </main>

@@ -1,0 +1,40 @@
+import { sendAuthorizedRequest } from '../session/authorizedRequest.js';
+import { selectCurrentWorkspaceId, selectSessionEpoch, selectWorkspaces } from '../session/selectors.js';
+import { switchWorkspace, syncWorkspaces } from '../session/workspaceThunks.js';
+import { getErrorKind } from '../useWorkspaceQuery.js';
+import { linkFailed, linkResolved, selectLinkDestination, selectPendingLink } from './pendingLinkSlice.js';
+
+/** Fetches the report past the cache. Resolves to its `{ workspaceId }`, or to `{ error }`. */
+const findReportWorkspace = (destination) => async (dispatch, getState) => {
+  const request = { path: `/reports/${destination.reportId}`, params: { ws: destination.workspaceId } };
+  const { data: report, error } = await dispatch(sendAuthorizedRequest(request));
+  if (error) {
+    // Without `ws`, the current workspace may still have the report in its cache.
+    const workspaceId = selectCurrentWorkspaceId(getState());
+    return error.kind !== 'notFound' && !destination.workspaceId && workspaceId ? { workspaceId } : { error };
+  }
+  const { workspaceId } = report;
+  const isWorkspaceListed = () => selectWorkspaces(getState()).some(({ id }) => id === workspaceId);
+  const synchronization = isWorkspaceListed() ? {} : await dispatch(syncWorkspaces());
+  return isWorkspaceListed() ? { workspaceId } : { error: synchronization.error ?? { kind: 'server' } };
+};
+
+/** Switches to the workspace of the pending link's report, but only after the server has returned that report. */
+export const resolveReportLink = () => async (dispatch, getState) => {
+  const link = selectPendingLink(getState());
+  const epoch = selectSessionEpoch(getState());
+  const destination = selectLinkDestination(getState());
+  if (destination.type === 'invalidReport') {
+    dispatch(linkFailed('notFound'));
+    return;
+  }
+
+  const { workspaceId, error } = await dispatch(findReportWorkspace(destination));
+  if (link !== selectPendingLink(getState()) || epoch !== selectSessionEpoch(getState())) return;
+  if (error) {
+    dispatch(linkFailed(getErrorKind(error)));
+    return;
+  }
+  dispatch(switchWorkspace(workspaceId));
+  dispatch(linkResolved({ ...destination, workspaceId }));
+};

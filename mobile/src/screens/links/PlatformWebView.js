@@ -1,0 +1,83 @@
+import Globe from 'lucide-react-native/icons/globe';
+import { useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { EmptyState } from '../../components/EmptyState.js';
+import { useToast } from '../../components/useToast.js';
+import { translate } from '../../i18n/index.js';
+import { linkReceived } from '../../redux/links/pendingLinkSlice.js';
+import { useServices } from '../../services/ServicesContext.js';
+import { useStyles, useTheme } from '../../theme/ThemeProvider.js';
+import { classifyNavigation } from './navigationPolicy.js';
+
+// The library opens whatever fails this prefix match in another app, so every URL passes on to classifyNavigation.
+const ALL_ORIGINS = ['*'];
+
+/** Shows `pageUrl` and other pages of its exact origin. The page receives no token, header or message bridge. */
+export function PlatformWebView({ pageUrl, platformUrls }) {
+  const { WebView, links } = useServices();
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const [page, setPage] = useState({ uri: pageUrl, loadCount: 0 });
+  const [hasFailed, setHasFailed] = useState(false);
+
+  /** Returns whether the web view may load `request`, and otherwise hands it to its proper destination. */
+  function handleRequest(request) {
+    const decision = classifyNavigation(request, { pageUrl, platformUrls });
+    if (decision === 'route') dispatch(linkReceived(request.url));
+    if (decision === 'external') {
+      links.openExternalUrl(request.url).then((isOpened) => {
+        if (!isOpened) showToast({ message: translate('links.openFailed') });
+      });
+    }
+    return decision === 'load';
+  }
+
+  function handleOpenWindow({ nativeEvent: { targetUrl } }) {
+    if (handleRequest({ url: targetUrl })) setPage({ uri: targetUrl, loadCount: page.loadCount + 1 });
+  }
+
+  // Android does not consult onShouldStartLoadWithRequest for a form POST, nor wait long for its answer.
+  function handleNavigationChange({ url }) {
+    if (classifyNavigation({ url }, { pageUrl, platformUrls }) === 'external') setHasFailed(true);
+  }
+
+  if (hasFailed) {
+    return (
+      <EmptyState
+        icon={Globe}
+        tone="warning"
+        title={translate('links.pageFailed.title')}
+        message={translate('links.pageFailed.message')}
+        actionLabel={translate('common.retry')}
+        onAction={() => setHasFailed(false)}
+      />
+    );
+  }
+  return (
+    <WebView
+      key={page.loadCount}
+      source={{ uri: page.uri }}
+      originWhitelist={ALL_ORIGINS}
+      onShouldStartLoadWithRequest={handleRequest}
+      onOpenWindow={handleOpenWindow}
+      onNavigationStateChange={handleNavigationChange}
+      onError={() => setHasFailed(true)}
+      onRenderProcessGone={() => setHasFailed(true)}
+      onContentProcessDidTerminate={() => setHasFailed(true)}
+      allowsBackForwardNavigationGestures
+      startInLoadingState
+      renderLoading={() => (
+        <View style={styles.loading}>
+          <ActivityIndicator color={colors.accent} aria-label={translate('common.loading')} />
+        </View>
+      )}
+    />
+  );
+}
+
+const createStyles = ({ colors }) => ({
+  loading: { position: 'absolute', inset: 0, justifyContent: 'center', backgroundColor: colors.background },
+});
