@@ -12,8 +12,8 @@ const waitForStopSignal = () => new Promise((resolve) => process.on('SIGINT', re
 async function runServer({ role }) {
   const context = createContext({ config: loadConfig(process.env) });
   try {
-    const server = await startServer(context, { role });
     const stopSignal = waitForStopSignal();
+    const server = await startServer(context, { role });
     context.logger.info({ role, url: server.url }, 'Server started');
     context.logger.info({ signal: await stopSignal }, 'Server stopping');
     setTimeout(() => {

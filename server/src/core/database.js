@@ -3,16 +3,20 @@ import pg from 'pg';
 // A `date` stays a YYYY-MM-DD string, so that no time zone can shift it. `numeric` and `bigint` are strings by default.
 pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 
-// Socket errors, and the SQLSTATEs of a refused, overloaded or terminated connection.
-const CONNECTION_ERROR_CODE =
-  /^(ECONN[A-Z]+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|0800.|28...|3D000|53300|55000|57P..)$/;
+const SOCKET_ERROR_CODE =
+  /^(ECONN[A-Z]+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH)$|CERT|^UNABLE_TO_VERIFY/;
+// A refused or terminated connection, or a statement timeout.
+const UNAVAILABLE_SQLSTATE = /^(0800.|28...|3D000|53300|55000|57...)$/;
 // The connection errors of pg itself have no code.
-const CONNECTION_ERROR_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout|SASL: )|is not queryable$/;
+const DRIVER_ERROR_MESSAGE =
+  /^(Connection terminated|timeout exceeded when trying|Query read timeout|SASL: )|(is not queryable|SSL connections)$/;
 
-/** Returns whether `error` means that the database is unreachable, as opposed to a failure of one statement. */
-export const isConnectionError = (error) =>
-  error.syscall === 'connect' || CONNECTION_ERROR_CODE.test(error.code) || CONNECTION_ERROR_MESSAGE.test(error.message);
+/** Returns whether `error` means that the database is unreachable or unresponsive, and not that a statement is wrong. */
+export const isConnectionError = ({ syscall, code, message }) =>
+  syscall === 'connect' ||
+  SOCKET_ERROR_CODE.test(code) ||
+  UNAVAILABLE_SQLSTATE.test(code) ||
+  DRIVER_ERROR_MESSAGE.test(message);
 
 export const isUniqueViolation = (error) => error.code === '23505';
 
@@ -21,7 +25,9 @@ export function createPool({ databaseUrl, logger, queryTimeoutMs }) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: 5000,
+    // The client's timer covers a dead network; the server's frees a backend that waits for a lock.
     query_timeout: queryTimeoutMs,
+    statement_timeout: queryTimeoutMs,
     keepAlive: true,
     keepAliveInitialDelayMillis: 30_000,
   });

@@ -21,7 +21,7 @@ const passwordSchema = z
   .string()
   .min(8, 'must have at least 8 characters')
   .max(1024, 'must have at most 1024 characters')
-  .refine((password) => !/\p{Cc}/u.test(password), 'must be one line without control characters');
+  .refine((password) => !/[\p{Cc}\ufffd]/u.test(password), 'must be one line of UTF-8 text without control characters');
 
 const hashNewPassword = (password) => hashPassword(parseField('The password', passwordSchema, password));
 
