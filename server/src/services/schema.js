@@ -1,8 +1,12 @@
 import { applyMigrations } from '../repositories/migrations.js';
+import { rebuildPeriodRollups } from './periodRollups.js';
 import { listPendingMigrations } from './schemaCheck.js';
 
-/** Returns the names of the migrations that this call applied. */
+/** Upgrades the schema and the stored replies to this release. Returns the names of the applied migrations. */
 export async function migrateSchema(context) {
+  // Refuses a schema that is ahead.
   await listPendingMigrations(context.pool);
-  return applyMigrations(context.pool);
+  const appliedNames = await applyMigrations(context.pool);
+  await rebuildPeriodRollups(context);
+  return appliedNames;
 }
