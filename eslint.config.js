@@ -101,7 +101,7 @@ export default [
   restrictImports(['server/src/services/**/*.js'], ['api', 'cli', 'workers'], [DRIVER_IMPORTS]),
   restrictImports(['server/src/repositories/**/*.js'], ['api', 'cli', 'workers', 'services']),
   restrictImports(
-    ['server/src/{reports,import}/**/*.js'],
+    ['server/src/{reports,import,scenarios}/**/*.js'],
     ['api', 'cli', 'workers', 'services', 'repositories'],
     [DRIVER_IMPORTS],
   ),

@@ -11,11 +11,15 @@ CREATE TABLE reports (
   -- Imports increment `data_version`. The content is current while `generated_version` equals it.
   data_version integer NOT NULL DEFAULT 1,
   generated_version integer NOT NULL DEFAULT 0,
+  -- Whether the first publication sends notifications.
+  should_notify boolean NOT NULL DEFAULT true,
   headline text,
   importance text CHECK (importance IN ('low', 'normal', 'high')),
-  -- The generated fields of the list item and of the full report, as the API returns them.
+  is_prior_partial boolean NOT NULL DEFAULT false,
+  -- The list item and the full report as the API returns them, without `isRead`.
   preview json,
   content json,
+  summary_source text CHECK (summary_source IN ('model', 'template')),
   -- Why a configured model did not write the summary.
   fallback_reason text,
   failure_message text,

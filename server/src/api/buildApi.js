@@ -11,6 +11,7 @@ import { registerHealthRoutes } from './routes/health.js';
 import { registerKpiRoutes } from './routes/kpis.js';
 import { registerLinkRoutes } from './routes/links.js';
 import { registerPushRoutes } from './routes/push.js';
+import { registerReportRoutes } from './routes/reports.js';
 import { registerScenarioRoutes } from './routes/scenarios.js';
 import { registerWorkspaceRoutes } from './routes/workspaces.js';
 
@@ -22,6 +23,7 @@ function registerRoutes(api, context) {
   registerWorkspaceRoutes(api, context);
   registerKpiRoutes(api, context);
   registerScenarioRoutes(api, context);
+  registerReportRoutes(api, context);
   registerPushRoutes(api, context);
   registerLinkRoutes(api, context);
 }

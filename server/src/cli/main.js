@@ -9,6 +9,8 @@ const COMMAND_LOADERS = {
   user: async () => (await import('./commands/user.js')).registerUserCommands,
   member: async () => (await import('./commands/member.js')).registerMemberCommands,
   scenario: async () => (await import('./commands/scenario.js')).registerScenarioCommands,
+  report: async () => (await import('./commands/report.js')).registerReportCommands,
+  status: async () => (await import('./commands/status.js')).registerStatusCommands,
 };
 
 const program = new Command('npm run -s admin --')
