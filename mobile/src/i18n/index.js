@@ -2,8 +2,16 @@ import { I18n } from 'i18n-js';
 import { account } from './en/account.js';
 import { charts } from './en/charts.js';
 import { common } from './en/common.js';
+import { dashboard } from './en/dashboard.js';
+import { figures } from './en/figures.js';
+import { drivers } from './en/drivers.js';
+import { links } from './en/links.js';
 import { metrics } from './en/metrics.js';
+import { notifications } from './en/notifications.js';
 import { periods } from './en/periods.js';
+import { reportContext } from './en/reportContext.js';
+import { reports } from './en/reports.js';
+import { scenarios } from './en/scenarios.js';
 import { shell } from './en/shell.js';
 import { signIn } from './en/signIn.js';
 import { workspaces } from './en/workspaces.js';
@@ -14,8 +22,16 @@ const i18n = new I18n(
       account,
       charts,
       common,
+      dashboard,
+      figures,
+      drivers,
+      links,
       metrics,
+      notifications,
       periods,
+      reportContext,
+      reports,
+      scenarios,
       shell,
       signIn,
       workspaces,

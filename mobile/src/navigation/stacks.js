@@ -1,14 +1,25 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AccountScreen } from '../screens/account/AccountScreen.js';
+import { DashboardScreen } from '../screens/dashboard/DashboardScreen.js';
+import { KpiDetailScreen } from '../screens/dashboard/KpiDetailScreen.js';
+import { ScenarioDetailScreen } from '../screens/scenarios/ScenarioDetailScreen.js';
+import { ScenarioListScreen } from '../screens/scenarios/ScenarioListScreen.js';
+import { ScenarioTableScreen } from '../screens/scenarios/ScenarioTableScreen.js';
+import { ReportDetailScreen } from '../screens/reports/ReportDetailScreen.js';
+import { ReportListScreen } from '../screens/reports/ReportListScreen.js';
 import { WorkspacePickerScreen } from '../screens/workspaces/WorkspacePickerScreen.js';
 
 const Stack = createNativeStackNavigator();
 
 // Each tab's screens by route name. The first one is the stack's initial route.
 const SCREENS_BY_TAB = {
-  DashboardTab: {},
-  ScenariosTab: {},
-  ReportsTab: {},
+  DashboardTab: { Dashboard: DashboardScreen, KpiDetail: KpiDetailScreen },
+  ScenariosTab: {
+    ScenarioList: ScenarioListScreen,
+    ScenarioDetail: ScenarioDetailScreen,
+    ScenarioTable: ScenarioTableScreen,
+  },
+  ReportsTab: { ReportList: ReportListScreen, ReportDetail: ReportDetailScreen },
   AccountTab: { Account: AccountScreen, WorkspacePicker: WorkspacePickerScreen },
 };
 

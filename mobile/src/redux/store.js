@@ -5,7 +5,9 @@ import { PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist'
 import { createSnapshotStorage } from '../services/snapshotStorage.js';
 import { pendingLinkSlice } from './links/pendingLinkSlice.js';
 import { notificationsSlice } from './notifications/notificationsSlice.js';
+import { favoritesSlice } from './favoritesSlice.js';
 import { preferencesSlice } from './preferencesSlice.js';
+import { readsSlice } from './reads/readsSlice.js';
 import { serverApi } from './serverApi.js';
 import { accountSlice } from './session/accountSlice.js';
 import { sessionSlice } from './session/sessionSlice.js';
@@ -30,9 +32,11 @@ export function createStore(services) {
   const store = configureStore({
     reducer: {
       account: persistSlice(accountSlice),
+      favorites: favoritesSlice.reducer,
       notifications: persistSlice(notificationsSlice),
       pendingLink: pendingLinkSlice.reducer,
       preferences: persistSlice(preferencesSlice),
+      reads: persistSlice(readsSlice),
       serverApi: serverApi.reducer,
       session: sessionSlice.reducer,
       snapshots: snapshotsSlice.reducer,

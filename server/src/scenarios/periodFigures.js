@@ -1,3 +1,4 @@
+import { getGranularity } from '@daymark/common/granularity';
 import { buildKpis } from '@daymark/common/kpis';
 import { getPeriodRange } from '@daymark/common/periods';
 import { getDateInZone } from '../core/workspaceDate.js';
@@ -15,7 +16,7 @@ export function buildPeriodFigures({ period, points, dataStartDate, dataEndDate,
     isPriorPartial: dataStartDate !== null && dates.priorStart < dataStartDate,
     hasData: points.some(({ date }) => date >= dates.periodStart && date <= dates.periodEnd),
   };
-  const figures = { points, range, firstDate: dataStartDate, granularity: period === '12m' ? 'month' : 'day' };
+  const figures = { points, range, firstDate: dataStartDate, granularity: getGranularity(period) };
   return { ...figures, kpis: buildKpis(figures) };
 }
 

@@ -1,0 +1,26 @@
+import Info from 'lucide-react-native/icons/info';
+import { View } from 'react-native';
+import { useStyles, useTheme } from '../theme/ThemeProvider.js';
+import { AppText } from './AppText.js';
+
+/** A footnote that qualifies the figures above it. */
+export function Note({ text, style }) {
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  return (
+    <View style={[styles.note, style]}>
+      <View style={styles.icon}>
+        <Info size={14} color={colors.textSecondary} />
+      </View>
+      <AppText variant="footnote" style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const createStyles = ({ typography }) => ({
+  note: { flexDirection: 'row', gap: 6 },
+  icon: { height: typography.footnote.lineHeight, justifyContent: 'center' },
+  text: { flex: 1 },
+});

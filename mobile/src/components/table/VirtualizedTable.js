@@ -1,0 +1,54 @@
+import { useMemo, useState } from 'react';
+import { FlatList } from 'react-native';
+import { CardSegment } from '../CardSegment.js';
+import { useScrollProps } from '../useScrollProps.js';
+import { TableHeader } from './TableHeader.js';
+import { TableRow } from './TableRow.js';
+import { sortRows } from './tableRows.js';
+
+/**
+ * A sortable table of any length that fills a screen, below the scrolling `children`. A pull refreshes `query`, and a
+ * new `scrollKey` returns to the top.
+ */
+export function VirtualizedTable({
+  query,
+  rows,
+  scrollKey,
+  labelTitle,
+  metric,
+  currency,
+  initialSort,
+  footer,
+  children,
+}) {
+  const [sort, setSort] = useState(initialSort);
+  const sortedRows = useMemo(() => sortRows(rows, sort), [rows, sort]);
+  const hasRows = rows.length > 0;
+  return (
+    <FlatList
+      key={scrollKey}
+      {...useScrollProps(query)}
+      data={sortedRows}
+      initialNumToRender={14}
+      windowSize={7}
+      keyboardDismissMode="on-drag"
+      ListHeaderComponentStyle={{ flexGrow: hasRows ? 0 : 1 }}
+      ListHeaderComponent={
+        <>
+          {children}
+          {hasRows && (
+            <CardSegment isFirst>
+              <TableHeader labelTitle={labelTitle} metric={metric} sort={sort} onSortChange={setSort} />
+            </CardSegment>
+          )}
+        </>
+      }
+      ListFooterComponent={hasRows ? footer : null}
+      renderItem={({ item, index }) => (
+        <CardSegment isLast={index === rows.length - 1}>
+          <TableRow row={item} metric={metric} currency={currency} />
+        </CardSegment>
+      )}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+export const figures = {
+  period: 'Period',
+  dataThrough: 'Data through %{date}',
+  comparedPeriods: '%{period} vs %{priorPeriod}',
+  priorPartial: 'The comparison period is incomplete: it starts before your first day of data.',
+  empty: {
+    title: 'No data for this period',
+    otherPeriod: 'Choose another period to see figures.',
+    noImport: 'Figures appear here once your administrator has loaded sales data.',
+  },
+  table: {
+    day: 'Day',
+    month: 'Month',
+    change: 'Change',
+    total: 'Total',
+    overall: 'Overall',
+    sortBy: 'Sort by %{column}',
+    ascending: 'Sort by %{column}, now ascending',
+    descending: 'Sort by %{column}, now descending',
+  },
+};

@@ -1,0 +1,41 @@
+export const scenarios = {
+  title: 'Scenarios',
+  search: 'Search scenarios',
+  clearSearch: 'Clear search',
+  filter: { label: 'Show', favorites: 'Favorites', all: 'All' },
+  groupTitle: '%{name} · %{count}',
+  empty: {
+    favorites: 'Star a scenario to see it here',
+    browse: 'Browse all scenarios',
+    noMatches: 'No scenarios match',
+    noMatchesHint: 'Check the spelling, or try fewer letters.',
+    searchAll: 'Search all scenarios',
+    none: 'No scenarios yet',
+    noneHint: 'Ask your administrator to share scenarios with you.',
+  },
+  notAvailable: 'This scenario is not available to your account',
+  favorite: {
+    add: 'Star %{name}',
+    remove: 'Unstar %{name}',
+    removed: 'Removed from favorites',
+    offline: 'No connection. Your favorites weren’t changed.',
+    failed: 'Couldn’t change your favorites. Try again.',
+  },
+  widget: {
+    title: '%{metric} by %{dimension}',
+    failed: 'This part can’t be shown',
+    dimensionGone:
+      '“%{dimension}” is no longer in your company’s data. Ask your administrator to update this scenario.',
+    kinds: { other: 'Other', unrecorded: '(not recorded)' },
+    showAll: 'Show all %{count}',
+    searchRows: 'Search this table',
+    noRowMatches: 'No rows match',
+    other: '“Other” combines the %{count} with the lowest %{ranking}.',
+    omitted: 'Showing the %{shownCount} of %{count} with the highest %{ranking}.',
+    sharedOrders: {
+      orders: 'An order can count in more than one %{dimension}, so these add up to more than the total of %{total}.',
+      aov: 'An order can count in more than one %{dimension}. Each figure covers only its own part of the order.',
+    },
+    partial: '“%{dimension}” wasn’t recorded for all of this period and the one before, so changes are left out.',
+  },
+};

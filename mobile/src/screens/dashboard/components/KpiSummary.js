@@ -1,0 +1,50 @@
+import { getGranularity } from '@daymark/common/granularity';
+import { formatMetric, formatMetricChange } from '@daymark/common/numberFormats';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText.js';
+import { Badge } from '../../../components/Badge.js';
+import { Card } from '../../../components/Card.js';
+import { TrendChart } from '../../../components/charts/TrendChart.js';
+import { DeltaBadge } from '../../../components/DeltaBadge.js';
+import { Note } from '../../../components/Note.js';
+import { translate } from '../../../i18n/index.js';
+
+/** The full value of `metric` in the reply `data`, with its prior value and chart. */
+export function KpiSummary({ data, metric, currency, style }) {
+  const kpi = (data.monthlyKpis ?? data.kpis)[metric];
+  const formatValue = (value) => formatMetric(metric, value, { currency, style: 'full' });
+  const hasPointChange = metric === 'marginPct' && kpi.value !== null && kpi.priorValue !== null;
+  return (
+    <Card style={style}>
+      <View style={styles.headline}>
+        <AppText variant="display" isNumeric style={styles.value}>
+          {formatValue(kpi.value)}
+        </AppText>
+        <DeltaBadge comparison={kpi} />
+        {hasPointChange && <Badge label={formatMetricChange(metric, kpi.value - kpi.priorValue)} />}
+      </View>
+      <AppText variant="caption">
+        {translate(kpi.priorValue === null ? 'dashboard.noPriorValue' : 'dashboard.priorValue', {
+          value: formatValue(kpi.priorValue),
+          period: translate(`periods.${data.period}`),
+        })}
+      </AppText>
+      <TrendChart
+        metric={metric}
+        currency={currency}
+        series={kpi.series}
+        priorSeries={kpi.priorSeries}
+        granularity={getGranularity(data.period)}
+        height={180}
+        style={styles.section}
+      />
+      {data.isPriorPartial && <Note text={translate('figures.priorPartial')} style={styles.section} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, marginBottom: 4 },
+  value: { flexShrink: 1, marginRight: 4 },
+  section: { marginTop: 12 },
+});

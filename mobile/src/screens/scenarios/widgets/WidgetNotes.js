@@ -1,0 +1,19 @@
+import { StyleSheet, View } from 'react-native';
+import { Note } from '../../../components/Note.js';
+import { listWidgetNotes } from './widgetContent.js';
+
+export function WidgetNotes({ widget, style }) {
+  const notes = listWidgetNotes(widget);
+  if (notes.length === 0) return null;
+  return (
+    <View style={[styles.notes, style]}>
+      {notes.map((text) => (
+        <Note key={text} text={text} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notes: { gap: 6 },
+});

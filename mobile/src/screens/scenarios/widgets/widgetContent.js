@@ -1,0 +1,46 @@
+import { getGranularity } from '@daymark/common/granularity';
+import { toInlineName } from '@daymark/common/inlineName';
+import { formatMetric } from '@daymark/common/numberFormats';
+import { buildSeriesRows } from '../../../components/table/tableRows.js';
+import { translate } from '../../../i18n/index.js';
+
+export const formatCount = (count) => formatMetric('orders', count, { style: 'full' });
+
+/** Returns what a widget's rows are: its dimension, or else the day or month. */
+export const getRowsTitle = ({ dimension }, period) =>
+  dimension ?? translate(`figures.table.${getGranularity(period)}`);
+
+export const getWidgetTitle = (widget, period) =>
+  translate('scenarios.widget.title', {
+    metric: translate(`metrics.name.${widget.metric}`),
+    dimension: toInlineName(getRowsTitle(widget, period)),
+  });
+
+/** Returns a table row per dimension value of `widget`, or per date if it has no dimension. */
+export function buildWidgetRows({ dimension, data }, period) {
+  if (!dimension) return buildSeriesRows(data, { period, granularity: getGranularity(period) });
+  return data.rows.map((row) => ({
+    ...row,
+    key: `${row.kind}:${row.label}`,
+    label: row.kind === 'value' ? row.label : translate(`scenarios.widget.kinds.${row.kind}`),
+  }));
+}
+
+/** Returns the texts that explain why the rows of `widget` are incomplete or do not add up. */
+export function listWidgetNotes({ metric, dimension, data }) {
+  if (!dimension) return [];
+  const { rows, total, omittedCount, hasSharedOrders, isDimensionPartial } = data;
+  const ranking = translate(`metrics.inSentence.${metric === 'orders' ? 'orders' : 'sales'}`);
+  const notes = [];
+  const addNote = (key, values) => notes.push(translate(`scenarios.widget.${key}`, values));
+  if (rows.some((row) => row.kind === 'other')) {
+    addNote('other', { ranking, count: formatCount(omittedCount) });
+  } else if (omittedCount > 0) {
+    addNote('omitted', { ranking, shownCount: rows.length, count: formatCount(rows.length + omittedCount) });
+  }
+  if (hasSharedOrders) {
+    addNote(`sharedOrders.${metric}`, { dimension: toInlineName(dimension), total: formatCount(total.value) });
+  }
+  if (isDimensionPartial) addNote('partial', { dimension });
+  return notes;
+}
