@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import { useContext, useEffect, useLayoutEffect } from 'react';
-import { Animated, BackHandler, KeyboardAvoidingView, Platform, Pressable, ScrollView, View } from 'react-native';
+import { useContext, useLayoutEffect } from 'react';
+import { Animated, KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { translate } from '../i18n/index.js';
 import { useStyles } from '../theme/ThemeProvider.js';
@@ -8,20 +8,14 @@ import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
 import { OverlayContext } from './overlayContext.js';
 import { useAnimatedProgress } from './useAnimatedProgress.js';
+import { useHardwareBack } from './useHardwareBack.js';
 
 function SheetLayer({ title, onClose, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const translateY = useAnimatedProgress(0, 48);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useHardwareBack(onClose);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.layer, { paddingTop: insets.top }]}>

@@ -1,11 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useUnreadCount } from '../screens/reports/hooks/useUnreadCount.js';
 import { TabStack } from './stacks.js';
 import { TabBar } from './TabBar.js';
 
 const Tabs = createBottomTabNavigator();
 
 export function MainTabs() {
-  const unreadCounts = {};
+  const unreadCounts = { ReportsTab: useUnreadCount() };
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

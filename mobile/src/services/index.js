@@ -6,7 +6,7 @@ import * as Network from 'expo-network';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import * as TaskManager from 'expo-task-manager';
-import { AppState, Platform } from 'react-native';
+import { AppState, Platform, Share } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import { appearance } from './appearance.js';
@@ -15,6 +15,7 @@ import { createKeychain } from './keychain.js';
 import { createLinkService } from './linkService.js';
 import { createNetwork } from './network.js';
 import { createPushService } from './push/createPushService.js';
+import { createShareService } from './shareService.js';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const keychain = createKeychain(SecureStore);
@@ -43,5 +44,6 @@ export const services = {
     storage: AsyncStorage,
     taskManager: TaskManager,
   }),
+  share: createShareService({ shareModule: Share, platform: Platform.OS }),
   WebView,
 };

@@ -62,6 +62,7 @@ export const ChartPlot = memo(function ChartDrawing({ chartLines, ticks, scales,
     thickness: 1,
     color: ticks[0] < 0 && ticks.includes(0) ? colors.chartPrior : colors.border,
   };
+  const dataSet = [baselineDataSet, ...strokedLines.map((line) => buildDataSet(line, scales))];
   return (
     <View style={styles.plot}>
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
@@ -85,7 +86,9 @@ export const ChartPlot = memo(function ChartDrawing({ chartLines, ticks, scales,
         )}
       </Svg>
       <LineChart
-        dataSet={[baselineDataSet, ...strokedLines.map((line) => buildDataSet(line, scales))]}
+        // gifted-charts does not recompute its paths when only `dataSet` changes.
+        key={JSON.stringify(dataSet)}
+        dataSet={dataSet}
         width={width}
         height={height}
         maxValue={height}

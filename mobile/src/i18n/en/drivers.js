@@ -1,0 +1,54 @@
+export const drivers = {
+  title: 'Why it changed',
+  secondaryTitle: 'What moved %{metric}',
+  againstTrend: 'Against the trend',
+  breakdown: 'Breakdown by %{dimension}',
+  notACause: 'Where the change landed, not what caused it.',
+  basis: {
+    change: 'Share of the %{amount} change in %{metric}',
+    points: 'Share of the change in %{metric} (%{amount})',
+    movement: 'Share of all movement in %{metric}, since rises and falls largely cancel out (net %{amount})',
+  },
+  sharedOrders: 'An order with items in several segments is shared among them.',
+  hint: 'Tap a row to see it day by day.',
+  verdicts: {
+    againstTrend: {
+      title: 'The rest of the business made the change',
+      message: 'What stood out moved the opposite way to the total.',
+    },
+    broadBased: {
+      title: 'A broad-based change',
+      message: 'It was spread across the business, with no segment standing out.',
+    },
+    normalVariation: {
+      title: 'No clear driver',
+      message: 'Differences between segments are within normal variation.',
+    },
+    insufficientData: {
+      title: 'Too little data to name a driver',
+      message: 'No segment has enough orders or history to stand out with confidence.',
+    },
+    noDimensions: {
+      title: 'No segments to compare',
+      message: 'This workspace’s data isn’t split by region, category or the like. Your administrator can add that.',
+    },
+  },
+  takeaway: {
+    leader: 'Led by %{name}',
+    standout: '%{name} stood out',
+    againstTrend: '%{name} went against the trend',
+    offset: 'Rises and falls offset',
+  },
+  row: {
+    outside: '%{name} outside %{excluded}',
+    excludedSeparator: ' and ',
+    subject: '%{metric} · %{dimension}',
+    move: '%{prior} to %{current}',
+    moveWithChange: '%{move} (%{change})',
+    ownRatio: '%{metric} %{move}',
+    appeared: '%{metric} %{value}, with no sales before',
+    vanished: '%{metric} %{value} before, no sales now',
+    weight: { marginPct: 'Share of sales %{move}', aov: 'Share of orders %{move}' },
+    chartLabel: '%{metric} by day for %{name}',
+  },
+};

@@ -1,0 +1,32 @@
+import { QueryState } from '../../components/QueryState.js';
+import { Screen } from '../../components/Screen.js';
+import { translate } from '../../i18n/index.js';
+import { ReportContent } from './components/ReportContent.js';
+import { ReportNotAvailable, ReportSkeleton } from './components/ReportPlaceholders.js';
+import { ShareButton } from './components/ShareButton.js';
+import { useReport } from './hooks/useReport.js';
+
+export function ReportDetailScreen({ navigation, route }) {
+  const { reportId } = route.params;
+  const query = useReport(reportId);
+  const report = query.data;
+  const showReports = () => navigation.navigate('ReportsTab', { screen: 'ReportList', pop: true });
+  return (
+    <Screen
+      // A link can replace the report of an open screen, which must then start at the top.
+      key={reportId}
+      title={translate(`reports.name.${report?.period ?? 'unknown'}`)}
+      action={report && <ShareButton report={report} />}
+      query={query}
+      onBack={navigation.goBack}
+    >
+      <QueryState
+        query={query}
+        skeleton={<ReportSkeleton />}
+        notFound={<ReportNotAvailable onShowReports={showReports} />}
+      >
+        {() => <ReportContent report={report} />}
+      </QueryState>
+    </Screen>
+  );
+}

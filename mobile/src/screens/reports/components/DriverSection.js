@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText.js';
+import { Card } from '../../../components/Card.js';
+import { Divider } from '../../../components/Divider.js';
+import { translate } from '../../../i18n/index.js';
+import { joinSentences } from '../texts/figureTexts.js';
+import { DriverRow } from './DriverRow.js';
+import { NoteRow } from './NoteRow.js';
+import { SplitTiles } from './SplitTiles.js';
+
+/** One of the `sections` of `describeReport`: the notes that explain a metric's change, then its list. */
+export function DriverSection({ section: { title, notes, list, split, hasSharedOrders }, currency }) {
+  // A list with nothing above it is captioned in the card's header.
+  const hasOwnHeader = list !== null && (notes.length > 0 || list.heading !== null);
+  return (
+    <Card
+      role="region"
+      aria-label={title}
+      title={title}
+      subtitle={split?.title ?? (hasOwnHeader ? null : list?.caption)}
+    >
+      <View style={styles.content}>
+        {split && <SplitTiles parts={split.parts} />}
+        {notes.map((note) => (
+          <NoteRow key={note.kind} note={note} />
+        ))}
+        {list && notes.length > 0 && <Divider />}
+        {hasOwnHeader && (
+          <View style={styles.listHeader}>
+            {list.heading ? (
+              <AppText variant="overline" color="textBody" headingLevel={3}>
+                {list.heading}
+              </AppText>
+            ) : null}
+            <AppText variant="caption">{list.caption}</AppText>
+          </View>
+        )}
+        {list?.rows.map((row, index) => (
+          <DriverRow key={`${index}:${row.name}`} row={row} currency={currency} />
+        ))}
+        {list && (
+          <AppText variant="footnote">
+            {joinSentences(hasSharedOrders && translate('drivers.sharedOrders'), translate('drivers.hint'))}
+          </AppText>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 16 },
+  listHeader: { gap: 4 },
+});

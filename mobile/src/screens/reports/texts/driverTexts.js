@@ -1,0 +1,84 @@
+import { toInlineName } from '@daymark/common/inlineName';
+import { formatMetric, formatSharePct } from '@daymark/common/numberFormats';
+import { translate } from '../../../i18n/index.js';
+import { describeAmount, formatMove, formatMoveWithChange } from './figureTexts.js';
+import { roundShares } from './roundShares.js';
+
+/** Returns the segment of `row`, with the earlier rows that it leaves out: "Footwear outside West, Online". */
+function getDriverName({ value, excludedValues }) {
+  if (excludedValues.length === 0) return value;
+  const excluded = excludedValues.join(translate('drivers.row.excludedSeparator'));
+  return translate('drivers.row.outside', { name: value, excluded });
+}
+
+function describeOwnRatio({ metric, priorValue, currentValue: value }, currency) {
+  const name = translate(`metrics.shortName.${metric}`);
+  if (priorValue !== null && value !== null) {
+    return translate('drivers.row.ownRatio', {
+      metric: name,
+      move: formatMove(metric, { priorValue, value }, currency),
+    });
+  }
+  const values = { metric: name, value: formatMetric(metric, value ?? priorValue, { currency }) };
+  return translate(value === null ? 'drivers.row.vanished' : 'drivers.row.appeared', values);
+}
+
+/** Returns `[{ text, effect }]`: the segment's own move or, for a ratio, its rate and mix moves with their effects. */
+function listDetails(row, currency) {
+  const { metric, priorValue, currentValue: value, deltaPct, ratioSplit } = row;
+  if (!ratioSplit) return [{ text: formatMoveWithChange(metric, { priorValue, value, deltaPct }, currency) }];
+  // A weight is a percentage, so it is formatted as a margin is.
+  const move = formatMove('marginPct', { priorValue: ratioSplit.priorWeightPct, value: ratioSplit.weightPct });
+  const hasBothPeriods = priorValue !== null && value !== null;
+  const formatEffect = (amount) => (hasBothPeriods ? describeAmount(metric, amount, currency).text : undefined);
+  return [
+    { text: describeOwnRatio(row, currency), effect: formatEffect(ratioSplit.rateEffect) },
+    { text: translate(`drivers.row.weight.${metric}`, { move }), effect: formatEffect(ratioSplit.mixEffect) },
+  ];
+}
+
+/** Returns each row's bar as `{ zero, length }`, in fractions of a track that spans all amounts. `length` is signed. */
+function layOutBars(rows) {
+  const amounts = rows.map(({ contributionAmount }) => contributionAmount);
+  const min = Math.min(0, ...amounts);
+  const span = Math.max(0, ...amounts) - min || 1;
+  return amounts.map((amount) => ({ zero: -min / span, length: amount / span }));
+}
+
+function getListHeading({ verdict }, [firstRow]) {
+  if (verdict === 'againstTrend') return translate('drivers.againstTrend');
+  if (firstRow.kind !== 'breakdown') return null;
+  return translate('drivers.breakdown', { dimension: toInlineName(firstRow.dimension) });
+}
+
+function getListCaption({ metric, changeAmount, shareBasis }, [firstRow], currency) {
+  const basis = shareBasis === 'change' && metric === 'marginPct' ? 'points' : shareBasis;
+  const caption = translate(`drivers.basis.${basis}`, {
+    metric: translate(`metrics.inSentence.${metric}`),
+    amount: describeAmount(metric, changeAmount, currency).text,
+  });
+  return firstRow.kind === 'breakdown' ? `${caption}. ${translate('drivers.notACause')}` : caption;
+}
+
+/** Returns `{ heading, caption, rows }` for the list of `explanation` in `report`, or null if it has no rows. */
+export function describeDriverList(report, explanation, currency) {
+  const rows = report.drivers.filter(({ metric }) => metric === explanation.metric);
+  if (rows.length === 0) return null;
+  const metricName = translate(`metrics.shortName.${explanation.metric}`);
+  const [shares, bars] = [roundShares(rows, explanation.shareBasis), layOutBars(rows)];
+  return {
+    heading: getListHeading(explanation, rows),
+    caption: getListCaption(explanation, rows, currency),
+    rows: rows.map((row, index) => ({
+      ...row,
+      name: getDriverName(row),
+      subject: row.dimension
+        ? translate('drivers.row.subject', { metric: metricName, dimension: row.dimension })
+        : metricName,
+      share: formatSharePct(shares[index]),
+      amount: describeAmount(row.metric, row.contributionAmount, currency),
+      details: listDetails(row, currency),
+      bar: bars[index],
+    })),
+  };
+}

@@ -1,0 +1,26 @@
+import { describeChange, formatMetric, formatMetricChange } from '@daymark/common/numberFormats';
+import { translate } from '../../../i18n/index.js';
+
+/** Returns `{ text, direction }` for a change of `amount` in `metric`. `direction` is `flat` if `text` rounds to 0. */
+export function describeAmount(metric, amount, currency) {
+  const text = formatMetricChange(metric, amount, { currency });
+  if (!/[1-9]/.test(text)) return { text, direction: 'flat' };
+  return { text, direction: amount > 0 ? 'up' : 'down' };
+}
+
+/** Returns "$21.0K to $39.9K". Values that abbreviate to the same text are written in full. */
+export function formatMove(metric, { priorValue, value }, currency) {
+  const formatPair = (style) => [priorValue, value].map((figure) => formatMetric(metric, figure, { currency, style }));
+  const shortTexts = formatPair('short');
+  const [prior, current] = shortTexts[0] === shortTexts[1] ? formatPair('full') : shortTexts;
+  return translate('drivers.row.move', { prior, current });
+}
+
+/** Returns "$21.0K to $39.9K (+90%)". */
+export function formatMoveWithChange(metric, comparison, currency) {
+  const move = formatMove(metric, comparison, currency);
+  const change = describeChange(comparison);
+  return change ? translate('drivers.row.moveWithChange', { move, change: change.text }) : move;
+}
+
+export const joinSentences = (...sentences) => sentences.filter(Boolean).join(' ');

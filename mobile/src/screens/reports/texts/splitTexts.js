@@ -1,0 +1,37 @@
+import { toInlineName } from '@daymark/common/inlineName';
+import { translate } from '../../../i18n/index.js';
+import { describeAmount, formatMove } from './figureTexts.js';
+
+// A split is `{ title, subtitle, parts }`, where the amounts of the two `{ label, amount, detail }` parts total a change.
+
+const DIRECTIONS_BY_SIGN = { 1: 'up', 0: 'flat', '-1': 'down' };
+
+const getDirection = ({ value, priorValue }) => DIRECTIONS_BY_SIGN[Math.sign(value - priorValue)];
+
+export function describeSalesSplit({ kpis, context: { salesSplit } }, currency) {
+  if (!salesSplit) return null;
+  const describePart = (metric, effect) => ({
+    label: translate(`reportContext.salesSplit.${metric}.${getDirection(kpis[metric])}`),
+    amount: describeAmount('sales', effect, currency),
+    detail: formatMove(metric, kpis[metric], currency),
+  });
+  return {
+    title: translate(`reportContext.salesSplit.title.${getDirection(kpis.sales) === 'down' ? 'down' : 'up'}`),
+    subtitle: translate('reportContext.salesSplit.subtitle'),
+    parts: [describePart('orders', salesSplit.orderCountEffect), describePart('aov', salesSplit.orderSizeEffect)],
+  };
+}
+
+export function describeMarginSplit({ context: { marginSplit } }) {
+  if (!marginSplit) return null;
+  const describePart = (name, effect) => ({
+    label: translate(`reportContext.marginSplit.${name}`),
+    amount: describeAmount('marginPct', effect),
+    detail: translate(`reportContext.marginSplit.${name}Detail`, { dimension: toInlineName(marginSplit.dimension) }),
+  });
+  return {
+    title: translate('reportContext.marginSplit.title'),
+    subtitle: translate('reportContext.marginSplit.subtitle'),
+    parts: [describePart('mix', marginSplit.mixEffect), describePart('rate', marginSplit.rateEffect)],
+  };
+}
