@@ -14,6 +14,8 @@ const negateTotals = (totals) => ({
   orders: -totals.orders,
 });
 
+const hasUnrecordedRows = (segments) => segments.some((segment) => segment.kind === 'unrecorded');
+
 const sumOrders = (segments, field) => segments.reduce((sum, segment) => sum + segment[field].orders, 0);
 
 /** Returns whether `metric` counts an order of the period `field` in more than one of `segments`. */
@@ -24,8 +26,9 @@ function countsOrdersTwice({ metric, figures, segments }, field) {
 
 /** Returns the segments that get their own row. Ratios rank by sales, so that a tiny segment cannot lead a chart. */
 export function selectSegments({ type, metric, segments }) {
-  if (type === 'table') return segments;
   const currentSegments = segments.filter((segment) => segment.hasCurrentRows);
+  // A value that only the prior period has is listed for its change, which a partial dimension does not have.
+  if (type === 'table') return hasUnrecordedRows(segments) ? currentSegments : segments;
   if (currentSegments.length <= ROW_LIMITS[type]) return currentSegments;
   return currentSegments
     .map((segment) => ({ segment, size: Math.abs(segment.totals[metric === 'orders' ? 'orders' : 'sales']) }))
@@ -64,7 +67,7 @@ const compareByValue = (left, right) => (right.value ?? -Number.MAX_VALUE) - (le
  */
 export function buildBreakdown(input) {
   const { type, metric, figures, segments } = input;
-  const isDimensionPartial = segments.some((segment) => segment.kind === 'unrecorded');
+  const isDimensionPartial = hasUnrecordedRows(segments);
   const buildRow = (segment) => ({
     kind: segment.kind,
     label: segment.label,
