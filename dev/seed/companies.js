@@ -10,7 +10,7 @@ export const COMPANIES = [
       platformUrl: 'https://bi.ridgeway.example',
     },
     randomSeed: 1,
-    ordersPerDay: 250,
+    ordersPerDay: 200,
     annualGrowth: 0.11,
     // Sunday first.
     weekdayFactors: [1.1, 0.84, 0.86, 0.9, 0.96, 1.08, 1.26],
@@ -29,8 +29,8 @@ export const COMPANIES = [
       Accessories: { frequency: 21, price: 22, costRatio: 0.48 },
     },
     events: [
-      { weekOffset: 0, segment: { Region: 'West', Channel: 'Online' }, volumeFactor: 1.95 },
-      { weekOffset: 0, segment: { Category: 'Camping' }, volumeFactor: 1.45 },
+      { weekOffset: 0, segment: { Region: 'West', Channel: 'Online' }, volumeFactor: 2.1 },
+      { weekOffset: 0, segment: { Category: 'Camping' }, volumeFactor: 1.55 },
       { weekOffset: 0, segment: { Category: 'Cycling' }, volumeFactor: 0.5 },
       { weekOffset: 4, segment: { Category: 'Footwear' }, costFactor: 1.3 },
       { weekOffset: 12, segment: { Channel: 'Marketplace' }, volumeFactor: 0 },
@@ -45,7 +45,7 @@ export const COMPANIES = [
       timeZone: 'Europe/Berlin',
     },
     randomSeed: 2,
-    ordersPerDay: 110,
+    ordersPerDay: 80,
     annualGrowth: 0.06,
     weekdayFactors: [0, 1.55, 1.45, 1.4, 1.4, 1.2, 0],
     season: { amplitude: 0.12, peakDayOfYear: 340 },
