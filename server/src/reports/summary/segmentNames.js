@@ -1,5 +1,10 @@
+import { hasTag, tokenizeText } from './validator/tokenize.js';
+
 const MAX_NAME_LENGTH = 80;
 const PLAIN_NAME_PATTERN = /^\p{Lu}[\p{L}'’-]*(?: (?:& )?\p{L}[\p{L}'’-]*){0,3}$/u;
+
+/** Returns whether `name` has a word that the summary's vocabulary lacks, which makes it recognizable as a name. */
+const hasOwnWord = (name) => tokenizeText(name.toLowerCase()).some((token) => hasTag(token, 'unknown'));
 
 /**
  * Returns imported text as it appears in a sentence: on one line, and in quotation marks when it could be read as a
@@ -8,7 +13,7 @@ const PLAIN_NAME_PATTERN = /^\p{Lu}[\p{L}'’-]*(?: (?:& )?\p{L}[\p{L}'’-]*){0
 export function formatName(text) {
   const characters = [...text.replace(/[\s\p{Cc}\p{Bidi_Control}]+/gu, ' ').trim()];
   const name = characters.slice(0, MAX_NAME_LENGTH).join('') + (characters.length > MAX_NAME_LENGTH ? '…' : '');
-  return PLAIN_NAME_PATTERN.test(name) && !/^(sales|up)$/i.test(name) ? name : `“${name}”`;
+  return PLAIN_NAME_PATTERN.test(name) && hasOwnWord(name) ? name : `“${name}”`;
 }
 
 /** Returns one name per value of `segment`. A value that is meaningless alone gets its dimension: "Store 2633". */

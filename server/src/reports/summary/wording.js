@@ -14,8 +14,22 @@ export const PERIOD_WORDS = {
   },
 };
 
-const UP_WORDS = { verb: 'rose', participle: 'risen', noun: 'rise', adverb: 'up', effectVerb: 'lifted' };
-const DOWN_WORDS = { verb: 'fell', participle: 'fallen', noun: 'drop', adverb: 'down', effectVerb: 'lowered' };
+const UP_WORDS = {
+  verb: 'rose',
+  slightVerb: 'edged up',
+  participle: 'risen',
+  noun: 'rise',
+  adverb: 'up',
+  effectVerb: 'lifted',
+};
+const DOWN_WORDS = {
+  verb: 'fell',
+  slightVerb: 'slipped',
+  participle: 'fallen',
+  noun: 'drop',
+  adverb: 'down',
+  effectVerb: 'lowered',
+};
 
 export const getDirectionWords = (amount) => (amount > 0 ? UP_WORDS : DOWN_WORDS);
 

@@ -1,4 +1,5 @@
 import { METRICS } from '@daymark/common/metrics';
+import { formatMetric } from '@daymark/common/numberFormats';
 import { PERIOD_WORDS } from '../wording.js';
 import { buildPartialPriorFact, buildTradingDayFacts } from './calendarFacts.js';
 import { buildExplanationFacts } from './explanationFacts.js';
@@ -42,10 +43,10 @@ export function buildFacts(analysis, currency) {
     listMetricFacts(primaryMetric),
     [!analysis.isPriorPartial && buildHistoryFact(analysis, currency), ...otherMetrics.flatMap(listMetricFacts)],
   ];
-  const periodNoun = PERIOD_WORDS[analysis.period].noun;
-  return paragraphs.flatMap((facts, paragraphIndex) =>
-    facts
-      .filter(Boolean)
-      .map((fact) => ({ ...fact, paragraphIndex, implications: [...fact.implications, periodNoun] })),
-  );
+  const currencySymbol = formatMetric('sales', 0, { currency }).slice(0, -1);
+  const completeFact = (fact, paragraphIndex) => {
+    const implications = [...fact.implications, PERIOD_WORDS[analysis.period].noun];
+    return { ...fact, paragraphIndex, currencySymbol, implications };
+  };
+  return paragraphs.flatMap((facts, index) => facts.filter(Boolean).map((fact) => completeFact(fact, index)));
 }

@@ -57,7 +57,8 @@ export function buildTradingDayFacts({ period, context: { tradingDays } }, curre
       priority: PRIORITIES.required,
       text: `${capitalizeText(current)} had ${counts}${describeSalesPerDay(salesPerDay, currency)}.`,
       implications: [
-        `Trading days ${getDirectionWords(count - priorCount).verb}.`,
+        `Trading days ${getDirectionWords(count - priorCount).verb} by ${Math.abs(count - priorCount)}.`,
+        'despite',
         ...listDegreeWords(salesPerDay.deltaPct),
       ],
     });

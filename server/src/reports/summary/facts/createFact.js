@@ -5,7 +5,7 @@ export const PRIORITIES = { required: 0, essential: 1, high: 2, medium: 3, low: 
  * Returns a fact with its defaults.
  * - `id`, `text`: what the model receives. `text` is one sentence that is correct in any position.
  * - `metric`: the metric that `text` is about.
- * - `names`, `excludedNames`, `dimensionNames`: the imported text in `text`, as `formatName` returned it.
+ * - `names`, `excludedNames`, `mixName`: the phrases of `text` that contain imported text.
  * - `factors`: the terms between which `text` splits a change.
  * - `implications`: other true statements, whose claims a rewording of `text` may also make.
  * - `dependencyIds`: facts that a summary must include together with this one.
@@ -13,7 +13,7 @@ export const PRIORITIES = { required: 0, essential: 1, high: 2, medium: 3, low: 
 export const createFact = (fields) => ({
   names: [],
   excludedNames: [],
-  dimensionNames: [],
+  mixName: null,
   factors: [],
   implications: [],
   dependencyIds: [],

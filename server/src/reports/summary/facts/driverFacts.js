@@ -4,30 +4,39 @@ import { capitalizeText, createFormatters, getDirectionWords, isRoundedToZero, M
 import { createFact } from './createFact.js';
 import { listDegreeWords } from './kpiFacts.js';
 
-/** Returns the predicate that relates `row` to the whole change, or null when a share would be meaningless. */
-function describeShare(row, { shareBasis, changeAmount }) {
-  const shareText = formatSharePct(row.contributionPct);
-  if (shareBasis === 'movement' || isRoundedToZero(shareText)) return null;
-  if (row.contributionAmount * changeAmount < 0) return 'went against the trend';
-  const { noun } = getDirectionWords(changeAmount);
-  if (shareText === '100%') return `accounted for the whole ${noun}`;
-  return row.contributionPct > 100
-    ? `more than accounted for the ${noun}`
-    : `accounted for ${shareText} of the ${noun}`;
+/** Returns the sentence that relates the move of `row` to the whole change, where a share of it is meaningful. */
+function describeAdditiveMove({ row, rank, label, explanation: { shareBasis, changeAmount }, currency }) {
+  const { metric, contributionAmount, contributionPct, priorValue, currentValue } = row;
+  const { formatValue, formatAmount } = createFormatters(metric, currency);
+  const { verb, adverb, noun } = getDirectionWords(contributionAmount);
+  const [amountText, shareText] = [formatAmount(contributionAmount), formatSharePct(contributionPct)];
+  const hasZeroValue = priorValue === 0 || currentValue === 0;
+  const figures = `${hasZeroValue ? `from ${formatValue(priorValue)}` : amountText} to ${formatValue(currentValue)}`;
+  const move = `${METRIC_NAMES[metric]} in ${label} ${verb} ${figures}`;
+
+  if (shareBasis === 'movement' || isRoundedToZero(shareText)) return `${capitalizeText(move)}.`;
+  if (contributionAmount * changeAmount < 0) return `Against the trend, ${move}.`;
+  const share = contributionPct < 100 || shareText === '100%' ? `${shareText} of the` : 'more than the whole';
+  if (rank === 0 || hasZeroValue) {
+    return `${label} accounted for ${share} ${noun}, with its ${METRIC_NAMES[metric]} ${adverb} ${figures}.`;
+  }
+  const amount =
+    metric === 'sales' ? `${amountText} in sales` : `${amountText} ${amountText === '1' ? 'order' : 'orders'}`;
+  return `${label} ${contributionAmount > 0 ? 'added' : 'lost'} ${amount}, or ${share} ${noun}.`;
 }
 
-function describeAdditiveDriver({ row, rank, label, share, currency }) {
-  const { formatValue, formatAmount } = createFormatters(row.metric, currency);
-  const { verb, adverb, effectVerb } = getDirectionWords(row.contributionAmount);
-  const metricName = METRIC_NAMES[row.metric];
-  const amountText = formatAmount(row.contributionAmount);
-  const hasZeroValue = row.priorValue === 0 || row.currentValue === 0;
-  const figures = `${hasZeroValue ? `from ${formatValue(row.priorValue)}` : `by ${amountText}`} to ${formatValue(row.currentValue)}`;
-  const move = `${capitalizeText(metricName)} in ${label} ${verb} ${figures}`;
-  const implications = [`${label} ${effectVerb} ${metricName} by ${amountText}.`, ...listDegreeWords(row.deltaPct)];
-  if (share === null) return { text: `${move}.`, implications };
-  if (rank > 0) return { text: `${move}, which ${share}.`, implications };
-  return { text: `${label} ${share}, with its ${metricName} ${adverb} ${figures.replace(/^by /, '')}.`, implications };
+function describeAdditiveDriver(driver) {
+  const { row, label, explanation, currency } = driver;
+  const { verb, effectVerb } = getDirectionWords(row.contributionAmount);
+  const amountText = createFormatters(row.metric, currency).formatAmount(row.contributionAmount);
+  const sharePct = explanation.shareBasis === 'change' ? row.contributionPct : 0;
+  const implications = [
+    `The ${label} segment ${verb} ${amountText}.`,
+    `${label} ${effectVerb} ${METRIC_NAMES[row.metric]} by ${amountText}.`,
+    ...(sharePct > 0 ? [`${label} explains ${sharePct > 50 ? 'most of ' : ''}it.`] : []),
+    ...listDegreeWords(row.deltaPct),
+  ];
+  return { text: describeAdditiveMove(driver), implications };
 }
 
 /** Returns the clause that says whether the segment's own ratio or its weight moved, or '' when neither visibly did. */
@@ -54,7 +63,7 @@ function describeRatioDriver({ row, label, currency }) {
   const { effectVerb } = getDirectionWords(row.contributionAmount);
   return {
     text: `${label} ${effectVerb} overall ${METRIC_NAMES[row.metric]} ${size}${describeRatioCause(row, currency)}.`,
-    implications: ['because'],
+    implications: ['because', 'segment'],
   };
 }
 
@@ -68,7 +77,7 @@ export function buildDriverFact({ rows, row, rank, explanation, currency, ...fie
   const label = names.join(', ') + (excludedNames.length > 0 ? ` outside ${excludedNames.join(' and ')}` : '');
   const description = row.ratioSplit
     ? describeRatioDriver({ row, label, currency })
-    : describeAdditiveDriver({ row, rank, label, share: describeShare(row, explanation), currency });
+    : describeAdditiveDriver({ row, rank, label, explanation, currency });
   const id = `${row.metric}-driver-${rank + 1}`;
   return createFact({ id, metric: row.metric, names, excludedNames, ...description, ...fields });
 }

@@ -2,28 +2,24 @@ import { createFormatters, formatChangeSize, getDirectionWords, isRoundedToZero,
 import { createFact, PRIORITIES } from './createFact.js';
 import { buildDriverFact } from './driverFacts.js';
 
-function describeMissingDriver({ metric, verdict, changeAmount }, { importance, context }) {
+/** Returns null for the `singleOrder` and `noDimensions` verdicts, which the outlier and split facts explain. */
+function describeMissingDriver({ metric, verdict, changeAmount }) {
   const metricName = METRIC_NAMES[metric];
-  if (verdict === 'insufficientData') {
-    return {
-      text: `There is too little data to tell whether any segment drove the change in ${metricName}.`,
-      implications: ['It is unclear.'],
-    };
-  }
-  // A single order that explains the change contradicts both of the remaining verdicts.
-  if (verdict === 'noDimensions' || (context.outlier?.kind === 'order' && context.outlier.metric === metric))
-    return null;
-  if (verdict === 'broadBased' && importance !== 'low') {
-    const { noun } = getDirectionWords(changeAmount);
-    return {
+  const { noun } = getDirectionWords(changeAmount);
+  const descriptions = {
+    broadBased: {
       text: `The ${noun} in ${metricName} was broad-based, with no single segment standing out.`,
-      implications: [`No single segment drove the ${noun}.`],
-    };
-  }
-  return {
-    text: `No segment’s ${metricName} stood out from normal variation.`,
-    implications: ['Every segment was within its normal range.'],
+      implications: ['No segment drove it.'],
+    },
+    normalVariation: {
+      text: `No segment stood out, and the change in ${metricName} is within normal variation.`,
+      implications: ['No segment drove it.'],
+    },
+    insufficientData: {
+      text: `There is too little data to tell whether any segment drove the change in ${metricName}.`,
+    },
   };
+  return descriptions[verdict] ?? null;
 }
 
 function describeBalance({ metric, verdict, shareBasis, changeAmount }, { drivers, kpis }, currency) {
@@ -37,7 +33,10 @@ function describeBalance({ metric, verdict, shareBasis, changeAmount }, { driver
     };
   }
   if (shareBasis !== 'movement') return null;
-  return { text: `Opposite moves in ${metricName} across the business largely offset each other.` };
+  return {
+    text: `Opposite moves in ${metricName} across the business largely offset each other.`,
+    implications: ['segments'],
+  };
 }
 
 /** Returns the facts that say which segments moved the metric of `explanation`, or why none is named. */
@@ -49,7 +48,7 @@ export function buildExplanationFacts(analysis, explanation, currency) {
   const buildFacts = (name, priority, description) =>
     description ? [createFact({ id: `${metric}-${name}`, metric, priority, ...description })] : [];
   if (rows.length === 0) {
-    return isPrimary ? buildFacts('verdict', PRIORITIES.essential, describeMissingDriver(explanation, analysis)) : [];
+    return isPrimary ? buildFacts('verdict', PRIORITIES.essential, describeMissingDriver(explanation)) : [];
   }
 
   // A driver and its caveats depend on each other: neither is understandable alone.
@@ -58,7 +57,10 @@ export function buildExplanationFacts(analysis, explanation, currency) {
     ...buildFacts(
       'shared-orders',
       PRIORITIES.low,
-      hasSharedOrders && { text: 'Orders that span several segments are shared among them.' },
+      hasSharedOrders && {
+        text: 'Orders that span several segments are shared among them.',
+        implications: ['an order'],
+      },
     ),
   ];
   const isOffsetting = shareBasis === 'movement';

@@ -1,5 +1,5 @@
 import { formatDeltaPct } from '@daymark/common/numberFormats';
-import { createFormatters, getLinkingVerb, isRoundedToZero, METRIC_NAMES, PERIOD_WORDS } from '../wording.js';
+import { createFormatters, getDirectionWords, getLinkingVerb, METRIC_NAMES, PERIOD_WORDS } from '../wording.js';
 import { createFact, PRIORITIES } from './createFact.js';
 
 function describeUnusualPrior({ metric, priorValue, typicalValue }, period, currency) {
@@ -11,25 +11,28 @@ function describeUnusualPrior({ metric, priorValue, typicalValue }, period, curr
 
 function describeVariation({ metric, isUnusual, earlierChangeCount, largerChangeCount, largestEarlierChange }, period) {
   const earlierChanges = `the previous ${earlierChangeCount} ${PERIOD_WORDS[period].cadence} changes`;
-  const describeMove = (assessment) => `A move of this size is ${assessment} for ${METRIC_NAMES[metric]}`;
-  if (largerChangeCount > 0) {
-    const evidence = `${largerChangeCount} of ${earlierChanges} ${largerChangeCount === 1 ? 'was' : 'were'} at least as large`;
-    return `${describeMove(isUnusual ? 'unusual' : 'not unusual')}: ${isUnusual ? 'only ' : ''}${evidence}.`;
-  }
   const largestText =
     metric === 'marginPct'
       ? createFormatters(metric).formatAmount(largestEarlierChange)
       : formatDeltaPct(largestEarlierChange, { isSigned: false });
-  const evidence = isRoundedToZero(largestText)
-    ? `${earlierChanges} were all ${largestText}`
-    : `the largest of ${earlierChanges} was ${largestText}`;
-  return `${describeMove(isUnusual ? 'unusual' : 'close to the usual range')}: ${evidence}.`;
+  const evidence =
+    largerChangeCount === 0
+      ? `the largest of ${earlierChanges} was ${largestText}`
+      : `${largerChangeCount} of ${earlierChanges} ${largerChangeCount === 1 ? 'was' : 'were'} at least as large`;
+  return `A move of this size is ${isUnusual ? 'unusual' : 'not unusual'} for ${METRIC_NAMES[metric]}: ${evidence}.`;
 }
 
 /** Returns the fact that says whether the move is unusual. A return to normal takes precedence over its size. */
-export function buildHistoryFact({ period, importance, context: { unusualPrior, variation } }, currency) {
-  const buildFact = (id, { metric }, text) =>
-    createFact({ id, metric, priority: PRIORITIES.essential, dependencyIds: [metric], text });
+export function buildHistoryFact({ period, importance, kpis, context: { unusualPrior, variation } }, currency) {
+  function buildFact(id, { metric }, text) {
+    const implications = [
+      `The ${getDirectionWords(kpis[metric].value - kpis[metric].priorValue).noun}`,
+      'range',
+      'because',
+      'history',
+    ];
+    return createFact({ id, metric, priority: PRIORITIES.essential, dependencyIds: [metric], text, implications });
+  }
   if (unusualPrior)
     return buildFact('unusual-prior', unusualPrior, describeUnusualPrior(unusualPrior, period, currency));
   if (!variation || (importance === 'low' && !variation.isUnusual)) return null;

@@ -46,9 +46,20 @@ function describeKpi(analysis, metric, currency) {
     };
   }
   const [valueText, priorText] = formatPair(kpi.value, kpi.priorValue);
-  const move = [subject, getDirectionWords(kpi.value - kpi.priorValue).verb, size].filter(Boolean).join(' ');
-  const baseline = isPrimary || size === null ? `, from ${priorText} ${periodWords.inPrior}` : '';
-  return { text: `${move} to ${valueText}${baseline}.`, implications: listDegreeWords(kpi.deltaPct) };
+  const { verb, slightVerb, adverb } = getDirectionWords(kpi.value - kpi.priorValue);
+  const implications = listDegreeWords(kpi.deltaPct);
+  if (isPrimary || size === null) {
+    const move = [subject, verb, size].filter(Boolean).join(' ');
+    return { text: `${move} to ${valueText}, from ${priorText} ${periodWords.inPrior}.`, implications };
+  }
+  const shortText = formatValue(kpi.value);
+  const texts = {
+    sales: `Sales came to ${shortText}, ${adverb} ${size}.`,
+    marginPct: `Margin ${implications.includes('slightly') ? slightVerb : verb} ${size} to ${shortText}.`,
+    orders: `The number of orders was ${adverb} ${size}, at ${shortText}.`,
+    aov: `The average order was worth ${shortText}, ${adverb} ${size}.`,
+  };
+  return { text: texts[metric], implications };
 }
 
 function getKpiPriority({ primaryMetric, importance, kpis }, metric) {

@@ -1,44 +1,63 @@
-import { isNewValue } from '@daymark/common/metrics';
+import { computeMetric, isNewValue } from '@daymark/common/metrics';
 import { listSegmentNames } from '../segmentNames.js';
 import {
   createFormatters,
   formatChangeSize,
   formatWeekdayDate,
   getDirectionWords,
+  getLinkingVerb,
   METRIC_NAMES,
   PERIOD_WORDS,
 } from '../wording.js';
 import { createFact, PRIORITIES } from './createFact.js';
 
-function describeSubject({ kind, metric, date, sales, profit, orders, isInPriorPeriod }, { names, period, currency }) {
-  const { formatValue } = createFormatters('sales', currency);
-  const size =
-    metric === 'orders' && kind === 'day'
-      ? `${createFormatters(metric).formatValue(orders)} orders`
-      : formatValue(sales);
-  const result =
-    metric === 'marginPct' ? ` at a ${profit < 0 ? 'loss' : 'profit'} of ${formatValue(Math.abs(profit))}` : '';
-  const time = isInPriorPeriod ? ` ${PERIOD_WORDS[period].inPrior}` : '';
+function describeOrder({ metric, date, sales, profit }, { names, time, currency }) {
+  const { formatValue, formatAmount } = createFormatters('sales', currency);
+  const result = metric === 'marginPct' ? ` at a ${profit < 0 ? 'loss' : 'profit'} of ${formatAmount(profit)}` : '';
   const location = names.length > 0 ? `, in ${names.join(', ')}` : '';
-  return `A single ${kind} of ${size}${result}${time} (${formatWeekdayDate(date)}${location})`;
+  return `A single order of ${formatValue(sales)}${result}${time} (${formatWeekdayDate(date)}${location})`;
 }
 
-function describeRemainingChange(metric, comparison) {
-  const size = formatChangeSize(metric, comparison);
-  if (size === null && !isNewValue(comparison)) return 'been flat';
-  return [getDirectionWords(comparison.value - comparison.priorValue).participle, size].filter(Boolean).join(' ');
+function describeDay({ metric, date, sales, profit, orders }, { time, currency }) {
+  const value = computeMetric(metric, { sales, cost: sales - profit, orders });
+  const valueText = createFormatters(metric, currency).formatValue(value);
+  return `A single day${time} (${formatWeekdayDate(date)}, with ${METRIC_NAMES[metric]} at ${valueText})`;
+}
+
+function describeRemainingChange({ kind, metric, comparisonWithout }) {
+  const size = formatChangeSize(metric, comparisonWithout);
+  const { verb, participle } =
+    size === null && !isNewValue(comparisonWithout)
+      ? { verb: `${getLinkingVerb(metric)} flat`, participle: 'been flat' }
+      : getDirectionWords(comparisonWithout.value - comparisonWithout.priorValue);
+  const move =
+    kind === 'order'
+      ? `without it, ${METRIC_NAMES[metric]} would have ${participle}`
+      : `on the other days, ${METRIC_NAMES[metric]} ${verb}`;
+  return size === null ? move : `${move} ${size}`;
 }
 
 /** Returns the fact about the one order or day that explains a change. */
 export function buildOutlierFact({ period, kpis, context: { outlier } }, currency) {
   if (!outlier) return null;
   const { metric, comparisonWithout } = outlier;
-  if (comparisonWithout.value === null || comparisonWithout.priorValue === null) return null;
   const change = kpis[metric].value - kpis[metric].priorValue;
-  const remainingShare = (comparisonWithout.value - comparisonWithout.priorValue) / change;
-  const extent = remainingShare <= 0 ? '' : `${remainingShare < 0.5 ? 'most' : 'part'} of `;
+  const isWholeChange = (comparisonWithout.value - comparisonWithout.priorValue) * change <= 0;
   const names = listSegmentNames(outlier.segment);
-  const claim = `${describeSubject(outlier, { names, period, currency })} explains ${extent}the ${getDirectionWords(change).noun}`;
-  const text = `${claim}: without it, ${METRIC_NAMES[metric]} would have ${describeRemainingChange(metric, comparisonWithout)}.`;
-  return createFact({ id: 'outlier', metric, priority: PRIORITIES.essential, names, dependencyIds: [metric], text });
+  const time = outlier.isInPriorPeriod ? ` ${PERIOD_WORDS[period].inPrior}` : '';
+  const subject = (outlier.kind === 'order' ? describeOrder : describeDay)(outlier, { names, time, currency });
+  const object = `${isWholeChange ? 'the' : 'most of the'} ${getDirectionWords(change).noun}`;
+  const text = `${subject} explains ${object}: ${describeRemainingChange(outlier)}.`;
+  const implications = ['single', isWholeChange && 'entirely', !outlier.isInPriorPeriod && 'this period'].filter(
+    Boolean,
+  );
+  return createFact({
+    id: 'outlier',
+    metric,
+    priority: PRIORITIES.essential,
+    names,
+    dependencyIds: [metric],
+    text,
+    implications,
+  });
 }

@@ -15,25 +15,24 @@ const MAIN_TERM_RATIO = 2;
 /** `terms` are two `{ factor, phrase, effect }` whose effects add up to the change of `metric`. */
 function describeSplit(metric, terms, currency) {
   const { formatAmount } = createFormatters(metric, currency);
-  const metricName = METRIC_NAMES[metric];
   const [major, minor] = terms.toSorted((first, second) => Math.abs(second.effect) - Math.abs(first.effect));
   const [majorText, minorText] = [formatAmount(major.effect), formatAmount(minor.effect)];
-  const { noun, effectVerb } = getDirectionWords(major.effect);
-  const describeOrigin = (degree) => `The ${noun} in ${metricName} came ${degree}from ${major.phrase}`;
+  const { verb, effectVerb } = getDirectionWords(major.effect);
+  const move = `${capitalizeText(METRIC_NAMES[metric])} ${verb}`;
   if (isRoundedToZero(majorText)) return null;
-  if (isRoundedToZero(minorText))
-    return { text: `${describeOrigin('')}.`, implications: [describeOrigin('entirely ')] };
+  if (isRoundedToZero(minorText)) return { text: `${move} entirely because of ${major.phrase}.` };
 
   const isSameDirection = major.effect * minor.effect > 0;
-  const getVerb = ({ effect }) => (effect > 0 ? 'added' : 'took away');
   if (isSameDirection && Math.abs(major.effect) >= MAIN_TERM_RATIO * Math.abs(minor.effect)) {
-    return { text: `${describeOrigin('mainly ')}, which ${getVerb(major)} ${majorText}.` };
+    return {
+      text: `${move} mainly because of ${major.phrase}, rather than ${minor.phrase.replace(/orders$/, 'ones')}.`,
+    };
   }
-  const minorClause = `${isSameDirection ? 'and' : 'while'} ${minor.phrase} ${getVerb(minor)} ${isSameDirection ? 'another ' : ''}${minorText}`;
-  return {
-    text: `${capitalizeText(major.phrase)} ${effectVerb} ${metricName} by ${majorText}, ${minorClause}.`,
-    implications: isSameDirection ? [`The ${noun} in ${metricName}`, 'because'] : ['because', 'partly offset'],
-  };
+  const majorClause = `${capitalizeText(major.phrase)} ${effectVerb} ${METRIC_NAMES[metric]} by ${majorText}`;
+  const minorClause = `${minor.phrase} ${minor.effect > 0 ? 'added' : 'took away'}`;
+  return isSameDirection
+    ? { text: `${majorClause}, and ${minorClause} another ${minorText}.`, implications: [move, 'because'] }
+    : { text: `${majorClause}, while ${minorClause} ${minorText}.`, implications: [move, 'because', 'partly offset'] };
 }
 
 function buildSplitFact({ kpis }, { metric, terms, currency, ...fields }) {
@@ -47,18 +46,11 @@ function buildSplitFact({ kpis }, { metric, terms, currency, ...fields }) {
 export function buildSalesSplitFact(analysis, currency) {
   const { kpis, context, primaryMetric, importance } = analysis;
   if (!context.salesSplit || importance === 'low') return null;
+  const { orderCountEffect, orderSizeEffect } = context.salesSplit;
   const hasRisen = (metric) => kpis[metric].value > kpis[metric].priorValue;
   const terms = [
-    {
-      factor: 'orders',
-      phrase: hasRisen('orders') ? 'more orders' : 'fewer orders',
-      effect: context.salesSplit.orderCountEffect,
-    },
-    {
-      factor: 'aov',
-      phrase: hasRisen('aov') ? 'larger orders' : 'smaller orders',
-      effect: context.salesSplit.orderSizeEffect,
-    },
+    { factor: 'orders', phrase: hasRisen('orders') ? 'more orders' : 'fewer orders', effect: orderCountEffect },
+    { factor: 'aov', phrase: hasRisen('aov') ? 'larger orders' : 'smaller orders', effect: orderSizeEffect },
   ];
   const priority = primaryMetric === 'marginPct' ? PRIORITIES.low : PRIORITIES.high;
   return buildSplitFact(analysis, { metric: 'sales', terms, currency, priority });
@@ -68,11 +60,12 @@ export function buildSalesSplitFact(analysis, currency) {
 export function buildMarginSplitFact(analysis, currency) {
   const { context, primaryMetric, importance } = analysis;
   if (!context.marginSplit || importance === 'low') return null;
-  const dimensionName = formatName(context.marginSplit.dimension);
+  const { dimension, mixEffect, rateEffect } = context.marginSplit;
+  const mixName = `${formatName(dimension).replace(/\p{Lu}(?=\p{Ll})/gu, (letter) => letter.toLowerCase())} mix`;
   const terms = [
-    { factor: 'mix', phrase: `a shift in the ${dimensionName} mix`, effect: context.marginSplit.mixEffect },
-    { factor: 'rate', phrase: `margin changes within each ${dimensionName}`, effect: context.marginSplit.rateEffect },
+    { factor: 'mix', phrase: `a shift in the ${mixName}`, effect: mixEffect },
+    { factor: 'rate', phrase: `${rateEffect > 0 ? 'higher' : 'lower'} margins within segments`, effect: rateEffect },
   ];
   const priority = primaryMetric === 'marginPct' ? PRIORITIES.high : PRIORITIES.low;
-  return buildSplitFact(analysis, { metric: 'marginPct', terms, currency, priority, dimensionNames: [dimensionName] });
+  return buildSplitFact(analysis, { metric: 'marginPct', terms, currency, priority, mixName });
 }

@@ -1,0 +1,30 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { validateSentence } from '../../src/reports/summary/validator/validateSentence.js';
+import { listCorruptions } from './corruptions.js';
+import { FACT_ENTRIES } from './fixtures/analyses.js';
+
+const FIXTURE_DIRECTORY = new URL('./fixtures/', import.meta.url);
+
+export const REWORDING_FILE_NAMES = readdirSync(FIXTURE_DIRECTORY).filter((name) =>
+  name.startsWith('modelWrittenRewordings'),
+);
+
+/** Returns the `[{ key, text }]` of a fixture file. */
+export const readSentences = (fileName) => JSON.parse(readFileSync(new URL(fileName, FIXTURE_DIRECTORY), 'utf8'));
+
+/** Returns the `[{ key, text }]` corruptions of `kind`, for one fact of each sentence form. */
+export function generateCorruptions(kind) {
+  const entriesByForm = new Map(FACT_ENTRIES.map((entry) => [entry.fact.text.replace(/\d[\d.,]*K?/g, '#'), entry]));
+  return [...entriesByForm.values()].flatMap(({ key, fact }) =>
+    listCorruptions(fact, kind).map((text) => ({ key, text })),
+  );
+}
+
+/** Returns whether the validator accepts `text` for the fact `key`, as the first sentence or the one after it. */
+export function isAccepted({ key, text }) {
+  const {
+    fact,
+    facts: [primaryFact],
+  } = FACT_ENTRIES.find((entry) => entry.key === key);
+  return validateSentence(text, fact, fact === primaryFact ? undefined : primaryFact.metric).length === 0;
+}
