@@ -2,7 +2,7 @@ import { isNewValue, METRICS } from './metrics.js';
 
 export const IMPORTANCE_LEVELS = ['low', 'normal', 'high'];
 export const HIGH_IMPORTANCE_PCT = 10;
-const NORMAL_IMPORTANCE_PCT = 3;
+export const NORMAL_IMPORTANCE_PCT = 3;
 
 function getImportanceRank(comparison) {
   const magnitude = Math.abs(comparison.deltaPct ?? 0);
