@@ -1,4 +1,4 @@
-import { createPool } from './core/database.js';
+import { createPool, isConnectionError } from './core/database.js';
 import { createConfigurationError, OperationError } from './core/errors.js';
 import { assertSchemaIsCurrent } from './services/schemaCheck.js';
 
@@ -31,9 +31,17 @@ async function startApi(context) {
   }
 }
 
-async function loadAndStartWorker(context) {
+// graphile-worker does not await the query that marks a job as completed or failed, so during an outage its rejection
+// would end the process. Losing that mark is harmless: the periodic checks queue unfinished work again.
+async function startGuardedWorker(context) {
+  function handleRejection(error) {
+    if (!isConnectionError(error)) throw error;
+    context.logger.warn({ reason: error.message || error.code }, 'Job result not recorded: database unreachable');
+  }
   const { startWorker } = await import('./workers/startWorker.js');
-  return startWorker(context);
+  const worker = await startWorker(context);
+  process.on('unhandledRejection', handleRejection);
+  return { stop: () => worker.stop().finally(() => process.off('unhandledRejection', handleRejection)) };
 }
 
 /**
@@ -47,7 +55,7 @@ export async function startServer(context, { role = 'all' } = {}) {
   await assertSchemaIsCurrent(context);
   const api = role === 'worker' ? null : await startApi(context);
   try {
-    const worker = role === 'api' ? null : await loadAndStartWorker(context);
+    const worker = role === 'api' ? null : await startGuardedWorker(context);
     return { url: api?.url, stop: () => Promise.all([api?.stop(), worker?.stop()]) };
   } catch (error) {
     await api?.stop();
