@@ -1,5 +1,5 @@
 import { getPeriodRange } from '@daymark/common/periods';
-import { runInTransaction } from '../core/database.js';
+import { isConnectionError, runInTransaction } from '../core/database.js';
 import { createNotFoundError, OperationError } from '../core/errors.js';
 import { analyzeReport } from '../reports/analysis/analyzeReport.js';
 import {
@@ -50,7 +50,9 @@ export async function refreshReport(context, { workspace, reportId, reissue, sig
       if (await publishReport(context, reportKey, { dataVersion, analysis, texts, reissue })) return;
     }
   } catch (error) {
-    await saveReportFailure(context.pool, { ...reportKey, failureMessage: error.message });
+    // An interrupted report stays pending, so that the next check for interrupted reports finishes it.
+    const isInterrupted = signal?.aborted || isConnectionError(error);
+    if (!isInterrupted) await saveReportFailure(context.pool, { ...reportKey, failureMessage: error.message });
     throw error;
   }
 }
