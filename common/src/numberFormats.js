@@ -52,7 +52,8 @@ function formatUnsignedMetric(metric, value, currency, style) {
   if (magnitude >= abbreviationThreshold) return symbol + abbreviateMagnitude(value);
   if (metric === 'orders') return trimZeroDecimals(formatMagnitude(value, magnitude >= 10 ? 0 : decimalCount));
   if (style === 'exact') return symbol + formatMagnitude(value, decimalCount);
-  return symbol + trimZeroDecimals(formatMagnitude(value, magnitude >= 1000 ? 0 : decimalCount));
+  const wholeUnitThreshold = metric === 'sales' && style === 'short' ? 100 : 1000;
+  return symbol + trimZeroDecimals(formatMagnitude(value, magnitude >= wholeUnitThreshold ? 0 : decimalCount));
 }
 
 /**

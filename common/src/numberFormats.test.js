@@ -29,6 +29,7 @@ test.each([
   ['sales', 999_950, 'USD', 'short', '$1.0M'],
   ['sales', 999_949, 'USD', 'short', '$999.9K'],
   ['sales', 999.999, 'USD', 'short', '$1.0K'],
+  ['sales', 315.36, 'USD', 'short', '$315'],
   ['sales', -3200, 'EUR', 'short', '−€3.2K'],
   ['sales', -0.001, 'USD', 'short', '$0'],
   ['sales', 1_234_567_890.125, 'USD', 'exact', '$1,234,567,890.13'],
