@@ -11,6 +11,8 @@ const LINE_WIDTHS = { current: 2.5, named: 2, prior: 1.5 };
 // Below this point spacing, in pixels, lines are drawn thinner so that neighbouring days stay distinct.
 const DENSE_SPACING = 4;
 const MAX_BAR_WIDTH = 36;
+// gifted-charts mounts three label views for each point of the first data set, so one invisible point goes first.
+const LEADING_DATA_SET = { data: [{ value: 0 }], color: 'transparent' };
 
 /**
  * Returns the gifted-charts data set of a line, in pixels. Gaps are transparent segments: every data set is an SVG
@@ -54,20 +56,19 @@ export const ChartPlot = memo(function ChartDrawing({ chartLines, ticks, scales,
     .filter(({ runs }) => runs.length > 0);
   const currentLine = lines.find(({ kind }) => kind === 'current');
   const strokedLines = lines.filter((line) => !hasBars || line !== currentLine).reverse();
-  // gifted-charts mounts a label view for each point of the first data set, so the two-point baseline goes first.
-  const baselinePoint = { value: height - baselineY };
-  const baselineDataSet = {
-    data: [baselinePoint, baselinePoint],
-    spacing: width,
-    thickness: 1,
-    color: ticks[0] < 0 && ticks.includes(0) ? colors.chartPrior : colors.border,
-  };
-  const dataSet = [baselineDataSet, ...strokedLines.map((line) => buildDataSet(line, scales))];
+  const dataSet = [LEADING_DATA_SET, ...strokedLines.map((line) => buildDataSet(line, scales))];
   return (
     <View style={styles.plot}>
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
         {ticks.map((tick) => (
-          <Line key={tick} x1={0} x2={width} y1={scales.getY(tick)} y2={scales.getY(tick)} stroke={colors.border} />
+          <Line
+            key={tick}
+            x1={0}
+            x2={width}
+            y1={scales.getY(tick)}
+            y2={scales.getY(tick)}
+            stroke={tick === 0 && ticks[0] < 0 ? colors.chartPrior : colors.border}
+          />
         ))}
         {currentLine && hasBars && <Bars points={currentLine.runs.flat()} scales={scales} color={colors.accentFill} />}
         {currentLine && !hasBars && (

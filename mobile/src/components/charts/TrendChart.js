@@ -15,7 +15,7 @@ import { useLayoutWidth } from './useLayoutWidth.js';
 import { getAxisTicks } from './valueAxis.js';
 
 const LABEL_HEIGHT = 18;
-const PLOT_INSETS = { insetX: 4, insetY: LABEL_HEIGHT / 2 };
+const PLOT_INSETS = { insetX: 8, insetY: LABEL_HEIGHT / 2 };
 const MIN_TICK_DISTANCE = 36;
 const DATE_LABEL_WIDTH = 56;
 const DATE_LABEL_OFFSETS = { left: 0, center: DATE_LABEL_WIDTH / 2, right: DATE_LABEL_WIDTH };

@@ -26,24 +26,28 @@ export const drivers = {
     },
     insufficientData: {
       title: 'Too little data to name a driver',
-      message: 'No segment has enough orders or history to stand out with confidence.',
+      message: 'There aren’t enough orders or history to tell whether any segment drove the change.',
     },
     noDimensions: {
       title: 'No segments to compare',
       message: 'This workspace’s data isn’t split by region, category or the like. Your administrator can add that.',
     },
   },
-  takeaway: {
-    leader: 'Led by %{name}',
-    standout: '%{name} stood out',
+  reason: {
+    mainDriver: 'Led by %{name}',
+    minorDriver: '%{name} stood out',
     againstTrend: '%{name} went against the trend',
-    offset: 'Rises and falls offset',
+    offset: 'Rises and falls offset each other',
+    orders: { up: 'Mostly from more orders', down: 'Mostly from fewer orders' },
+    aov: { up: 'Mostly from larger orders', down: 'Mostly from smaller orders' },
   },
   row: {
     outside: '%{name} outside %{excluded}',
     excludedSeparator: ' and ',
     subject: '%{metric} · %{dimension}',
+    shareOf: { up: 'of rise', down: 'of fall', movement: 'of moves' },
     move: '%{prior} to %{current}',
+    noMove: '%{current} in both periods',
     moveWithChange: '%{move} (%{change})',
     ownRatio: '%{metric} %{move}',
     appeared: '%{metric} %{value}, with no sales before',

@@ -1,10 +1,11 @@
 export const reportContext = {
-  periodNoun: { '7d': 'week', '30d': '30 days' },
-  periodsNoun: { '7d': 'weeks', '30d': '30-day periods' },
+  periodNoun: { '7d': 'week', '30d': 'month' },
+  periodsNoun: { '7d': 'weeks', '30d': 'months' },
   variation: {
     unusualTitle: 'Larger than usual',
-    usualTitle: 'Not an unusual move',
+    usualTitle: 'Not unusual',
     largest: 'In the %{earlierCount} %{periods} before, %{metric} moved by %{largest} at most.',
+    allLarger: '%{metric} moved at least this much in each of the %{earlierCount} %{periods} before.',
     larger: '%{metric} moved at least this much in %{largerCount} of the %{earlierCount} %{periods} before.',
   },
   unusualPrior: {
@@ -16,7 +17,7 @@ export const reportContext = {
     more: { one: '1 more trading day', other: '%{count} more trading days' },
     fewer: { one: '1 fewer trading day', other: '%{count} fewer trading days' },
     missingTitle: { one: 'A day without sales', other: '%{count} days without sales' },
-    counts: '%{current} against %{prior} in the %{period} before.',
+    counts: '%{current} against %{prior} the %{period} before.',
     perDay: 'Sales per trading day went from %{move}.',
     perDayFlat: 'Sales per trading day did not move.',
     missing: {
@@ -29,8 +30,8 @@ export const reportContext = {
   outlier: {
     title: { order: 'One order of %{amount}', day: 'One unusual day' },
     priorTitle: '%{title} the %{period} before',
-    location: '%{date}, in %{segment}.',
-    date: '%{date}.',
+    location: '%{amount} on %{date} (%{segment}).',
+    date: '%{amount} on %{date}.',
     day: {
       one: '%{date} had sales of %{amount} from 1 order.',
       other: '%{date} had sales of %{amount} from %{orders} orders.',
@@ -38,9 +39,16 @@ export const reportContext = {
     profit: 'It made a profit of %{amount}.',
     loss: 'It made a loss of %{amount}.',
     without: {
-      up: 'Without it, %{metric} would have risen %{change}.',
-      down: 'Without it, %{metric} would have fallen %{change}.',
-      flat: 'Without it, %{metric} would not have moved.',
+      order: {
+        up: 'Without it, %{metric} would have risen %{change}.',
+        down: 'Without it, %{metric} would have fallen %{change}.',
+        flat: 'Without it, %{metric} would not have moved.',
+      },
+      day: {
+        up: 'On the other days, %{metric} rose %{change}.',
+        down: 'On the other days, %{metric} fell %{change}.',
+        flat: 'On the other days, %{metric} did not move.',
+      },
     },
   },
   salesSplit: {

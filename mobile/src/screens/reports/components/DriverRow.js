@@ -37,9 +37,12 @@ export function DriverRow({ row, currency }) {
             <AppText variant="caption">{row.subject}</AppText>
           </View>
           <View style={styles.figures}>
-            <AppText variant="heading" color={color} isNumeric>
-              {row.share}
-            </AppText>
+            <View style={styles.share}>
+              <AppText variant="heading" color={color} isNumeric>
+                {row.share}
+              </AppText>
+              <AppText variant="footnote">{row.shareSuffix}</AppText>
+            </View>
             <SignedFigure amount={amount} variant="caption" color="textSecondary" />
           </View>
         </View>
@@ -83,6 +86,7 @@ const createStyles = ({ radii, isLargeText }) => ({
   figures: isLargeText
     ? { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 }
     : { alignItems: 'flex-end' },
+  share: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
   detail: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
   chart: { padding: 14, borderRadius: radii.control },
 });

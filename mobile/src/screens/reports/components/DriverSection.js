@@ -2,14 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { Card } from '../../../components/Card.js';
 import { Divider } from '../../../components/Divider.js';
-import { translate } from '../../../i18n/index.js';
-import { joinSentences } from '../texts/figureTexts.js';
 import { DriverRow } from './DriverRow.js';
 import { NoteRow } from './NoteRow.js';
 import { SplitTiles } from './SplitTiles.js';
 
 /** One of the `sections` of `describeReport`: the notes that explain a metric's change, then its list. */
-export function DriverSection({ section: { title, notes, list, split, hasSharedOrders }, currency }) {
+export function DriverSection({ section: { title, notes, list, split }, currency }) {
   // A list with nothing above it is captioned in the card's header.
   const hasOwnHeader = list !== null && (notes.length > 0 || list.heading !== null);
   return (
@@ -38,11 +36,7 @@ export function DriverSection({ section: { title, notes, list, split, hasSharedO
         {list?.rows.map((row, index) => (
           <DriverRow key={`${index}:${row.name}`} row={row} currency={currency} />
         ))}
-        {list && (
-          <AppText variant="footnote">
-            {joinSentences(hasSharedOrders && translate('drivers.sharedOrders'), translate('drivers.hint'))}
-          </AppText>
-        )}
+        {list?.footnote ? <AppText variant="footnote">{list.footnote}</AppText> : null}
       </View>
     </Card>
   );

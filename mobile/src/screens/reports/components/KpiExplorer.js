@@ -35,8 +35,9 @@ function KpiTile({ metric, kpi, currency, isSelected, onPress }) {
 
 function formatTotalMove(metric, kpi, currency) {
   if (kpi.value === null || kpi.priorValue === null) return null;
-  const change = describeAmount(metric, kpi.value - kpi.priorValue, currency).text;
-  return translate('drivers.row.moveWithChange', { move: formatMove(metric, kpi, currency), change });
+  const move = formatMove(metric, kpi, currency);
+  const { text, direction } = describeAmount(metric, kpi.value - kpi.priorValue, currency);
+  return direction === 'flat' ? move : translate('drivers.row.moveWithChange', { move, change: text });
 }
 
 /** The four KPI tiles, and the daily chart of the selected one. */

@@ -35,7 +35,7 @@ export function ReportContent({ report }) {
       <SummaryCard summary={report.summary} source={report.summarySource} />
       <KpiExplorer kpis={report.kpis} primaryMetric={report.primaryMetric} currency={currency} />
       {sections.map((section) => (
-        <DriverSection key={section.metric} section={section} currency={currency} />
+        <DriverSection key={section.title} section={section} currency={currency} />
       ))}
       {splits.map(({ title, subtitle, parts }) => (
         <Card key={title} title={title} subtitle={subtitle}>

@@ -3,27 +3,11 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { Badge } from '../../../components/Badge.js';
+import { IconTile } from '../../../components/IconTile.js';
 import { ImportanceBadge } from '../../../components/ImportanceBadge.js';
 import { translate } from '../../../i18n/index.js';
 import { formatPeriod } from '../../../i18n/periodFormats.js';
-import { RADII } from '../../../theme/layout.js';
-import { useTheme } from '../../../theme/ThemeProvider.js';
 import { NOTE_ICONS } from './noteIcons.js';
-
-function Takeaway({ kind, title }) {
-  const { icon: Icon, tone } = NOTE_ICONS[kind];
-  const { foreground, background } = useTheme().tones[tone];
-  return (
-    <View style={[styles.takeaway, { backgroundColor: background }]}>
-      <View>
-        <Icon size={15} color={foreground} />
-      </View>
-      <AppText variant="label" style={[styles.wrappingText, { color: foreground }]}>
-        {title}
-      </AppText>
-    </View>
-  );
-}
 
 /** What moved, and the `takeaways`: why, and whether it is unusual. */
 export function ReportHeadline({ report, takeaways }) {
@@ -46,7 +30,12 @@ export function ReportHeadline({ report, takeaways }) {
       {takeaways.length > 0 && (
         <View style={styles.row}>
           {takeaways.map(({ kind, title }) => (
-            <Takeaway key={kind} kind={kind} title={title} />
+            <View key={kind} style={styles.takeaway}>
+              <IconTile {...NOTE_ICONS[kind]} size={26} />
+              <AppText variant="label" color="textBody" style={styles.wrappingText}>
+                {title}
+              </AppText>
+            </View>
           ))}
         </View>
       )}
@@ -57,14 +46,6 @@ export function ReportHeadline({ report, takeaways }) {
 const styles = StyleSheet.create({
   container: { gap: 10, paddingHorizontal: 2, paddingBottom: 4, paddingTop: 2 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 6 },
-  takeaway: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    maxWidth: '100%',
-    paddingHorizontal: 10,
-    paddingVertical: 6,
-    borderRadius: RADII.control,
-  },
+  takeaway: { flexDirection: 'row', alignItems: 'center', gap: 8, maxWidth: '100%', paddingRight: 6 },
   wrappingText: { flexShrink: 1 },
 });

@@ -7,11 +7,15 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Package from 'lucide-react-native/icons/package';
 import Scale from 'lucide-react-native/icons/scale';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
 /** The `{ icon, tone }` of each kind of note and takeaway. */
 export const NOTE_ICONS = {
-  driver: { icon: Crosshair, tone: 'accent' },
+  mainDriver: { icon: Crosshair, tone: 'accent' },
+  minorDriver: { icon: Crosshair, tone: 'accent' },
+  offset: { icon: ArrowDownUp, tone: 'accent' },
+  split: { icon: ShoppingCart, tone: 'accent' },
   againstTrend: { icon: ArrowDownUp, tone: 'accent' },
   broadBased: { icon: LayoutGrid, tone: 'accent' },
   normalVariation: { icon: Scale, tone: 'neutral' },

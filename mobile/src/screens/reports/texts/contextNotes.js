@@ -22,7 +22,7 @@ export function describeVariation({ period, context: { variation } }) {
   const values = { earlierCount: earlierChangeCount, periods: translateNote(`periodsNoun.${period}`) };
   const message =
     largerChangeCount > 0
-      ? translateNote('variation.larger', {
+      ? translateNote(largerChangeCount === earlierChangeCount ? 'variation.allLarger' : 'variation.larger', {
           ...values,
           metric: translate(`metrics.name.${metric}`),
           largerCount: largerChangeCount,
@@ -97,20 +97,20 @@ function describeOutlierEvent({ kind, date, sales, orders, segment }, currency) 
   return translateNote('outlier.day', { ...values, count: orders, orders: formatMetric('orders', orders) });
 }
 
-function describeChangeWithout({ metric, comparisonWithout: comparison }) {
+function describeChangeWithout({ kind, metric, comparisonWithout: comparison }) {
   if (comparison.deltaPct === null) return null;
   const isMargin = metric === 'marginPct';
   const size = isMargin ? comparison.value - comparison.priorValue : comparison.deltaPct;
-  const { direction, text } = isMargin ? describeAmount(metric, size) : describeChange(comparison);
-  const values = { metric: translate(`metrics.inSentence.${metric}`), change: text.replace(/^[+−]/, '') };
-  return translateNote(`outlier.without.${direction}`, values);
+  const { direction } = isMargin ? describeAmount(metric, size) : describeChange(comparison);
+  const values = { metric: translate(`metrics.inSentence.${metric}`), change: formatChangeSize(metric, size) };
+  return translateNote(`outlier.without.${kind}.${direction}`, values);
 }
 
 export function describeOutlier({ period, context: { outlier } }, currency) {
   if (!outlier) return null;
   const { kind, metric, isInPriorPeriod, sales, profit } = outlier;
-  const formatAmount = (amount) => formatMetric('sales', amount, { currency, style: 'full' });
-  const title = translateNote(`outlier.title.${kind}`, { amount: formatAmount(sales) });
+  const title = translateNote(`outlier.title.${kind}`, { amount: formatMetric('sales', sales, { currency }) });
+  const profitValues = { amount: formatMetric('sales', Math.abs(profit), { currency, style: 'full' }) };
   return {
     kind,
     title: isInPriorPeriod
@@ -118,8 +118,7 @@ export function describeOutlier({ period, context: { outlier } }, currency) {
       : title,
     message: joinSentences(
       describeOutlierEvent(outlier, currency),
-      metric === 'marginPct' &&
-        translateNote(profit < 0 ? 'outlier.loss' : 'outlier.profit', { amount: formatAmount(Math.abs(profit)) }),
+      metric === 'marginPct' && translateNote(profit < 0 ? 'outlier.loss' : 'outlier.profit', profitValues),
       describeChangeWithout(outlier),
     ),
   };

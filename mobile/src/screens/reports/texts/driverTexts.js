@@ -1,14 +1,27 @@
 import { toInlineName } from '@daymark/common/inlineName';
 import { formatMetric, formatSharePct } from '@daymark/common/numberFormats';
 import { translate } from '../../../i18n/index.js';
-import { describeAmount, formatMove, formatMoveWithChange } from './figureTexts.js';
+import { describeAmount, formatMove, formatMoveWithChange, joinSentences } from './figureTexts.js';
 import { roundShares } from './roundShares.js';
 
-/** Returns the segment of `row`, with the earlier rows that it leaves out: "Footwear outside West, Online". */
-function getDriverName({ value, excludedValues }) {
+const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Returns the segment of `row`, with the `earlierRows` that it leaves out: "Footwear outside West, Online". */
+function getDriverName({ value, segment, excludedValues }, earlierRows) {
   if (excludedValues.length === 0) return value;
-  const excluded = excludedValues.join(translate('drivers.row.excludedSeparator'));
-  return translate('drivers.row.outside', { name: value, excluded });
+  // A value that both segments have is named once: "West outside Online".
+  const excludedNames = earlierRows
+    .filter((row) => excludedValues.includes(row.value))
+    .map((row) =>
+      Object.keys(row.segment)
+        .filter((name) => !Object.hasOwn(segment, name))
+        .map((name) => row.segment[name])
+        .join(', '),
+    );
+  return translate('drivers.row.outside', {
+    name: value,
+    excluded: excludedNames.join(translate('drivers.row.excludedSeparator')),
+  });
 }
 
 function describeOwnRatio({ metric, priorValue, currentValue: value }, currency) {
@@ -45,6 +58,12 @@ function layOutBars(rows) {
   return amounts.map((amount) => ({ zero: -min / span, length: amount / span }));
 }
 
+// Without this suffix, the negative share of a segment that rose against a fall would read as a fall of its own.
+function getShareSuffix({ shareBasis, changeAmount }) {
+  if (shareBasis === 'movement') return translate('drivers.row.shareOf.movement');
+  return translate(`drivers.row.shareOf.${changeAmount > 0 ? 'up' : 'down'}`);
+}
+
 function getListHeading({ verdict }, [firstRow]) {
   if (verdict === 'againstTrend') return translate('drivers.againstTrend');
   if (firstRow.kind !== 'breakdown') return null;
@@ -60,7 +79,7 @@ function getListCaption({ metric, changeAmount, shareBasis }, [firstRow], curren
   return firstRow.kind === 'breakdown' ? `${caption}. ${translate('drivers.notACause')}` : caption;
 }
 
-/** Returns `{ heading, caption, rows }` for the list of `explanation` in `report`, or null if it has no rows. */
+/** Returns `{ heading, caption, footnote, rows }` for the list of `explanation` in `report`, or null if it has no rows. */
 export function describeDriverList(report, explanation, currency) {
   const rows = report.drivers.filter(({ metric }) => metric === explanation.metric);
   if (rows.length === 0) return null;
@@ -69,13 +88,18 @@ export function describeDriverList(report, explanation, currency) {
   return {
     heading: getListHeading(explanation, rows),
     caption: getListCaption(explanation, rows, currency),
+    footnote: joinSentences(
+      explanation.hasSharedOrders && translate('drivers.sharedOrders'),
+      explanation.metric === report.primaryMetric && translate('drivers.hint'),
+    ),
     rows: rows.map((row, index) => ({
       ...row,
-      name: getDriverName(row),
+      name: getDriverName(row, rows.slice(0, index)),
       subject: row.dimension
-        ? translate('drivers.row.subject', { metric: metricName, dimension: row.dimension })
+        ? translate('drivers.row.subject', { metric: metricName, dimension: capitalizeText(row.dimension) })
         : metricName,
       share: formatSharePct(shares[index]),
+      shareSuffix: getShareSuffix(explanation),
       amount: describeAmount(row.metric, row.contributionAmount, currency),
       details: listDetails(row, currency),
       bar: bars[index],

@@ -13,14 +13,16 @@ export function formatMove(metric, { priorValue, value }, currency) {
   const formatPair = (style) => [priorValue, value].map((figure) => formatMetric(metric, figure, { currency, style }));
   const shortTexts = formatPair('short');
   const [prior, current] = shortTexts[0] === shortTexts[1] ? formatPair('full') : shortTexts;
-  return translate('drivers.row.move', { prior, current });
+  return translate(prior === current ? 'drivers.row.noMove' : 'drivers.row.move', { prior, current });
 }
 
 /** Returns "$21.0K to $39.9K (+90%)". */
 export function formatMoveWithChange(metric, comparison, currency) {
   const move = formatMove(metric, comparison, currency);
   const change = describeChange(comparison);
-  return change ? translate('drivers.row.moveWithChange', { move, change: change.text }) : move;
+  return change && change.direction !== 'flat'
+    ? translate('drivers.row.moveWithChange', { move, change: change.text })
+    : move;
 }
 
 export const joinSentences = (...sentences) => sentences.filter(Boolean).join(' ');

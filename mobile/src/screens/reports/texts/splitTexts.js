@@ -4,6 +4,8 @@ import { describeAmount, formatMove } from './figureTexts.js';
 
 // A split is `{ title, subtitle, parts }`, where the amounts of the two `{ label, amount, detail }` parts total a change.
 
+// In points. In a report that is not about margin, smaller effects are noise.
+const MIN_MARGIN_EFFECT = 0.5;
 const DIRECTIONS_BY_SIGN = { 1: 'up', 0: 'flat', '-1': 'down' };
 
 const getDirection = ({ value, priorValue }) => DIRECTIONS_BY_SIGN[Math.sign(value - priorValue)];
@@ -22,8 +24,10 @@ export function describeSalesSplit({ kpis, context: { salesSplit } }, currency) 
   };
 }
 
-export function describeMarginSplit({ context: { marginSplit } }) {
+export function describeMarginSplit({ explanations, context: { marginSplit } }) {
   if (!marginSplit) return null;
+  const isMaterial = Math.max(Math.abs(marginSplit.mixEffect), Math.abs(marginSplit.rateEffect)) >= MIN_MARGIN_EFFECT;
+  if (!isMaterial && !explanations.some(({ metric }) => metric === 'marginPct')) return null;
   const describePart = (name, effect) => ({
     label: translate(`reportContext.marginSplit.${name}`),
     amount: describeAmount('marginPct', effect),
