@@ -16,7 +16,7 @@ export function TableColumns({ label, value, change, style, ...viewProps }) {
 }
 
 const createStyles = ({ fontScale }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', columnGap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', columnGap: 6 },
   label: { flexGrow: 1, flexShrink: 1, flexBasis: 84 * fontScale },
   figures: {
     flexShrink: 1,
@@ -24,8 +24,7 @@ const createStyles = ({ fontScale }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: 6,
     marginLeft: 'auto',
   },
-  change: { minWidth: 30 + 54 * fontScale, alignItems: 'flex-end' },
+  change: { minWidth: 36 + 56 * fontScale, paddingLeft: 5, alignItems: 'flex-end' },
 });

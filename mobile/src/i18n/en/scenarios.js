@@ -22,7 +22,11 @@ export const scenarios = {
     failed: 'Couldn’t change your favorites. Try again.',
   },
   widget: {
-    title: '%{metric} by %{dimension}',
+    titles: {
+      byDimension: '%{metric} by %{dimension}',
+      trend: '%{metric} trend',
+      trendByDimension: '%{metric} trend by %{dimension}',
+    },
     failed: 'This part can’t be shown',
     dimensionGone:
       '“%{dimension}” is no longer in your company’s data. Ask your administrator to update this scenario.',
@@ -30,8 +34,8 @@ export const scenarios = {
     showAll: 'Show all %{count}',
     searchRows: 'Search this table',
     noRowMatches: 'No rows match',
-    other: '“Other” combines the %{count} with the lowest %{ranking}.',
-    omitted: 'Showing the %{shownCount} of %{count} with the highest %{ranking}.',
+    other: '“Other” combines the %{count} smallest by %{ranking}.',
+    omitted: 'Showing the %{shownCount} largest of %{count}, by %{ranking}.',
     sharedOrders: {
       orders: 'An order can count in more than one %{dimension}, so these add up to more than the total of %{total}.',
       aov: 'An order can count in more than one %{dimension}. Each figure covers only its own part of the order.',

@@ -3,16 +3,15 @@ import { formatMetric } from '@daymark/common/numberFormats';
 import { StyleSheet, View } from 'react-native';
 import { useLayoutWidth } from '../../../components/charts/useLayoutWidth.js';
 import { Shimmer } from '../../../components/Shimmer.js';
+import { estimateFigureWidth } from '../../../theme/figureWidth.js';
 import { CARD_GAP } from '../../../theme/layout.js';
 import { useTheme } from '../../../theme/ThemeProvider.js';
-import { TEXT_VARIANTS } from '../../../theme/typography.js';
 import { KpiCard } from './KpiCard.js';
 
 const CARD_HEIGHT = 114;
 const CARD_INSETS = 30;
 // The width that a metric's name and its badge need side by side, at the default text size.
 const HEADER_WIDTH = 140;
-const CHARACTER_WIDTH_EM = 0.6;
 const MISSING_KPI = { value: null, priorValue: null, deltaPct: null, series: [] };
 
 /** The four KPI cards of the reply `data`, or their shimmers without it. All four always share one layout. */
@@ -24,11 +23,9 @@ export function KpiGrid({ data, currency, onSelect }) {
     return { metric, kpi, valueText: formatMetric(metric, kpi.value, { currency }) };
   });
 
-  const { fontSize, maxScale } = TEXT_VARIANTS.figure;
-  const characterCount = Math.max(...cards.map(({ valueText }) => valueText.length));
-  const valueWidth = characterCount * CHARACTER_WIDTH_EM * fontSize * Math.min(fontScale, maxScale);
+  const valueTexts = cards.map(({ valueText }) => valueText);
   const getContentWidth = (count) => (measuredWidth || Infinity) / count - CARD_GAP - CARD_INSETS;
-  const columnCount = valueWidth <= getContentWidth(2) ? 2 : 1;
+  const columnCount = estimateFigureWidth(valueTexts, 'figure', fontScale) <= getContentWidth(2) ? 2 : 1;
   const isNarrow = getContentWidth(columnCount) < HEADER_WIDTH * fontScale;
   return (
     <View style={styles.grid} onLayout={handleLayout}>

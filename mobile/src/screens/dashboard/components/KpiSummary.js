@@ -5,20 +5,30 @@ import { AppText } from '../../../components/AppText.js';
 import { Badge } from '../../../components/Badge.js';
 import { Card } from '../../../components/Card.js';
 import { TrendChart } from '../../../components/charts/TrendChart.js';
+import { useLayoutWidth } from '../../../components/charts/useLayoutWidth.js';
 import { DeltaBadge } from '../../../components/DeltaBadge.js';
 import { Note } from '../../../components/Note.js';
 import { translate } from '../../../i18n/index.js';
+import { estimateFigureWidth } from '../../../theme/figureWidth.js';
+import { useTheme } from '../../../theme/ThemeProvider.js';
+
+// The value gets the first of these text variants in which it fits on one line.
+const VALUE_VARIANTS = ['display', 'title', 'figure', 'heading'];
 
 /** The full value of `metric` in the reply `data`, with its prior value and chart. */
 export function KpiSummary({ data, metric, currency, style }) {
+  const { fontScale } = useTheme();
+  const [width, handleLayout] = useLayoutWidth();
   const kpi = (data.monthlyKpis ?? data.kpis)[metric];
   const formatValue = (value) => formatMetric(metric, value, { currency, style: 'full' });
+  const valueText = formatValue(kpi.value);
+  const fitsWidth = (variant) => estimateFigureWidth([valueText], variant, fontScale) <= (width || Infinity);
   const hasPointChange = metric === 'marginPct' && kpi.value !== null && kpi.priorValue !== null;
   return (
     <Card style={style}>
-      <View style={styles.headline}>
-        <AppText variant="display" isNumeric style={styles.value}>
-          {formatValue(kpi.value)}
+      <View style={styles.headline} onLayout={handleLayout}>
+        <AppText variant={VALUE_VARIANTS.find(fitsWidth) ?? 'label'} isNumeric style={styles.value}>
+          {valueText}
         </AppText>
         <DeltaBadge comparison={kpi} />
         {hasPointChange && <Badge label={formatMetricChange(metric, kpi.value - kpi.priorValue)} />}
@@ -45,6 +55,6 @@ export function KpiSummary({ data, metric, currency, style }) {
 
 const styles = StyleSheet.create({
   headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, marginBottom: 4 },
-  value: { flexShrink: 1, marginRight: 4 },
+  value: { maxWidth: '100%', paddingRight: 4 },
   section: { marginTop: 12 },
 });

@@ -8,7 +8,8 @@ import { buildWidgetRows } from './widgetContent.js';
 // With a longer label, every label moves above its bar.
 const MAX_INLINE_LABEL_LENGTH = 11;
 
-function Bar({ row: { kind, value, startPct, widthPct }, height }) {
+function Bar({ row: { kind, value, startPct, widthPct, isTruncated }, height }) {
+  const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const valueColor = value < 0 ? colors.negative : colors.accentFill;
   return (
@@ -21,7 +22,9 @@ function Bar({ row: { kind, value, startPct, widthPct }, height }) {
         borderRadius: Math.min(6, height / 2),
         backgroundColor: kind === 'value' ? valueColor : colors.chartPrior,
       }}
-    />
+    >
+      {isTruncated && <View style={styles.breakMark} />}
+    </View>
   );
 }
 
@@ -73,7 +76,7 @@ function StackedBars({ rows }) {
 export function BarList({ widget, period, currency, title }) {
   const { isLargeText } = useTheme();
   const styles = useStyles(createStyles);
-  const extents = getBarExtents(widget.data.rows.map((row) => row.value));
+  const extents = getBarExtents(widget.data.rows);
   const rows = buildWidgetRows(widget, period).map((row, index) => ({
     ...row,
     ...extents[index],
@@ -88,7 +91,18 @@ export function BarList({ widget, period, currency, title }) {
   );
 }
 
-const createStyles = ({ fontScale }) => ({
+const createStyles = ({ colors, fontScale }) => ({
+  breakMark: {
+    position: 'absolute',
+    top: -1,
+    bottom: -1,
+    right: '11%',
+    width: 8,
+    borderLeftWidth: 3,
+    borderRightWidth: 3,
+    borderColor: colors.surface,
+    transform: [{ rotate: '12deg' }],
+  },
   chart: { gap: 12 },
   columns: { flexDirection: 'row', gap: 12, marginVertical: -4 },
   cell: { height: 32 * fontScale, justifyContent: 'center' },

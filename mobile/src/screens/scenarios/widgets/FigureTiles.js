@@ -3,48 +3,56 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { DeltaBadge } from '../../../components/DeltaBadge.js';
 import { describeFigure } from '../../../i18n/figureTexts.js';
-import { useStyles } from '../../../theme/ThemeProvider.js';
+import { estimateFigureWidth } from '../../../theme/figureWidth.js';
+import { useStyles, useTheme } from '../../../theme/ThemeProvider.js';
 import { TotalRow } from './TotalRow.js';
 import { buildWidgetRows } from './widgetContent.js';
 
+const TILE_INSETS = 26;
+const MIN_VALUE_WIDTH = 88;
+
 /** A `kpi` widget with a dimension: a tile per value, and the total. */
 export function FigureTiles({ widget, period, currency }) {
+  const { fontScale } = useTheme();
   const styles = useStyles(createStyles);
-  function renderTile(row) {
-    const valueText = formatMetric(widget.metric, row.value, { currency });
-    return (
-      <View
-        key={row.key}
-        accessible
-        role="group"
-        aria-label={describeFigure(row.label, valueText, row)}
-        style={styles.tile}
-      >
-        <AppText variant="caption" style={styles.label}>
-          {row.label}
-        </AppText>
-        <AppText variant="heading" isNumeric>
-          {valueText}
-        </AppText>
-        <DeltaBadge comparison={row} style={styles.badge} />
-      </View>
-    );
-  }
+  const rows = buildWidgetRows(widget, period);
+  const valueTexts = rows.map(({ value }) => formatMetric(widget.metric, value, { currency }));
+  // With one width for every value, the badges of equally wide tiles wrap alike.
+  const valueWidth = Math.max(MIN_VALUE_WIDTH * fontScale, estimateFigureWidth(valueTexts, 'heading', fontScale));
   return (
     <View style={styles.body}>
-      <View style={styles.tiles}>{buildWidgetRows(widget, period).map(renderTile)}</View>
+      <View style={styles.tiles}>
+        {rows.map((row, index) => (
+          <View
+            key={row.key}
+            accessible
+            role="group"
+            aria-label={describeFigure(row.label, valueTexts[index], row)}
+            style={[styles.tile, { minWidth: valueWidth + TILE_INSETS }]}
+          >
+            <AppText variant="caption" style={styles.label}>
+              {row.label}
+            </AppText>
+            <View style={styles.figures}>
+              <AppText variant="heading" isNumeric style={{ minWidth: valueWidth }}>
+                {valueTexts[index]}
+              </AppText>
+              <DeltaBadge comparison={row} />
+            </View>
+          </View>
+        ))}
+      </View>
       <TotalRow widget={widget} currency={currency} />
     </View>
   );
 }
 
-const createStyles = ({ colors, radii, fontScale }) => ({
+const createStyles = ({ colors, radii }) => ({
   body: { gap: 2, marginBottom: -12 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   tile: {
     flexGrow: 1,
     flexBasis: '40%',
-    minWidth: 112 * fontScale,
     gap: 2,
     padding: 12,
     borderRadius: radii.control,
@@ -53,5 +61,5 @@ const createStyles = ({ colors, radii, fontScale }) => ({
     backgroundColor: colors.surfaceInset,
   },
   label: { flexGrow: 1 },
-  badge: { alignSelf: 'flex-start', marginTop: 4 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 4 },
 });

@@ -10,11 +10,13 @@ export const formatCount = (count) => formatMetric('orders', count, { style: 'fu
 export const getRowsTitle = ({ dimension }, period) =>
   dimension ?? translate(`figures.table.${getGranularity(period)}`);
 
-export const getWidgetTitle = (widget, period) =>
-  translate('scenarios.widget.title', {
+export function getWidgetTitle(widget, period) {
+  const trendKey = widget.dimension ? 'trendByDimension' : 'trend';
+  return translate(`scenarios.widget.titles.${widget.type === 'line' ? trendKey : 'byDimension'}`, {
     metric: translate(`metrics.name.${widget.metric}`),
     dimension: toInlineName(getRowsTitle(widget, period)),
   });
+}
 
 /** Returns a table row per dimension value of `widget`, or per date if it has no dimension. */
 export function buildWidgetRows({ dimension, data }, period) {
