@@ -8,6 +8,7 @@ const COMMAND_LOADERS = {
   workspace: async () => (await import('./commands/workspace.js')).registerWorkspaceCommands,
   user: async () => (await import('./commands/user.js')).registerUserCommands,
   member: async () => (await import('./commands/member.js')).registerMemberCommands,
+  import: async () => (await import('./commands/import.js')).registerImportCommands,
   scenario: async () => (await import('./commands/scenario.js')).registerScenarioCommands,
   report: async () => (await import('./commands/report.js')).registerReportCommands,
   status: async () => (await import('./commands/status.js')).registerStatusCommands,

@@ -1,22 +1,13 @@
-import { createImportError, InvalidCell, quoteCell } from './importError.js';
-import { formatCount, MAX_DIMENSION_VALUES, MAX_VALUE_LENGTH } from './limits.js';
+import { normalizeSpacing, toMatchKey } from '../core/matchKey.js';
+import { createImportError, quoteCell } from './importError.js';
+import { formatCount, MAX_DIMENSION_VALUES } from './limits.js';
 
-export const NOT_SET_LABEL = '(not set)';
-const NOT_SET_KEYS = new Set(['', NOT_SET_LABEL, '(blank)', 'null', '\\n', '#n/a']);
-const VALUE_TOO_LONG = new InvalidCell(`is over the value length limit of ${MAX_VALUE_LENGTH} characters`);
+const NOT_SET_LABEL = '(not set)';
+const NOT_SET_KEYS = new Set(['', '(blank)', 'null', '\\n', '#n/a']);
 
-const cleanLabel = (text) =>
-  text
-    .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim()
-    .normalize();
-
-/** Returns the key that all spellings of a dimension value share. */
-export function toMatchKey(text) {
-  // The round trip through upper case folds ß and the Turkish dotless i; U+0307 is the dot that İ leaves behind.
-  const key = cleanLabel(text).toUpperCase().toLowerCase().replaceAll('i\u0307', 'i');
-  return NOT_SET_KEYS.has(key) ? NOT_SET_LABEL : key;
+function toValueKey(text) {
+  const matchKey = toMatchKey(text);
+  return NOT_SET_KEYS.has(matchKey) ? NOT_SET_LABEL : matchKey;
 }
 
 const hasMixedCase = (label) => label !== label.toUpperCase() && label !== label.toLowerCase();
@@ -27,7 +18,7 @@ function chooseLabel({ matchKey, spellings }) {
   const [best] = spellings.toSorted(
     (a, b) => hasMixedCase(b.text) - hasMixedCase(a.text) || b.rowCount - a.rowCount || (a.text < b.text ? -1 : 1),
   );
-  return cleanLabel(best.text);
+  return normalizeSpacing(best.text);
 }
 
 /**
@@ -50,11 +41,6 @@ export class DimensionValues {
     return this.#valuesByKey.size;
   }
 
-  /** Returns `text`, or an InvalidCell if it cannot be a dimension value. */
-  static validate(text) {
-    return text.length > MAX_VALUE_LENGTH ? VALUE_TOO_LONG : text;
-  }
-
   /** Counts one row with `text` and returns its value id. */
   addRow(text) {
     if (this.isOverLimit) return 0;
@@ -70,7 +56,7 @@ export class DimensionValues {
   }
 
   #addSpelling(text) {
-    const matchKey = toMatchKey(text);
+    const matchKey = toValueKey(text);
     const value = this.#valuesByKey.get(matchKey) ?? this.#addValue(matchKey);
     const spelling = { text, valueId: value.id, rowCount: 0 };
     value.spellings.push(spelling);

@@ -1,20 +1,16 @@
 import { OperationError } from '../core/errors.js';
+import { toCellText } from './cells.js';
 
 const MAX_QUOTED_LENGTH = 60;
+const MAX_QUOTED_CELLS = 100;
 
 export const createImportError = (message, cause) => new OperationError('invalid_import', message, { cause });
 
 /** Returns the text of `cell` for a message: shortened, in quotes, with control characters escaped. */
 export function quoteCell(cell) {
-  const text = String(cell);
+  const text = toCellText(cell);
   return JSON.stringify(text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text);
 }
 
-export const quoteCells = (cells) => cells.map(quoteCell).join(', ');
-
-/** The result of reading a cell that has no valid value. `reason` continues a sentence that starts with the cell. */
-export class InvalidCell {
-  constructor(reason) {
-    this.reason = reason;
-  }
-}
+export const quoteCells = (cells) =>
+  cells.slice(0, MAX_QUOTED_CELLS).map(quoteCell).join(', ') + (cells.length > MAX_QUOTED_CELLS ? ', …' : '');

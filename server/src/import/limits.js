@@ -6,6 +6,7 @@ export const MAX_WORKBOOK_CELLS = 30_000_000;
 export const MAX_LINE_BYTES = MEGABYTE;
 export const MAX_ROWS_ABOVE_HEADER = 100;
 export const MAX_DIMENSIONS = 6;
+export const MAX_DIMENSION_NAME_LENGTH = 100;
 export const MAX_DIMENSION_VALUES = 50_000;
 export const MAX_VALUE_LENGTH = 300;
 export const MAX_INTEGER_DIGITS = 15;
@@ -13,6 +14,11 @@ export const MAX_FRACTION_DIGITS = 40;
 export const MAX_DAILY_ORDERS = 1_000_000_000;
 export const MIN_DATE = '1980-01-01';
 
+// The rows that are read to find the header and the usual shape of a row.
+export const SAMPLE_ROW_COUNT = MAX_ROWS_ABOVE_HEADER + 200;
+
 export const formatCount = (count) => count.toLocaleString('en-US');
 
 export const formatMegabytes = (byteCount) => `${formatCount(byteCount / MEGABYTE)} MB`;
+
+export const formatQuantity = (count, noun) => `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;

@@ -21,7 +21,7 @@ export async function createStagingTable(client, slotCount) {
     SET LOCAL work_mem = '128MB';
     SET LOCAL jit = off;
     CREATE TEMPORARY TABLE import_lines (
-      date date, orders integer, ${valueColumns.join('')} sales numeric, cost numeric, order_id text COLLATE "C"
+      orders bigint, date date, ${valueColumns.join('')} sales numeric, cost numeric, order_id text COLLATE "C"
     ) ON COMMIT DROP`);
 }
 
@@ -32,7 +32,7 @@ export function formatCopyRows(lines) {
   let text = '';
   for (const { date, orders, valueIds, sales, cost, orderId } of lines) {
     const orderField = orderId ? orderId.replace(/[\\\t\n\r]/g, (character) => COPY_ESCAPES[character]) : '\\N';
-    text += `${date}\t${orders}\t`;
+    text += `${orders}\t${date}\t`;
     for (const valueId of valueIds) text += `${valueId}\t`;
     text += `${sales}\t${cost}\t${orderField}\n`;
   }

@@ -4,7 +4,7 @@
  */
 export async function lockWorkspaceForImport(client, workspaceId) {
   const { rows } = await client.query(
-    `SELECT id, currency, time_zone AS "timeZone", data_end_date AS "dataEndDate"
+    `SELECT id, currency, time_zone AS "timeZone", data_start_date AS "dataStartDate", data_end_date AS "dataEndDate"
      FROM workspaces WHERE id = $1 FOR NO KEY UPDATE`,
     [workspaceId],
   );

@@ -1,8 +1,11 @@
-import Big from 'big.js';
 import { runInTransaction } from '../core/database.js';
 import { createNotFoundError } from '../core/errors.js';
 import { getDateInZone } from '../core/workspaceDate.js';
 import { planDataRange } from '../import/dataRange.js';
+import { createImportError } from '../import/importError.js';
+import { validateImportOptions } from '../import/importOptions.js';
+import { buildImportResult } from '../import/importResult.js';
+import { formatCount, MAX_DAILY_ORDERS } from '../import/limits.js';
 import { compareDays, createRepeatedRowsError, findOverlapError } from '../import/overlap.js';
 import { openSalesFile } from '../import/salesFile.js';
 import {
@@ -36,7 +39,12 @@ async function stageFile(client, { workspace, ...settings }) {
   await createStagingTable(client, reader.slotCount);
   await copyLines(client, reader.readLines());
   const summary = reader.summarize();
-  return { ...summary, days: await summarizeStagedDays(client, summary.dimensions) };
+  const days = await summarizeStagedDays(client, summary.dimensions);
+  const excessiveDay = days.find(({ orders }) => orders > MAX_DAILY_ORDERS);
+  if (excessiveDay) {
+    throw createImportError(`${excessiveDay.date} is over the limit of ${formatCount(MAX_DAILY_ORDERS)} orders a day.`);
+  }
+  return { ...summary, days };
 }
 
 async function findAppendError(client, { workspace, file, overlappingDays }) {
@@ -100,22 +108,13 @@ export function importSales({ pool, clock }, { workspace: { id }, filePath, onPr
     const workspace = await lockWorkspaceForImport(client, id);
     if (!workspace) throw createNotFoundError(`Workspace ${id} was deleted.`);
     const today = getDateInZone(clock.now(), workspace.timeZone);
+    validateImportOptions(options, today);
     const file = await stageFile(client, { workspace, filePath, options, today, onProgress });
     const plan = await planImport(client, { workspace, file, options, today });
     if (!options.dryRun) {
       if (plan.overlapError) throw plan.overlapError;
       await storeImport(client, { workspace, file, plan, options });
     }
-    const sum = (key) => file.days.reduce((total, day) => total.plus(day[key]), Big(0)).toNumber();
-    return {
-      rowCount: sum('rowCount'),
-      sales: sum('sales'),
-      cost: sum('cost'),
-      orderCount: sum('orders'),
-      firstDate: file.days[0].date,
-      lastDate: file.days.at(-1).date,
-      dimensions: file.dimensions.map(({ name }) => name),
-      dataEndDate: plan.dataRange.dataEndDate,
-    };
+    return buildImportResult({ workspace, file, plan, options, today });
   });
 }

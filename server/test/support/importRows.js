@@ -33,6 +33,7 @@ export function importRows(context, workspace, rows, options) {
   return importContent(context, workspace, lines.join('\n'), {
     dimensions: keys.filter((key) => !FIGURE_KEYS.test(key)),
     orderPerRow: !keys.some((key) => /^order(s|.?id)$/i.test(key)),
+    costColumn: keys.find((key) => /^cost$/i.test(key)),
     decimalSeparator: '.',
     keepTotalRows: true,
     ...options,

@@ -1,0 +1,99 @@
+import { toDayIndex } from '@daymark/common/calendar';
+import { ColumnFormat } from './columnFormat.js';
+import { createDateReader } from './dates.js';
+import { suggestDatePattern } from './dateSpellings.js';
+import { createImportError, quoteCell } from './importError.js';
+
+const NUMBER_ROLES = ['sales', 'cost', 'profit', 'orders'];
+const LAST_POSSIBLE_DATE = '9999-12-31';
+
+function createDateFormat(column, settings) {
+  const readDate = createDateReader(settings);
+  const readAnyDate = createDateReader({ ...settings, today: LAST_POSSIBLE_DATE });
+  return new ColumnFormat({
+    column,
+    formats: settings.dateFormat === undefined ? ['dmy', 'mdy', 'ymd'] : ['pattern'],
+    readCell: readDate,
+    // A future date excludes the rare year-first reading, but is too weak a reason to swap day and month.
+    probeCell: (cell, fieldOrder) => (fieldOrder === 'ymd' ? readDate : readAnyDate)(cell, fieldOrder),
+    dependsOnFormat: (text) => /^\D*\d\d?[-/.\s]+\d\d?[-/.\s]+\d/.test(text),
+  });
+}
+
+/** Returns the ColumnFormat of the date column and of each number column in `mapping`, by role. */
+export function createColumnFormats({ mapping, options, amountReaders, timeZone, today }) {
+  const formats = { date: createDateFormat(mapping.date, { timeZone, today, dateFormat: options.dateFormat }) };
+  for (const role of NUMBER_ROLES.filter((candidate) => mapping[candidate])) {
+    formats[role] = new ColumnFormat({
+      column: mapping[role],
+      formats: options.decimalSeparator ? [options.decimalSeparator] : ['.', ','],
+      readCell: role === 'orders' ? amountReaders.readCount : amountReaders.readAmount,
+      dependsOnFormat: (text) => /[.,]/.test(text),
+    });
+  }
+  return formats;
+}
+
+/** Excludes the year-first reading of "15/03/24" if it would scatter the rows over a longer time. */
+function excludeScatteredYears(dateFormat) {
+  if (!dateFormat.findConflict() || !dateFormat.formats.includes('ymd')) return;
+  function countDays(fieldOrder) {
+    const { min, max } = dateFormat.getRange(fieldOrder);
+    return toDayIndex(max) - toDayIndex(min);
+  }
+  if (dateFormat.formats.some((fieldOrder) => countDays(fieldOrder) < countDays('ymd'))) {
+    dateFormat.formats = dateFormat.formats.filter((fieldOrder) => fieldOrder !== 'ymd');
+  }
+}
+
+/** Gives each undecided number column the decimal separator of the decided ones, if those agree. */
+function shareDecimalSeparator(numberFormats) {
+  const separators = new Set(numberFormats.flatMap(({ formats }) => (formats.length === 1 ? formats : [])));
+  if (separators.size === 1) for (const format of numberFormats) format.formats = [...separators];
+}
+
+function describeAmbiguity(format, { cause, formatOption }) {
+  const conflict = format.findConflict();
+  if (!conflict) return [];
+  const { line, cell } = conflict;
+  const choices = format
+    .listReadings(cell)
+    .map((reading) => `${formatOption(reading.format, cell)} for ${reading.value}`);
+  return (
+    `Column ${quoteCell(format.column.name)} is ambiguous: no value shows ${cause}. ` +
+    `Line ${line} has ${quoteCell(cell)}. Pass ${choices.join(' or ')}.`
+  );
+}
+
+const DATE_AMBIGUITY = {
+  cause: 'the order of day, month and year',
+  formatOption: (fieldOrder, cell) => `--date-format '${suggestDatePattern(cell, fieldOrder)}'`,
+};
+const NUMBER_AMBIGUITY = {
+  cause: 'whether the separator marks decimals or thousands',
+  formatOption: (separator) => `--decimal-separator '${separator}'`,
+};
+
+function observeRecords(formats, records) {
+  for (const format of formats) for (const record of records) format.observe(record);
+  return formats.some((format) => format.findConflict());
+}
+
+/**
+ * Makes sure that each of `records` has only one reading. If they do not settle that themselves, it reads on through
+ * `table` until a cell does, and throws if none does.
+ */
+export async function settleFormats(formatsByRole, records, table) {
+  const formats = Object.values(formatsByRole);
+  if (!observeRecords(formats, records)) return;
+  for await (const laterRecords of table.readBatches()) {
+    if (!observeRecords(formats, laterRecords)) return;
+  }
+  const [dateFormat, ...numberFormats] = formats;
+  excludeScatteredYears(dateFormat);
+  shareDecimalSeparator(numberFormats);
+  const problems = formats.flatMap((format) =>
+    describeAmbiguity(format, format === dateFormat ? DATE_AMBIGUITY : NUMBER_AMBIGUITY),
+  );
+  if (problems.length > 0) throw createImportError(problems.join('\n'));
+}

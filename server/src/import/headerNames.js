@@ -1,0 +1,83 @@
+import { isCurrencyCode } from './currencies.js';
+
+const MAX_HEADER_LENGTH = 200;
+const CURRENCY_SUFFIX = /[\s_([]+(?:in )?([a-z]{3}|[a-z]{0,2}\p{Sc})\s*[)\]]?$/iu;
+
+/** Splits "Sales (EUR)" into `baseName` and `currencySign`. */
+export function splitCurrencySuffix(headerName) {
+  const name = headerName.slice(0, MAX_HEADER_LENGTH);
+  const match = CURRENCY_SUFFIX.exec(name);
+  if (!match || !(isCurrencyCode(match[1]) || /\p{Sc}/u.test(match[1]))) return { baseName: name };
+  return { baseName: name.slice(0, match.index), currencySign: match[1] };
+}
+
+/** Returns the key that "Order ID", "order_id" and "OrderId" share. */
+export const toHeaderKey = (name) =>
+  splitCurrencySuffix(name)
+    .baseName.normalize('NFKD')
+    .toLowerCase()
+    .replaceAll('%', 'percent')
+    .replace(/#|n°/g, 'number')
+    .replace(/[\u0300-\u036f]|[^\p{L}\p{M}\p{N}]/gu, '');
+
+const toKeys = (names) => names.split(',').map(toHeaderKey).filter(Boolean);
+
+const defineRole = ({ plain, qualified = '', vague = '' }) => ({
+  plainKeys: toKeys(plain),
+  vagueKeys: toKeys(vague),
+  keys: new Set(toKeys([plain, qualified, vague].join())),
+});
+
+/**
+ * The usual names of each column role. A `plain` name wins over a `vague` one. Any other two matches are ambiguous, such
+ * as "Sales" and "Net sales".
+ */
+export const COLUMN_ROLES = {
+  date: defineRole({
+    plain: `date, order date, sale date, sales date, date of sale, transaction date, invoice date, purchase date,
+      business date, datum, bestelldatum, rechnungsdatum, fecha`,
+    vague: `day, date time, timestamp, created, created at, created on, created date, date created, ordered at, sold at,
+      order time, order datetime, order timestamp, transaction time, txn date, posting date, data`,
+  }),
+  sales: defineRole({
+    plain: `sales, revenue, turnover, sales amount, sale amount, sales value, sales revenue, sale dollars, umsatz, ventas,
+      ventes, chiffre d'affaires, omzet`,
+    qualified: 'net sales, net revenue, net amount, net sales amount, total sales, total revenue, sales total',
+    vague: `gross sales, gross revenue, gross amount, sale, amount, total, total amount, total price, order total,
+      order amount, order value, line total, line amount, subtotal, grand total, betrag, montant, importe`,
+  }),
+  cost: defineRole({
+    plain:
+      'cogs, cost of goods, cost of goods sold, cost of sales, total cost, cost total, line cost, total product cost',
+    vague: 'cost, costs, cost amount, kosten, coût, coûts, coste, costo',
+  }),
+  profit: defineRole({
+    plain: 'profit, gross profit, total profit, profit amount, gewinn, rohertrag',
+    qualified: 'net profit',
+  }),
+  orderId: defineRole({
+    plain: `order id, order number, order no, order num, order nr, order ref, order reference, sales order number,
+      sales order id, bestellnummer, auftragsnummer`,
+    vague: `order, order name, sales order, invoice, invoice id, invoice number, invoice no, transaction id,
+      transaction number, transaction no, receipt, receipt id, receipt number, receipt no, sale id, rechnungsnummer`,
+  }),
+  orders: defineRole({
+    plain:
+      'orders, order count, orders count, number of orders, no of orders, num orders, # orders, total orders, bestellungen',
+    vague: 'transactions, transaction count, number of transactions',
+  }),
+};
+
+export const CURRENCY_COLUMN_KEYS = toKeys('currency, currency code, währung, devise, moneda');
+
+/** The usual names of dimensions, the most useful first. None is a person or an id. */
+export const BROAD_DIMENSION_KEYS = toKeys(`region, sales region, channel, sales channel, category, product category,
+  segment, customer segment, country, country/region, store, shop, branch, location, store location, vendor, supplier,
+  state, state/province, province, county, territory, market, department, division, business unit, brand, product line,
+  product type, product group, item type, customer type, kanal, kategorie, filiale, canal, catégorie, categoría`);
+
+/** Names of dimensions that are useful only while they have few values. */
+export const DETAILED_DIMENSION_KEYS = toKeys('sub-category, product sub-category, city, product');
+
+/** Names of dimensions by which companies often split their exports, so that one file has a single value. */
+export const PARTITION_DIMENSION_KEYS = toKeys('store, shop, branch, location, store location, channel, sales channel');
