@@ -17,11 +17,11 @@ export function Banner({ message, detail, tone = 'neutral', icon: Icon = Info, a
       <View style={styles.content}>
         <Icon size={18} color={foreground} />
         <View style={styles.texts}>
-          <AppText variant="caption" color="textPrimary">
+          <AppText variant={detail ? 'label' : 'caption'} color="textPrimary">
             {message}
           </AppText>
           {detail ? (
-            <AppText variant="caption" style={{ color: foreground }}>
+            <AppText variant="caption" color="textBody">
               {detail}
             </AppText>
           ) : null}
@@ -57,6 +57,6 @@ const createStyles = ({ radii, fontScale }) => ({
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: 10,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, gap: 2 },
   action: { alignItems: 'center', justifyContent: 'center' },
 });

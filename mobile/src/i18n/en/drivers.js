@@ -3,11 +3,18 @@ export const drivers = {
   secondaryTitle: 'What moved %{metric}',
   againstTrend: 'Against the trend',
   breakdown: 'Breakdown by %{dimension}',
-  notACause: 'Where the change landed, not what caused it.',
+  breakdownCaption: '%{caption}. This shows where the change landed, not what caused it.',
   basis: {
-    change: 'Share of the %{amount} change in %{metric}',
-    points: 'Share of the change in %{metric} (%{amount})',
-    movement: 'Share of all movement in %{metric}, since rises and falls largely cancel out (net %{amount})',
+    change: {
+      up: 'Share of the rise in %{metric} (%{amount})',
+      down: 'Share of the fall in %{metric} (%{amount})',
+      flat: 'Share of the change in %{metric}',
+    },
+    movement: {
+      up: 'Share of all movement in %{metric}: rises and falls largely cancel, leaving a rise of %{amount}',
+      down: 'Share of all movement in %{metric}: rises and falls largely cancel, leaving a fall of %{amount}',
+      flat: 'Share of all movement in %{metric}: rises and falls cancel out',
+    },
   },
   sharedOrders: 'An order with items in several segments is shared among them.',
   hint: 'Tap a row to see it day by day.',

@@ -38,7 +38,7 @@ export const reports = {
   shareFailed: 'Couldn’t open sharing. Please try again.',
   comparedPeriods: '%{period} vs %{priorPeriod}',
   priorPartial: 'The comparison period is incomplete',
-  priorPartialDetail: 'Your data doesn’t cover all of %{priorPeriod}, so the changes below may mislead.',
+  priorPartialDetail: 'Your data starts after %{priorStart}, so the changes in this report are not like for like.',
   summary: {
     title: 'Summary',
     model: 'Written by AI. Figures checked against your data.',

@@ -11,8 +11,8 @@ import { useStyles, useTheme } from '../../../theme/ThemeProvider.js';
 import { SignedBar } from './SignedBar.js';
 import { DIRECTION_COLORS, SignedFigure } from './SignedFigure.js';
 
-/** One row of `describeDriverList`. A tap shows or hides the segment's own daily line. */
-export function DriverRow({ row, currency }) {
+/** One row of `describeDriverList`. A tap shows or hides the segment's own daily line. `isStacked` puts the figures below the name. */
+export function DriverRow({ row, currency, isStacked }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -24,7 +24,7 @@ export function DriverRow({ row, currency }) {
   return (
     <View style={styles.container}>
       <Touchable aria-expanded={isExpanded} style={styles.row} onPress={() => setIsExpanded(!isExpanded)}>
-        <View style={styles.header}>
+        <View style={isStacked ? styles.stackedHeader : styles.header}>
           <View style={styles.names}>
             <View style={styles.nameLine}>
               <AppText variant="subheading" style={styles.name}>
@@ -36,7 +36,7 @@ export function DriverRow({ row, currency }) {
             </View>
             <AppText variant="caption">{row.subject}</AppText>
           </View>
-          <View style={styles.figures}>
+          <View style={isStacked ? styles.detail : styles.figures}>
             <View style={styles.share}>
               <AppText variant="heading" color={color} isNumeric>
                 {row.share}
@@ -76,17 +76,22 @@ export function DriverRow({ row, currency }) {
   );
 }
 
-const createStyles = ({ radii, isLargeText }) => ({
+const createStyles = ({ radii }) => ({
   container: { gap: 10 },
   row: { gap: 3 },
-  header: isLargeText ? { gap: 2 } : { flexDirection: 'row', gap: 12 },
+  header: { flexDirection: 'row', gap: 12 },
+  stackedHeader: { gap: 2 },
   names: { flexGrow: 1, flexShrink: 1, gap: 1, paddingTop: 1 },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   name: { flexShrink: 1 },
-  figures: isLargeText
-    ? { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 }
-    : { alignItems: 'flex-end' },
+  figures: { alignItems: 'flex-end' },
   share: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
-  detail: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
+  detail: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
   chart: { padding: 14, borderRadius: radii.control },
 });

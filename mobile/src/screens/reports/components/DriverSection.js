@@ -2,12 +2,18 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { Card } from '../../../components/Card.js';
 import { Divider } from '../../../components/Divider.js';
+import { useTheme } from '../../../theme/ThemeProvider.js';
 import { DriverRow } from './DriverRow.js';
 import { NoteRow } from './NoteRow.js';
 import { SplitTiles } from './SplitTiles.js';
 
+// A longer name would take more than two lines beside its figures.
+const MAX_INLINE_NAME_LENGTH = 32;
+
 /** One of the `sections` of `describeReport`: the notes that explain a metric's change, then its list. */
 export function DriverSection({ section: { title, notes, list, split }, currency }) {
+  const { isLargeText } = useTheme();
+  const isStacked = isLargeText || list?.rows.some(({ name }) => name.length > MAX_INLINE_NAME_LENGTH);
   // A list with nothing above it is captioned in the card's header.
   const hasOwnHeader = list !== null && (notes.length > 0 || list.heading !== null);
   return (
@@ -34,7 +40,7 @@ export function DriverSection({ section: { title, notes, list, split }, currency
           </View>
         )}
         {list?.rows.map((row, index) => (
-          <DriverRow key={`${index}:${row.name}`} row={row} currency={currency} />
+          <DriverRow key={`${index}:${row.name}`} row={row} currency={currency} isStacked={isStacked} />
         ))}
         {list?.footnote ? <AppText variant="footnote">{list.footnote}</AppText> : null}
       </View>
@@ -43,6 +49,6 @@ export function DriverSection({ section: { title, notes, list, split }, currency
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 16 },
+  content: { gap: 18 },
   listHeader: { gap: 4 },
 });

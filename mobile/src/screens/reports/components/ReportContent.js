@@ -1,3 +1,4 @@
+import { formatDate } from '@daymark/common/dateFormats';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -5,7 +6,6 @@ import { AppText } from '../../../components/AppText.js';
 import { Banner } from '../../../components/Banner.js';
 import { Card } from '../../../components/Card.js';
 import { translate } from '../../../i18n/index.js';
-import { formatPeriod } from '../../../i18n/periodFormats.js';
 import { formatTimestamp } from '../../../i18n/timestampFormats.js';
 import { selectCurrentWorkspace } from '../../../redux/session/selectors.js';
 import { describeReport } from '../texts/describeReport.js';
@@ -28,7 +28,7 @@ export function ReportContent({ report }) {
           icon={TriangleAlert}
           message={translate('reports.priorPartial')}
           detail={translate('reports.priorPartialDetail', {
-            priorPeriod: formatPeriod(report.priorStart, report.priorEnd),
+            priorStart: formatDate(report.priorStart),
           })}
         />
       )}

@@ -60,7 +60,7 @@ export const ReportListItem = memo(function ReportCard({ report, style, onOpen }
 const createStyles = ({ colors, radii }) => ({
   card: { gap: 5, paddingVertical: 15 },
   labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, marginBottom: 2, paddingRight: 18 },
-  date: { flexShrink: 1, marginLeft: 2 },
+  date: { flexShrink: 1 },
   unreadDot: {
     position: 'absolute',
     top: 21,

@@ -8,6 +8,8 @@ import { translate } from '../../../i18n/index.js';
 import { useStyles, useTheme } from '../../../theme/ThemeProvider.js';
 
 const SOURCE_ICONS = { model: ShieldCheck, template: FileText };
+// Prevents a line break between a minus sign and a currency symbol.
+const WORD_JOINER = '\u2060';
 const NUMBER = String.raw`\d+(?:,\d{3})*(?:\.\d+)?`;
 const CURRENCY = String.raw`(?:[A-Z]{0,2}[$£¥\u20A0-\u20BF]|[A-Z]{3}\u00A0)`;
 // Matches amounts, percentages and points. Its one capture group makes `split` return them at the odd indexes.
@@ -23,7 +25,7 @@ export function SummaryCard({ summary, source }) {
         text
       ) : (
         <AppText key={index} style={styles.figure}>
-          {text}
+          {text.replace(/^−(?!\d)/, `−${WORD_JOINER}`)}
         </AppText>
       ),
     );

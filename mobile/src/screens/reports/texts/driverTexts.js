@@ -1,7 +1,7 @@
 import { toInlineName } from '@daymark/common/inlineName';
-import { formatMetric, formatSharePct } from '@daymark/common/numberFormats';
+import { formatMetric, formatMetricChange, formatSharePct } from '@daymark/common/numberFormats';
 import { translate } from '../../../i18n/index.js';
-import { describeAmount, formatMove, formatMoveWithChange, joinSentences } from './figureTexts.js';
+import { describeAmount, formatMove, formatMoveWithChange, joinSentences } from './moveTexts.js';
 import { roundShares } from './roundShares.js';
 
 const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
@@ -50,11 +50,11 @@ function listDetails(row, currency) {
   ];
 }
 
-/** Returns each row's bar as `{ zero, length }`, in fractions of a track that spans all amounts. `length` is signed. */
-function layOutBars(rows) {
+/** Returns each row's bar as `{ zero, length }`, in signed fractions of a track that spans all amounts and their total. */
+function layOutBars(rows, changeAmount) {
   const amounts = rows.map(({ contributionAmount }) => contributionAmount);
-  const min = Math.min(0, ...amounts);
-  const span = Math.max(0, ...amounts) - min || 1;
+  const min = Math.min(0, changeAmount, ...amounts);
+  const span = Math.max(0, changeAmount, ...amounts) - min || 1;
   return amounts.map((amount) => ({ zero: -min / span, length: amount / span }));
 }
 
@@ -70,13 +70,14 @@ function getListHeading({ verdict }, [firstRow]) {
   return translate('drivers.breakdown', { dimension: toInlineName(firstRow.dimension) });
 }
 
+// The direction is a word, because a line can break between a sign and a currency symbol.
 function getListCaption({ metric, changeAmount, shareBasis }, [firstRow], currency) {
-  const basis = shareBasis === 'change' && metric === 'marginPct' ? 'points' : shareBasis;
-  const caption = translate(`drivers.basis.${basis}`, {
+  const { direction } = describeAmount(metric, changeAmount, currency);
+  const caption = translate(`drivers.basis.${shareBasis}.${direction}`, {
     metric: translate(`metrics.inSentence.${metric}`),
-    amount: describeAmount(metric, changeAmount, currency).text,
+    amount: formatMetricChange(metric, Math.abs(changeAmount), { currency, isSigned: false }),
   });
-  return firstRow.kind === 'breakdown' ? `${caption}. ${translate('drivers.notACause')}` : caption;
+  return firstRow.kind === 'breakdown' ? translate('drivers.breakdownCaption', { caption }) : caption;
 }
 
 /** Returns `{ heading, caption, footnote, rows }` for the list of `explanation` in `report`, or null if it has no rows. */
@@ -84,7 +85,7 @@ export function describeDriverList(report, explanation, currency) {
   const rows = report.drivers.filter(({ metric }) => metric === explanation.metric);
   if (rows.length === 0) return null;
   const metricName = translate(`metrics.shortName.${explanation.metric}`);
-  const [shares, bars] = [roundShares(rows, explanation.shareBasis), layOutBars(rows)];
+  const [shares, bars] = [roundShares(rows, explanation.shareBasis), layOutBars(rows, explanation.changeAmount)];
   return {
     heading: getListHeading(explanation, rows),
     caption: getListCaption(explanation, rows, currency),

@@ -1,6 +1,6 @@
 import { toInlineName } from '@daymark/common/inlineName';
 import { translate } from '../../../i18n/index.js';
-import { describeAmount, formatMove } from './figureTexts.js';
+import { describeAmount, formatMove } from './moveTexts.js';
 
 // A split is `{ title, subtitle, parts }`, where the amounts of the two `{ label, amount, detail }` parts total a change.
 

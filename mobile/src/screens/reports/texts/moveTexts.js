@@ -16,13 +16,18 @@ export function formatMove(metric, { priorValue, value }, currency) {
   return translate(prior === current ? 'drivers.row.noMove' : 'drivers.row.move', { prior, current });
 }
 
+const appendChange = (move, change) =>
+  change && change.direction !== 'flat' ? translate('drivers.row.moveWithChange', { move, change: change.text }) : move;
+
 /** Returns "$21.0K to $39.9K (+90%)". */
-export function formatMoveWithChange(metric, comparison, currency) {
+export const formatMoveWithChange = (metric, comparison, currency) =>
+  appendChange(formatMove(metric, comparison, currency), describeChange(comparison));
+
+/** Returns "$21.0K to $39.9K (+$18.9K)", or null when either value is undefined. */
+export function formatMoveWithAmount(metric, comparison, currency) {
+  if (comparison.value === null || comparison.priorValue === null) return null;
   const move = formatMove(metric, comparison, currency);
-  const change = describeChange(comparison);
-  return change && change.direction !== 'flat'
-    ? translate('drivers.row.moveWithChange', { move, change: change.text })
-    : move;
+  return appendChange(move, describeAmount(metric, comparison.value - comparison.priorValue, currency));
 }
 
 export const joinSentences = (...sentences) => sentences.filter(Boolean).join(' ');
