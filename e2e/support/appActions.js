@@ -12,3 +12,9 @@ export async function signIn(page, user) {
 }
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+
+/** Switches the simulated phone's airplane mode, which outlasts a reload. */
+export const setAirplaneMode = (page, isOn) =>
+  page.evaluate((isOffline) => window.standIns.network.setOffline(isOffline), isOn);
