@@ -1,12 +1,14 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { DevPage } from './page/DevPage.js';
+import { consumeLaunchUrl } from './page/launchUrl.js';
 import { createStandIns } from './standIns/index.js';
 
 const { services, controls } = createStandIns({
   storage: localStorage,
   apiUrl: `${location.origin}/api`,
   fetch,
+  launchUrl: consumeLaunchUrl(),
 });
 
 window.standIns = controls;

@@ -5,6 +5,7 @@ import { App } from './src/root/App.js';
 import { services } from './src/services/index.js';
 
 services.appearance.holdSplashScreen();
+services.push.defineBackgroundTask();
 
 function Root() {
   return (

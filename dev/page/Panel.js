@@ -3,6 +3,7 @@ import { BrandMark } from '@daymark/mobile/src/components/BrandMark.js';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { DeviceSection } from './DeviceSection.js';
 import { LoginsSection } from './LoginsSection.js';
+import { NotificationsSection } from './NotificationsSection.js';
 
 /** The controls for everything outside the app: the phone, the network and the server. */
 export function Panel({ controls, textScale, onTextScaleChange }) {
@@ -21,6 +22,7 @@ export function Panel({ controls, textScale, onTextScaleChange }) {
         </View>
       </View>
       <LoginsSection />
+      <NotificationsSection controls={controls} />
       <DeviceSection controls={controls} textScale={textScale} onTextScaleChange={onTextScaleChange} />
     </ScrollView>
   );

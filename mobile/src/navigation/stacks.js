@@ -13,7 +13,7 @@ const Stack = createNativeStackNavigator();
 
 // Each tab's screens by route name. The first one is the stack's initial route.
 const SCREENS_BY_TAB = {
-  DashboardTab: { Dashboard: DashboardScreen, KpiDetail: KpiDetailScreen },
+  DashboardTab: { Dashboard: DashboardScreen, KpiDetail: KpiDetailScreen, ReportDetail: ReportDetailScreen },
   ScenariosTab: {
     ScenarioList: ScenarioListScreen,
     ScenarioDetail: ScenarioDetailScreen,
@@ -25,7 +25,6 @@ const SCREENS_BY_TAB = {
 
 /** The stack of the tab `route.name`. */
 export function TabStack({ route }) {
-  if (Object.keys(SCREENS_BY_TAB[route.name]).length === 0) return null;
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {Object.entries(SCREENS_BY_TAB[route.name]).map(([name, component]) => (

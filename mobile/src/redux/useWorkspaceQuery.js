@@ -1,11 +1,13 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { selectCurrentWorkspaceId } from './session/selectors.js';
 import { syncWorkspaces } from './session/workspaceThunks.js';
 import { getSnapshotKey } from './snapshots/snapshotKeys.js';
 import { selectSnapshot } from './snapshots/snapshotsSlice.js';
+
+const OFFLINE_RETRY_INTERVAL_MS = 15_000;
 
 export const getErrorKind = ({ kind }) => (kind === 'offline' || kind === 'notFound' ? kind : 'server');
 
@@ -29,7 +31,15 @@ function useQueryResult(endpoint, queryArgs, { error, isFetching, refetch }) {
     setIsRefreshing(false);
   }, [dispatch, isSkipped, refetch]);
 
-  const isLoading = !isSkipped && !snapshot && (isFetching || !error);
+  // The end of a weak signal or of a server outage causes no connectivity event.
+  const isOffline = error?.kind === 'offline';
+  useEffect(() => {
+    if (!isOffline) return undefined;
+    const timer = setInterval(() => refetch(), OFFLINE_RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isOffline, refetch]);
+
+  const isLoading = !isSkipped && !snapshot && (!error || isRefreshing || (isFetching && !isOffline));
   const errorKind = error && !isLoading ? getErrorKind(error) : null;
   return { data: snapshot?.data, fetchedAt: snapshot?.fetchedAt, isLoading, isRefreshing, errorKind, refresh };
 }

@@ -1,9 +1,12 @@
 import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { OverlayProvider } from '../components/OverlayProvider.js';
+import { useLinkRouting } from '../navigation/linkRouting.js';
 import { RootNavigator } from '../navigation/RootNavigator.js';
 import { startAutoRefresh } from '../redux/autoRefresh.js';
+import { useNotificationDelivery } from '../redux/notifications/useNotificationDelivery.js';
 import { launchApp } from '../redux/session/launch.js';
 import { selectIsBiometricEnabled, selectSessionStatus } from '../redux/session/selectors.js';
 import { clearCache } from '../redux/snapshots/cacheReset.js';
@@ -11,7 +14,7 @@ import { useServices } from '../services/ServicesContext.js';
 import { useAppState } from '../services/useAppState.js';
 import { useStyles } from '../theme/ThemeProvider.js';
 import { BrandCover } from './BrandCover.js';
-import { ErrorBoundary } from './ErrorBoundary.js';
+import { CrashScreen } from './CrashScreen.js';
 
 /** Runs the launch, then shows the navigator. It mounts once the stored state, the theme and the fonts are ready. */
 export function AppContent() {
@@ -33,10 +36,13 @@ export function AppContent() {
     if (!isSplashScreenNeeded) appearance.hideSplashScreen();
   }, [appearance, isSplashScreenNeeded]);
 
+  useLinkRouting();
+  useNotificationDelivery();
+
   return (
     <View style={styles.app}>
       {/* A cached reply that cannot be rendered would otherwise fail again on every launch. */}
-      <ErrorBoundary onError={() => dispatch(clearCache())}>
+      <ErrorBoundary FallbackComponent={CrashScreen} onError={() => dispatch(clearCache())}>
         <OverlayProvider>{!isLaunching && <RootNavigator />}</OverlayProvider>
       </ErrorBoundary>
       {(isLaunching || (status === 'signedIn' && isInAppSwitcher)) && <BrandCover />}

@@ -29,12 +29,13 @@ const seedCacheEntry =
 
 /** Updates the snapshot of a cache entry that `action` changed. */
 const updateSnapshot =
-  ({ endpointName, originalArgs, data, error }, action) =>
+  ({ endpointName, originalArgs, data, error }, previousData, action) =>
   (dispatch, getState, { snapshotStorage }) => {
     const workspaceId = selectCurrentWorkspaceId(getState());
     if (!workspaceId || originalArgs?.workspaceId !== workspaceId) return;
     const key = getSnapshotKey(endpointName, originalArgs);
     const previousSnapshot = selectSnapshot(getState(), key);
+    const isPatched = data !== previousData && data !== previousSnapshot?.data;
 
     if (error?.kind === 'notFound') {
       if (!isRejectedWithValue(action)) return;
@@ -42,7 +43,7 @@ const updateSnapshot =
       snapshotStorage.deleteSnapshot(selectScope(getState()), key);
       // A 404 is also how the server reports that the user was removed from the workspace.
       dispatch(syncWorkspaces());
-    } else if (data && (isFulfilled(action) || data !== previousSnapshot?.data)) {
+    } else if (data && (isFulfilled(action) || isPatched)) {
       const fetchedAt = previousSnapshot && !isFulfilled(action) ? previousSnapshot.fetchedAt : Date.now();
       dispatch(snapshotSaved({ key, data, fetchedAt }));
       snapshotStorage.saveSnapshot(selectScope(getState()), { key, data: limitPages(data), fetchedAt });
@@ -58,7 +59,8 @@ export const snapshotMiddleware =
     const previousEntries = selectCacheEntries(getState());
     const result = next(action);
     for (const [queryCacheKey, entry] of Object.entries(selectCacheEntries(getState()))) {
-      if (entry !== previousEntries[queryCacheKey]) dispatch(updateSnapshot(entry, action));
+      const previousEntry = previousEntries[queryCacheKey];
+      if (entry !== previousEntry) dispatch(updateSnapshot(entry, previousEntry?.data, action));
     }
     return result;
   };

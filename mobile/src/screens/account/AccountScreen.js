@@ -5,10 +5,12 @@ import packageJson from '../../../package.json';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
+import { Divider } from '../../components/Divider.js';
 import { Screen } from '../../components/Screen.js';
 import { translate } from '../../i18n/index.js';
 import { signOut } from '../../redux/session/teardown.js';
 import { BiometricsRow } from './components/BiometricsRow.js';
+import { NotificationsRow } from './components/NotificationsRow.js';
 import { ProfileCard } from './components/ProfileCard.js';
 import { ThemeCard } from './components/ThemeCard.js';
 import { WorkspaceCard } from './components/WorkspaceCard.js';
@@ -21,6 +23,8 @@ export function AccountScreen({ navigation }) {
       <WorkspaceCard onChange={() => navigation.navigate('WorkspacePicker')} />
       <Card isList>
         <BiometricsRow />
+        <Divider />
+        <NotificationsRow />
       </Card>
       <ThemeCard />
       <Button variant="danger" icon={LogOut} label={translate('account.signOut')} onPress={() => dispatch(signOut())} />
