@@ -1,6 +1,7 @@
 import { buildReportLink } from '@daymark/common/links';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { resolveReportLink, restoreLinkIfExpired } from '../redux/links/linkThunks.js';
 import {
   linkCleared,
   linkReceived,
@@ -8,7 +9,6 @@ import {
   selectLinkDestination,
   selectPendingLink,
 } from '../redux/links/pendingLinkSlice.js';
-import { resolveReportLink } from '../redux/links/resolveReportLink.js';
 import { selectIsSignedIn } from '../redux/session/selectors.js';
 import { useServices } from '../services/ServicesContext.js';
 import { navigationRef } from './navigationRef.js';
@@ -37,8 +37,10 @@ const routePendingLink = () => (dispatch, getState) => {
   }
   const destination = selectLinkDestination(state);
   dispatch(linkCleared());
-  if (destination?.type === 'page') navigationRef.navigate('PlatformPage', { url: destination.url });
-  else if (destination) showReports(destination);
+  if (!destination) return;
+  if (destination.type === 'page') navigationRef.navigate('PlatformPage', { url: destination.url });
+  else showReports(destination);
+  dispatch(restoreLinkIfExpired(destination));
 };
 
 const subscribeToReadiness = (listener) => navigationRef.addListener('state', listener);

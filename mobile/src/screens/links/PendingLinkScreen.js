@@ -1,14 +1,12 @@
-import Lock from 'lucide-react-native/icons/lock';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { EmptyState } from '../../components/EmptyState.js';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder.js';
 import { Screen } from '../../components/Screen.js';
-import { Shimmer } from '../../components/Shimmer.js';
 import { useHardwareBack } from '../../components/useHardwareBack.js';
 import { translate } from '../../i18n/index.js';
 import { linkResolved, linkRetried, selectLinkErrorKind } from '../../redux/links/pendingLinkSlice.js';
 import { useServices } from '../../services/ServicesContext.js';
+import { ReportNotAvailable, ReportSkeleton } from '../reports/components/ReportPlaceholders.js';
 
 /** Replaces the tabs and the picker while a link's report is looked up outside the current workspace, or is unavailable. */
 export function PendingLinkScreen() {
@@ -21,11 +19,11 @@ export function PendingLinkScreen() {
   useEffect(() => network.subscribe((isConnected) => isConnected && dispatch(linkRetried())), [dispatch, network]);
 
   return (
-    <Screen title={translate('links.reportTitle')} onBack={showReportList} hasBottomInset>
+    <Screen title={translate('reports.name.unknown')} onBack={showReportList} hasBottomInset>
       <QueryPlaceholder
         query={{ errorKind, refresh: () => dispatch(linkRetried()) }}
-        skeleton={<Shimmer height={200} />}
-        notFound={<EmptyState icon={Lock} tone="neutral" title="This report is not available to your account" />}
+        skeleton={<ReportSkeleton />}
+        notFound={<ReportNotAvailable onShowReports={showReportList} />}
       />
     </Screen>
   );

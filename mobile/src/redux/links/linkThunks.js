@@ -1,5 +1,11 @@
 import { sendAuthorizedRequest } from '../session/authorizedRequest.js';
-import { selectCurrentWorkspaceId, selectSessionEpoch, selectWorkspaces } from '../session/selectors.js';
+import {
+  selectCurrentWorkspaceId,
+  selectIsSignedIn,
+  selectSessionEpoch,
+  selectUser,
+  selectWorkspaces,
+} from '../session/selectors.js';
 import { switchWorkspace, syncWorkspaces } from '../session/workspaceThunks.js';
 import { getErrorKind } from '../useWorkspaceQuery.js';
 import { linkFailed, linkResolved, selectLinkDestination, selectPendingLink } from './pendingLinkSlice.js';
@@ -37,4 +43,15 @@ export const resolveReportLink = () => async (dispatch, getState) => {
   }
   dispatch(switchWorkspace(workspaceId));
   dispatch(linkResolved({ ...destination, workspaceId }));
+};
+
+/**
+ * A link within the current workspace opens before any reply, so that it works offline. This makes `destination` pending
+ * again if the session then turns out to have expired.
+ */
+export const restoreLinkIfExpired = (destination) => async (dispatch, getState) => {
+  await dispatch(sendAuthorizedRequest({ path: '/workspaces' }));
+  // An expired session keeps its user, and a sign-out does not.
+  const hasExpired = !selectIsSignedIn(getState()) && selectUser(getState()) !== null;
+  if (hasExpired && !selectPendingLink(getState())) dispatch(linkResolved(destination));
 };
