@@ -1,0 +1,80 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { createErrorResponse } from '../../dev/fakeApi.js';
+import { renderApp } from './renderApp.js';
+import { createTestDevice } from './support/testDevice.js';
+import { listSnapshotKeys } from './support/testStore.js';
+
+const OFFLINE_BANNER = /^Offline — showing data from/;
+
+const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+const findSalesCard = () => screen.findByLabelText(/^Sales, /);
+
+/** Loads the Dashboard, closes the app, and returns the device for its next launch. */
+async function createDeviceWithSnapshot() {
+  const device = await renderApp({ isSignedIn: true });
+  await findSalesCard();
+  await advanceTime(100);
+  screen.unmount();
+  return createTestDevice(device);
+}
+
+test('a launch draws the snapshot before any reply, reports offline after 10 s, and recovers by itself', async () => {
+  const device = await createDeviceWithSnapshot();
+  device.api.overrides['POST /auth/refresh'] = () => new Promise(() => {});
+  await renderApp({ device });
+
+  expect(await findSalesCard()).toBeOnTheScreen();
+  expect(screen.queryByText(OFFLINE_BANNER)).toBeNull();
+
+  await advanceTime(10_000);
+  expect(await screen.findByText(OFFLINE_BANNER)).toBeOnTheScreen();
+
+  delete device.api.overrides['POST /auth/refresh'];
+  await advanceTime(15_000);
+  await waitFor(() => expect(screen.queryByText(OFFLINE_BANNER)).toBeNull());
+});
+
+test('a return to the foreground refreshes, and a 5xx keeps the content and offers a retry', async () => {
+  AppState.addEventListener.mockClear();
+  const { api } = await renderApp({ isSignedIn: true });
+  await findSalesCard();
+  api.overrides['GET /kpis'] = () => createErrorResponse(500, 'internal');
+
+  for (const appState of ['background', 'active']) {
+    await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState)));
+  }
+  const retryButton = await screen.findByText('Try again');
+  expect(await findSalesCard()).toBeOnTheScreen();
+
+  delete api.overrides['GET /kpis'];
+  fireEvent.press(retryButton);
+  await waitFor(() => expect(screen.queryByText('Try again')).toBeNull());
+});
+
+test('a reply that cannot be rendered shows a retry and does not stay in the cache', async () => {
+  const errorSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const device = await createDeviceWithSnapshot();
+  device.api.overrides['GET /reports'] = () => new Response('{"items":[null]}');
+  device.api.overrides['GET /kpis'] = () => new Response('{"hasData":true}');
+  await renderApp({ device });
+
+  expect(await screen.findByText('Daymark couldn’t show this screen.')).toBeOnTheScreen();
+  expect(await listSnapshotKeys()).toEqual([]);
+
+  delete device.api.overrides['GET /reports'];
+  delete device.api.overrides['GET /kpis'];
+  fireEvent.press(screen.getByText('Try again'));
+  expect(await findSalesCard()).toBeOnTheScreen();
+  errorSpy.mockRestore();
+});
+
+test('a sensor that cannot protect a key gets an explanation in place of the biometric switch', async () => {
+  const { controls } = await renderApp({ isSignedIn: true });
+  controls.biometrics.sensor.set({ enrolment: 'weak' });
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Account' }));
+
+  expect(await screen.findByText(/^Set up a face or fingerprint/)).toBeOnTheScreen();
+  expect(screen.queryByRole('switch', { name: 'Biometric sign-in' })).toBeNull();
+});
