@@ -7,8 +7,23 @@ import { compareTradingDays } from './context/tradingDays.js';
 import { buildDataset } from './dataset.js';
 import { buildDriverRows, getChangeAmount } from './driverRows.js';
 import { hasFractionalOrders } from './segmentTable.js';
+import { createScope } from './selection/scope.js';
+import { selectDrivers } from './selection/selectDrivers.js';
 import { WEIGHT_FIELDS } from './totals.js';
-import { getBreakdownVerdict } from './verdict.js';
+import { getBreakdownVerdict, getDriverVerdict } from './verdict.js';
+
+/** Returns one list for each of `metrics` that has a driver. */
+function buildDriverLists(dataset, metrics) {
+  if (!dataset.isComparable || dataset.segmentsByDimension.length === 0) return [];
+  const scope = createScope(dataset);
+  return metrics.flatMap((metric) => {
+    const changeAmount = getChangeAmount(dataset.kpis[metric]);
+    const segments = changeAmount === null ? [] : selectDrivers(dataset, scope, metric);
+    if (segments.length === 0) return [];
+    const { rows, shareBasis } = buildDriverRows(dataset, { metric, kind: 'driver', segments });
+    return { metric, verdict: getDriverVerdict(rows, changeAmount), rows, shareBasis };
+  });
+}
 
 function buildBreakdownList(dataset, metric, context) {
   const emptyList = { metric, rows: [], shareBasis: 'change' };
@@ -37,15 +52,16 @@ export function analyzeReport(input) {
   const dataset = buildDataset(input);
   const { range, kpis, isPriorPartial, table } = dataset;
   const { importance, primaryMetric } = assessImportance(kpis);
+  const lists = buildDriverLists(dataset, [...new Set([primaryMetric, 'sales', 'marginPct'])]);
   const context = {
     variation: assessVariation(dataset, primaryMetric),
     salesSplit: splitSalesChange(dataset),
-    marginSplit: splitMarginChange(dataset),
+    marginSplit: splitMarginChange(dataset, lists.find(({ metric }) => metric === 'marginPct')?.rows[0]),
     tradingDays: compareTradingDays(dataset),
     outlier: findOutlier(dataset, primaryMetric),
     unusualPrior: findUnusualPrior(dataset, primaryMetric),
   };
-  const lists = [buildBreakdownList(dataset, primaryMetric, context)];
+  if (lists[0]?.metric !== primaryMetric) lists.unshift(buildBreakdownList(dataset, primaryMetric, context));
   return {
     period: input.period,
     ...range,

@@ -1,0 +1,45 @@
+import { splitByDimension, sumPeriods } from '../segmentTable.js';
+import { sumBy } from '../statistics.js';
+import { buildTotals, TOTAL_FIELDS } from '../totals.js';
+
+// A smaller segment cannot have a material effect. This also bounds the number of candidates in a group.
+const MIN_VOLUME_SHARE = 0.002;
+
+function listPairs(table, firstSingles, secondSingles) {
+  const { dimension } = secondSingles[0].conditions[0];
+  const getValueIndex = ({ combinations }) => dimension.valueIndexes[combinations[0]];
+  const singlesByValueIndex = new Array(dimension.labels.length).fill(null);
+  for (const single of secondSingles) singlesByValueIndex[getValueIndex(single)] = single;
+  const hasSecondSingle = (combination) => singlesByValueIndex[dimension.valueIndexes[combination]] !== null;
+  return firstSingles.flatMap((single) =>
+    splitByDimension(single.combinations.filter(hasSecondSingle), dimension).map((segment) => ({
+      conditions: [...single.conditions, ...segment.conditions],
+      combinations: segment.combinations,
+      pair: sumPeriods(table, segment.combinations),
+      parents: [single, singlesByValueIndex[getValueIndex(segment)]],
+    })),
+  );
+}
+
+/**
+ * Returns the segments that could be drivers, in one group for each dimension and each two dimensions. A segment of two
+ * dimensions has its two `parents`, and is left out when it equals one of them, as in nested dimensions.
+ */
+export function listCandidateGroups({ table, segmentsByDimension }) {
+  const getVolume = ({ pair }, field) => Math.abs(pair[0][field]) + Math.abs(pair[1][field]);
+  const volumes = buildTotals((field) => sumBy(segmentsByDimension[0], (segment) => getVolume(segment, field)));
+  const isLarge = (segment) =>
+    TOTAL_FIELDS.some((field) => getVolume(segment, field) > MIN_VOLUME_SHARE * volumes[field]);
+  const isProperSubset = ({ parents, combinations }) =>
+    parents.every((parent) => parent.combinations.length > combinations.length);
+
+  const singleGroups = segmentsByDimension
+    .map((segments) => segments.filter(isLarge).map((segment) => ({ ...segment, parents: [] })))
+    .filter((group) => group.length > 0);
+  const pairGroups = singleGroups.flatMap((firstSingles, index) =>
+    singleGroups
+      .slice(index + 1)
+      .map((secondSingles) => listPairs(table, firstSingles, secondSingles).filter(isLarge).filter(isProperSubset)),
+  );
+  return [...singleGroups, ...pairGroups].filter((group) => group.length > 0);
+}
