@@ -1,40 +1,37 @@
 import { METRICS } from '@daymark/common/metrics';
 import { formatMetric } from '@daymark/common/numberFormats';
 import { StyleSheet, View } from 'react-native';
-import { useLayoutWidth } from '../../../components/charts/useLayoutWidth.js';
+import { Sparkline } from '../../../components/charts/Sparkline.js';
+import { KpiTile } from '../../../components/KpiTile.js';
 import { Shimmer } from '../../../components/Shimmer.js';
-import { estimateFigureWidth } from '../../../theme/figureWidth.js';
-import { CARD_GAP } from '../../../theme/layout.js';
-import { useTheme } from '../../../theme/ThemeProvider.js';
-import { KpiCard } from './KpiCard.js';
+import { useKpiGridLayout } from '../../../components/useKpiGridLayout.js';
+import { translate } from '../../../i18n/index.js';
 
-const CARD_HEIGHT = 114;
-const CARD_INSETS = 30;
-// The width that a metric's name and its badge need side by side, at the default text size.
-const HEADER_WIDTH = 140;
+const TILE_HEIGHT = 114;
 const MISSING_KPI = { value: null, priorValue: null, deltaPct: null, series: [] };
 
-/** The four KPI cards of the reply `data`, or their shimmers without it. All four always share one layout. */
+/** The four KPI cards of the reply `data`, or their shimmers without it. */
 export function KpiGrid({ data, currency, onSelect }) {
-  const { fontScale } = useTheme();
-  const [measuredWidth, handleLayout] = useLayoutWidth();
-  const cards = METRICS.map((metric) => {
+  const tiles = METRICS.map((metric) => {
     const kpi = data?.hasData ? data.kpis[metric] : MISSING_KPI;
     return { metric, kpi, valueText: formatMetric(metric, kpi.value, { currency }) };
   });
-
-  const valueTexts = cards.map(({ valueText }) => valueText);
-  const getContentWidth = (count) => (measuredWidth || Infinity) / count - CARD_GAP - CARD_INSETS;
-  const columnCount = estimateFigureWidth(valueTexts, 'figure', fontScale) <= getContentWidth(2) ? 2 : 1;
-  const isNarrow = getContentWidth(columnCount) < HEADER_WIDTH * fontScale;
+  const { gridProps, cellStyle, isNarrow } = useKpiGridLayout(tiles.map(({ valueText }) => valueText));
   return (
-    <View style={styles.grid} onLayout={handleLayout}>
-      {cards.map((card) => (
-        <View key={card.metric} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+    <View {...gridProps}>
+      {tiles.map((tile) => (
+        <View key={tile.metric} style={cellStyle}>
           {data ? (
-            <KpiCard {...card} isNarrow={isNarrow} onPress={() => onSelect(card.metric)} />
+            <KpiTile
+              {...tile}
+              isNarrow={isNarrow}
+              accessibilityHint={translate('dashboard.cardHint')}
+              onPress={() => onSelect(tile.metric)}
+            >
+              <Sparkline series={tile.kpi.series} style={styles.sparkline} />
+            </KpiTile>
           ) : (
-            <Shimmer height={CARD_HEIGHT} />
+            <Shimmer height={TILE_HEIGHT} />
           )}
         </View>
       ))}
@@ -43,6 +40,5 @@ export function KpiGrid({ data, currency, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CARD_GAP / 2 },
-  cell: { padding: CARD_GAP / 2 },
+  sparkline: { marginTop: 'auto' },
 });
