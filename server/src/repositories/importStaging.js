@@ -27,24 +27,20 @@ export async function createStagingTable(client, slotCount) {
 
 const COPY_ESCAPES = { '\\': '\\\\', '\t': '\\t', '\n': '\\n', '\r': '\\r' };
 
-/** Returns `lines` in the text format of COPY. */
-export function formatCopyRows(lines) {
-  let text = '';
-  for (const { date, orders, valueIds, sales, cost, orderId } of lines) {
-    const orderField = orderId ? orderId.replace(/[\\\t\n\r]/g, (character) => COPY_ESCAPES[character]) : '\\N';
-    text += `${orders}\t${date}\t`;
-    for (const valueId of valueIds) text += `${valueId}\t`;
-    text += `${sales}\t${cost}\t${orderField}\n`;
-  }
-  return text;
+function formatCopyRow({ date, orders, valueIds, sales, cost, orderId }) {
+  const orderField = orderId ? orderId.replace(/[\\\t\n\r]/g, (character) => COPY_ESCAPES[character]) : '\\N';
+  let text = `${orders}\t${date}\t`;
+  for (const valueId of valueIds) text += `${valueId}\t`;
+  return `${text}${sales}\t${cost}\t${orderField}\n`;
 }
 
-/** Streams `lineBatches`, an async iterable of arrays of lines, into the staging table. */
+/** Yields `lineBatches`, an async iterable of arrays of lines, in the text format of COPY. */
+export async function* formatCopyRows(lineBatches) {
+  for await (const lines of lineBatches) if (lines.length > 0) yield lines.map(formatCopyRow).join('');
+}
+
 export async function copyLines(client, lineBatches) {
-  async function* formatBatches() {
-    for await (const lines of lineBatches) if (lines.length > 0) yield formatCopyRows(lines);
-  }
-  await pipeline(formatBatches, client.query(copyFrom('COPY import_lines FROM STDIN')));
+  await pipeline(formatCopyRows(lineBatches), client.query(copyFrom('COPY import_lines FROM STDIN')));
 }
 
 /** Returns the totals and the fingerprint of each staged date, in ascending order. */
