@@ -11,7 +11,13 @@ const hasOwnWord = (name) => tokenizeText(name.toLowerCase()).some((token) => ha
  * figure, as markup or as part of the sentence ("3M", "<b>", "Sales").
  */
 export function formatName(text) {
-  const characters = [...text.replace(/[\s\p{Cc}\p{Bidi_Control}]+/gu, ' ').trim()];
+  // A quotation mark inside the name would appear to end it.
+  const characters = [
+    ...text
+      .replace(/[\s\p{Cc}\p{Bidi_Control}]+/gu, ' ')
+      .replace(/["“”]/g, '″')
+      .trim(),
+  ];
   const name = characters.slice(0, MAX_NAME_LENGTH).join('') + (characters.length > MAX_NAME_LENGTH ? '…' : '');
   return PLAIN_NAME_PATTERN.test(name) && hasOwnWord(name) ? name : `“${name}”`;
 }

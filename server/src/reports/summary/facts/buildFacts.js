@@ -36,12 +36,12 @@ export function buildFacts(analysis, currency) {
   const listMetricFacts = (metric) => [
     kpiFacts[metric],
     metric === primaryMetric && buildPartialPriorFact(analysis),
-    ...(metric === tradingDayMetric && !analysis.isPriorPartial ? buildTradingDayFacts(analysis, currency) : []),
+    ...(metric === tradingDayMetric ? buildTradingDayFacts(analysis, currency) : []),
     ...listCauses(metric),
   ];
   const paragraphs = [
     listMetricFacts(primaryMetric),
-    [!analysis.isPriorPartial && buildHistoryFact(analysis, currency), ...otherMetrics.flatMap(listMetricFacts)],
+    [buildHistoryFact(analysis, currency), ...otherMetrics.flatMap(listMetricFacts)],
   ];
   const currencySymbol = formatMetric('sales', 0, { currency }).slice(0, -1);
   const completeFact = (fact, paragraphIndex) => {

@@ -1,4 +1,4 @@
-import { isNewValue } from '@daymark/common/metrics';
+import { isNewValue, isRatioMetric } from '@daymark/common/metrics';
 import {
   capitalizeText,
   createFormatters,
@@ -35,42 +35,40 @@ function describeSalesPerDay(salesPerDay, currency) {
   return `, and sales per trading day ${getDirectionWords(salesPerDay.deltaPct).verb} ${size} to ${valueText}`;
 }
 
-function describeMissingDates(dates) {
-  const dateTexts = dates.map(formatWeekdayDate);
+function buildDayCountFact({ period, context: { tradingDays } }, currency) {
+  const { count, priorCount, salesPerDay } = tradingDays;
+  if (count === priorCount) return null;
+  const { current, inPrior } = PERIOD_WORDS[period];
+  const counts = `${count} trading ${count === 1 ? 'day' : 'days'}, against ${priorCount} ${inPrior}`;
+  const difference = `Trading days ${getDirectionWords(count - priorCount).verb} by ${Math.abs(count - priorCount)}.`;
+  return createFact({
+    id: 'trading-days',
+    metric: 'sales',
+    priority: PRIORITIES.required,
+    text: `${capitalizeText(current)} had ${counts}${describeSalesPerDay(salesPerDay, currency)}.`,
+    implications: [difference, 'despite', ...listDegreeWords(salesPerDay.deltaPct)],
+  });
+}
+
+function buildMissingDateFact({ period, primaryMetric, context: { tradingDays } }) {
+  const { missingDates, priorMissingDates } = tradingDays;
+  const dates = [...priorMissingDates, ...missingDates].map(formatWeekdayDate);
+  if (dates.length === 0) return null;
   const days =
     dates.length <= MAX_LISTED_DATE_COUNT
-      ? dateTexts.join(' or ')
-      : `${dates.length} trading days between ${dateTexts[0]} and ${dateTexts.at(-1)}`;
-  return `No sales were recorded on ${days}, which points to ${dates.length === 1 ? 'a holiday' : 'holidays'} or missing data.`;
+      ? dates.join(' or ')
+      : `${dates.length} days between ${dates[0]} and ${dates.at(-1)}`;
+  const time = missingDates.length === 0 ? `${PERIOD_WORDS[period].inPrior}, ` : '';
+  const cause = `${dates.length === 1 ? 'a holiday' : 'holidays'} or missing data`;
+  return createFact({
+    id: 'missing-dates',
+    metric: 'sales',
+    priority: isRatioMetric(primaryMetric) && missingDates.length === 0 ? PRIORITIES.medium : PRIORITIES.essential,
+    text: capitalizeText(`${time}no sales were recorded on ${days}, which points to ${cause}.`),
+    implications: ['because', ...(priorMissingDates.length === 0 ? ['this period'] : [])],
+  });
 }
 
 /** Returns the facts about unequal trading day counts, and about dates without sales in either period. */
-export function buildTradingDayFacts({ period, context: { tradingDays } }, currency) {
-  if (!tradingDays) return [];
-  const { count, priorCount, salesPerDay, missingDates, priorMissingDates } = tradingDays;
-  const facts = [];
-  if (count !== priorCount) {
-    const { current, inPrior } = PERIOD_WORDS[period];
-    const counts = `${count} trading ${count === 1 ? 'day' : 'days'}, against ${priorCount} ${inPrior}`;
-    facts.push({
-      id: 'trading-days',
-      priority: PRIORITIES.required,
-      text: `${capitalizeText(current)} had ${counts}${describeSalesPerDay(salesPerDay, currency)}.`,
-      implications: [
-        `Trading days ${getDirectionWords(count - priorCount).verb} by ${Math.abs(count - priorCount)}.`,
-        'despite',
-        ...listDegreeWords(salesPerDay.deltaPct),
-      ],
-    });
-  }
-  const dates = [...priorMissingDates, ...missingDates];
-  if (dates.length > 0) {
-    facts.push({
-      id: 'missing-dates',
-      priority: PRIORITIES.essential,
-      text: describeMissingDates(dates),
-      implications: ['because'],
-    });
-  }
-  return facts.map((fields) => createFact({ metric: 'sales', ...fields }));
-}
+export const buildTradingDayFacts = (analysis, currency) =>
+  analysis.context.tradingDays ? [buildDayCountFact(analysis, currency), buildMissingDateFact(analysis)] : [];

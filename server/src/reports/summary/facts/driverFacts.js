@@ -5,17 +5,18 @@ import { createFact } from './createFact.js';
 import { listDegreeWords } from './kpiFacts.js';
 
 /** Returns the sentence that relates the move of `row` to the whole change, where a share of it is meaningful. */
-function describeAdditiveMove({ row, rank, label, explanation: { shareBasis, changeAmount }, currency }) {
+function describeAdditiveMove({ row, rank, label, explanation: { shareBasis, changeAmount }, hasTrend, currency }) {
   const { metric, contributionAmount, contributionPct, priorValue, currentValue } = row;
   const { formatValue, formatAmount } = createFormatters(metric, currency);
   const { verb, adverb, noun } = getDirectionWords(contributionAmount);
   const [amountText, shareText] = [formatAmount(contributionAmount), formatSharePct(contributionPct)];
   const hasZeroValue = priorValue === 0 || currentValue === 0;
-  const figures = `${hasZeroValue ? `from ${formatValue(priorValue)}` : amountText} to ${formatValue(currentValue)}`;
+  const sizeText = metric === 'orders' ? `by ${amountText}` : amountText;
+  const figures = `${hasZeroValue ? `from ${formatValue(priorValue)}` : sizeText} to ${formatValue(currentValue)}`;
   const move = `${METRIC_NAMES[metric]} in ${label} ${verb} ${figures}`;
 
-  if (shareBasis === 'movement' || isRoundedToZero(shareText)) return `${capitalizeText(move)}.`;
-  if (contributionAmount * changeAmount < 0) return `Against the trend, ${move}.`;
+  if (hasTrend && contributionAmount * changeAmount < 0) return `Against the trend, ${move}.`;
+  if (!hasTrend || shareBasis === 'movement' || isRoundedToZero(shareText)) return `${capitalizeText(move)}.`;
   const share = contributionPct < 100 || shareText === '100%' ? `${shareText} of the` : 'more than the whole';
   if (rank === 0 || hasZeroValue) {
     return `${label} accounted for ${share} ${noun}, with its ${METRIC_NAMES[metric]} ${adverb} ${figures}.`;
@@ -68,7 +69,7 @@ function describeRatioDriver({ row, label, currency }) {
 }
 
 /** Returns the fact for `row`, which has index `rank` by size among `rows`, the drivers of `explanation`. */
-export function buildDriverFact({ rows, row, rank, explanation, currency, ...fields }) {
+export function buildDriverFact({ rows, row, rank, explanation, hasTrend, currency, ...fields }) {
   const names = listSegmentNames(row.segment);
   const excludedNames = rows
     .slice(0, rows.indexOf(row))
@@ -77,7 +78,7 @@ export function buildDriverFact({ rows, row, rank, explanation, currency, ...fie
   const label = names.join(', ') + (excludedNames.length > 0 ? ` outside ${excludedNames.join(' and ')}` : '');
   const description = row.ratioSplit
     ? describeRatioDriver({ row, label, currency })
-    : describeAdditiveDriver({ row, rank, label, explanation, currency });
+    : describeAdditiveDriver({ row, rank, label, explanation, hasTrend, currency });
   const id = `${row.metric}-driver-${rank + 1}`;
   return createFact({ id, metric: row.metric, names, excludedNames, ...description, ...fields });
 }

@@ -1,32 +1,35 @@
+import { isSteady } from '../../analysis/context/history.js';
 import { createFormatters, formatChangeSize, getDirectionWords, isRoundedToZero, METRIC_NAMES } from '../wording.js';
 import { createFact, PRIORITIES } from './createFact.js';
 import { buildDriverFact } from './driverFacts.js';
+import { hasVariationFact } from './historyFact.js';
 
-/** Returns null for the `singleOrder` and `noDimensions` verdicts, which the outlier and split facts explain. */
-function describeMissingDriver({ metric, verdict, changeAmount }) {
+/** Returns null when another fact is the explanation: the outlier, or the split of a workspace without dimensions. */
+function describeMissingDriver({ metric, verdict, changeAmount }, analysis) {
   const metricName = METRIC_NAMES[metric];
   const { noun } = getDirectionWords(changeAmount);
-  const descriptions = {
-    broadBased: {
-      text: `The ${noun} in ${metricName} was broad-based, with no single segment standing out.`,
-      implications: ['No segment drove it.'],
-    },
-    normalVariation: {
-      text: `No segment stood out, and the change in ${metricName} is within normal variation.`,
-      implications: ['No segment drove it.'],
-    },
-    insufficientData: {
-      text: `There is too little data to tell whether any segment drove the change in ${metricName}.`,
-    },
-  };
-  return descriptions[verdict] ?? null;
+  if (verdict === 'broadBased')
+    return { text: `The ${noun} in ${metricName} was broad-based, with no single segment standing out.` };
+  if (analysis.context.outlier || verdict === 'noDimensions') return null;
+  if (verdict === 'insufficientData') {
+    return { text: `There is too little data to tell whether any segment drove the change in ${metricName}.` };
+  }
+  // The variation fact states this verdict with its evidence.
+  return hasVariationFact(analysis)
+    ? { text: `No single segment drove the ${noun} in ${metricName}.` }
+    : { text: `No segment stood out, and the change in ${metricName} is within normal variation.` };
 }
 
-function describeBalance({ metric, verdict, shareBasis, changeAmount }, { drivers, kpis }, currency) {
+/** Returns whether the total moved clearly enough for a driver to be with it or against it. */
+function hasClearTrend({ metric, shareBasis }, { kpis }) {
+  return shareBasis === 'change' ? formatChangeSize(metric, kpis[metric]) !== null : !isSteady(kpis[metric]);
+}
+
+function describeBalance({ metric, verdict, shareBasis, changeAmount }, { drivers, hasTrend, currency }) {
   const metricName = METRIC_NAMES[metric];
   const remainder = drivers.find((row) => row.metric === metric && row.kind === 'remainder');
   const amountText = createFormatters(metric, currency).formatAmount(remainder?.contributionAmount ?? 0);
-  if (verdict === 'againstTrend' && !isRoundedToZero(amountText) && formatChangeSize(metric, kpis[metric])) {
+  if (verdict === 'againstTrend' && !isRoundedToZero(amountText) && hasTrend) {
     const { noun, effectVerb } = getDirectionWords(changeAmount);
     return {
       text: `The ${noun} came from the rest of the business, which ${effectVerb} ${metricName} by ${amountText}.`,
@@ -36,6 +39,7 @@ function describeBalance({ metric, verdict, shareBasis, changeAmount }, { driver
   return {
     text: `Opposite moves in ${metricName} across the business largely offset each other.`,
     implications: ['segments'],
+    isIntroduction: true,
   };
 }
 
@@ -48,12 +52,17 @@ export function buildExplanationFacts(analysis, explanation, currency) {
   const buildFacts = (name, priority, description) =>
     description ? [createFact({ id: `${metric}-${name}`, metric, priority, ...description })] : [];
   if (rows.length === 0) {
-    return isPrimary ? buildFacts('verdict', PRIORITIES.essential, describeMissingDriver(explanation)) : [];
+    return isPrimary ? buildFacts('verdict', PRIORITIES.essential, describeMissingDriver(explanation, analysis)) : [];
   }
 
+  const hasTrend = hasClearTrend(explanation, analysis);
   // A driver and its caveats depend on each other: neither is understandable alone.
   const caveats = [
-    ...buildFacts('balance', PRIORITIES.low, describeBalance(explanation, analysis, currency)),
+    ...buildFacts(
+      'balance',
+      PRIORITIES.low,
+      describeBalance(explanation, { drivers: analysis.drivers, hasTrend, currency }),
+    ),
     ...buildFacts(
       'shared-orders',
       PRIORITIES.low,
@@ -72,7 +81,10 @@ export function buildExplanationFacts(analysis, explanation, currency) {
     .toSorted((first, second) => Math.abs(second.contributionAmount) - Math.abs(first.contributionAmount))
     .slice(0, priorities.length)
     .map((row, rank) =>
-      buildDriverFact({ rows, row, rank, explanation, currency, priority: priorities[rank], dependencyIds }),
+      buildDriverFact({ rows, row, rank, explanation, hasTrend, currency, priority: priorities[rank], dependencyIds }),
     );
-  return [...driverFacts, ...caveats.map((fact) => ({ ...fact, dependencyIds: [driverFacts[0].id] }))];
+  const caveatFacts = caveats.map((fact) => ({ ...fact, dependencyIds: [driverFacts[0].id] }));
+  return [...driverFacts, ...caveatFacts].toSorted(
+    (first, second) => Boolean(second.isIntroduction) - Boolean(first.isIntroduction),
+  );
 }

@@ -9,21 +9,32 @@ function describeUnusualPrior({ metric, priorValue, typicalValue }, period, curr
   return `This is a return to normal: ${subject} unusually ${level} at ${priorText}, against a typical ${typicalText}.`;
 }
 
-function describeVariation({ metric, isUnusual, earlierChangeCount, largerChangeCount, largestEarlierChange }, period) {
+function describeEvidence({ metric, earlierChangeCount, largerChangeCount, largestEarlierChange }, period) {
   const earlierChanges = `the previous ${earlierChangeCount} ${PERIOD_WORDS[period].cadence} changes`;
+  if (largerChangeCount > 0) {
+    const countText = largerChangeCount === earlierChangeCount ? 'all' : largerChangeCount;
+    return `${countText} of ${earlierChanges} ${largerChangeCount === 1 ? 'was' : 'were'} at least as large`;
+  }
   const largestText =
     metric === 'marginPct'
       ? createFormatters(metric).formatAmount(largestEarlierChange)
       : formatDeltaPct(largestEarlierChange, { isSigned: false });
-  const evidence =
-    largerChangeCount === 0
-      ? `the largest of ${earlierChanges} was ${largestText}`
-      : `${largerChangeCount} of ${earlierChanges} ${largerChangeCount === 1 ? 'was' : 'were'} at least as large`;
-  return `A move of this size is ${isUnusual ? 'unusual' : 'not unusual'} for ${METRIC_NAMES[metric]}: ${evidence}.`;
+  return `the largest of ${earlierChanges} was ${largestText}`;
 }
 
+function describeVariation({ period, explanations, context: { variation } }) {
+  const usualText = explanations[0]?.verdict === 'normalVariation' ? 'within normal variation' : 'not unusual';
+  const assessment = `${variation.isUnusual ? 'unusual' : usualText} for ${METRIC_NAMES[variation.metric]}`;
+  return `A move of this size is ${assessment}: ${describeEvidence(variation, period)}.`;
+}
+
+export const hasVariationFact = ({ importance, context: { unusualPrior, variation } }) =>
+  !unusualPrior && variation !== null && importance !== 'low';
+
 /** Returns the fact that says whether the move is unusual. A return to normal takes precedence over its size. */
-export function buildHistoryFact({ period, importance, kpis, context: { unusualPrior, variation } }, currency) {
+export function buildHistoryFact(analysis, currency) {
+  const { period, kpis } = analysis;
+  const { unusualPrior, variation } = analysis.context;
   function buildFact(id, { metric }, text) {
     const implications = [
       `The ${getDirectionWords(kpis[metric].value - kpis[metric].priorValue).noun}`,
@@ -35,6 +46,5 @@ export function buildHistoryFact({ period, importance, kpis, context: { unusualP
   }
   if (unusualPrior)
     return buildFact('unusual-prior', unusualPrior, describeUnusualPrior(unusualPrior, period, currency));
-  if (!variation || (importance === 'low' && !variation.isUnusual)) return null;
-  return buildFact('variation', variation, describeVariation(variation, period));
+  return hasVariationFact(analysis) ? buildFact('variation', variation, describeVariation(analysis)) : null;
 }

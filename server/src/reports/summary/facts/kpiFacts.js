@@ -19,10 +19,12 @@ export const hasPriorData = ({ isPriorPartial, kpis }) =>
 export const hasNoActivity = ({ kpis }) =>
   [kpis.sales, kpis.orders].every(({ value, priorValue }) => value === 0 && priorValue === 0);
 
+export const isLargeChange = (deltaPct) => Math.abs(deltaPct) >= HIGH_IMPORTANCE_PCT;
+
 /** Returns the adverbs of degree that are true of `deltaPct`. */
 export function listDegreeWords(deltaPct) {
   if (deltaPct === null) return [];
-  if (Math.abs(deltaPct) >= HIGH_IMPORTANCE_PCT) return ['sharply'];
+  if (isLargeChange(deltaPct)) return ['sharply'];
   return Math.abs(deltaPct) < MAX_SLIGHT_CHANGE_PCT ? ['slightly'] : [];
 }
 
@@ -66,7 +68,7 @@ function getKpiPriority({ primaryMetric, importance, kpis }, metric) {
   if (metric === primaryMetric) return PRIORITIES.required;
   if (metric === 'sales') return PRIORITIES.essential;
   if (metric !== 'marginPct') return importance === 'low' ? PRIORITIES.medium : PRIORITIES.low;
-  return Math.abs(kpis.marginPct.deltaPct) >= HIGH_IMPORTANCE_PCT ? PRIORITIES.essential : PRIORITIES.high;
+  return isLargeChange(kpis.marginPct.deltaPct) ? PRIORITIES.essential : PRIORITIES.high;
 }
 
 /** Returns `{ [metric]: fact }`. The fact is null for a metric without a value to report. */

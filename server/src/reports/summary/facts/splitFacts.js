@@ -8,6 +8,7 @@ import {
   METRIC_NAMES,
 } from '../wording.js';
 import { createFact, PRIORITIES } from './createFact.js';
+import { isLargeChange } from './kpiFacts.js';
 
 // A term at least this many times the size of the other is the main one.
 const MAIN_TERM_RATIO = 2;
@@ -25,7 +26,7 @@ function describeSplit(metric, terms, currency) {
   const isSameDirection = major.effect * minor.effect > 0;
   if (isSameDirection && Math.abs(major.effect) >= MAIN_TERM_RATIO * Math.abs(minor.effect)) {
     return {
-      text: `${move} mainly because of ${major.phrase}, rather than ${minor.phrase.replace(/orders$/, 'ones')}.`,
+      text: `${move} mainly because of ${major.phrase}, rather than ${minor.phrase.replace(/(?<=larger |smaller )orders$/, 'ones')}.`,
     };
   }
   const majorClause = `${capitalizeText(major.phrase)} ${effectVerb} ${METRIC_NAMES[metric]} by ${majorText}`;
@@ -52,13 +53,13 @@ export function buildSalesSplitFact(analysis, currency) {
     { factor: 'orders', phrase: hasRisen('orders') ? 'more orders' : 'fewer orders', effect: orderCountEffect },
     { factor: 'aov', phrase: hasRisen('aov') ? 'larger orders' : 'smaller orders', effect: orderSizeEffect },
   ];
-  const priority = primaryMetric === 'marginPct' ? PRIORITIES.low : PRIORITIES.high;
+  const priority = primaryMetric === 'marginPct' || context.outlier ? PRIORITIES.low : PRIORITIES.high;
   return buildSplitFact(analysis, { metric: 'sales', terms, currency, priority });
 }
 
 /** Returns the fact that says whether margin moved through the sales mix or through the segments' own margins. */
 export function buildMarginSplitFact(analysis, currency) {
-  const { context, primaryMetric, importance } = analysis;
+  const { kpis, context, primaryMetric, importance } = analysis;
   if (!context.marginSplit || importance === 'low') return null;
   const { dimension, mixEffect, rateEffect } = context.marginSplit;
   const mixName = `${formatName(dimension).replace(/\p{Lu}(?=\p{Ll})/gu, (letter) => letter.toLowerCase())} mix`;
@@ -66,6 +67,7 @@ export function buildMarginSplitFact(analysis, currency) {
     { factor: 'mix', phrase: `a shift in the ${mixName}`, effect: mixEffect },
     { factor: 'rate', phrase: `${rateEffect > 0 ? 'higher' : 'lower'} margins within segments`, effect: rateEffect },
   ];
-  const priority = primaryMetric === 'marginPct' ? PRIORITIES.high : PRIORITIES.low;
+  const priority =
+    primaryMetric === 'marginPct' || isLargeChange(kpis.marginPct.deltaPct) ? PRIORITIES.high : PRIORITIES.low;
   return buildSplitFact(analysis, { metric: 'marginPct', terms, currency, priority, mixName });
 }

@@ -1,0 +1,74 @@
+import { getWeekday, listDates } from '@daymark/common/calendar';
+import { describe, expect, it } from 'vitest';
+import { analyzeReport } from '../../src/reports/analysis/analyzeReport.js';
+import { writeReportTexts } from '../../src/services/summaries.js';
+import { buildReportInput } from '../support/reportInput.js';
+
+const REGIONS = ['North', 'South', 'West'];
+
+/** Returns ten orders a day in each region, each of `getSales(date, region)`; none where that is 0. */
+const buildLines = (endDate, getSales = () => 100) =>
+  listDates('2025-10-01', endDate).flatMap((date) =>
+    REGIONS.flatMap((region) => {
+      const sales = getSales(date, region);
+      const buildLine = (_, index) => ({
+        date,
+        sales,
+        cost: sales / 2,
+        segment: { Region: region },
+        orderId: `${region}-${index}`,
+      });
+      return sales === 0 ? [] : Array.from({ length: 10 }, buildLine);
+    }),
+  );
+
+function writeTexts(lines, options) {
+  return writeReportTexts(
+    { modelClient: null },
+    { analysis: analyzeReport(buildReportInput(lines, options)), currency: 'USD' },
+  );
+}
+
+describe('summary of order lines', () => {
+  it('calls equal growth of every segment broad-based', async () => {
+    const { summary } = await writeTexts(buildLines('2026-03-15', (date) => (date >= '2026-03-09' ? 115 : 100)));
+    expect(summary).toContain('The rise in sales was broad-based');
+    expect(summary).not.toMatch(/North|South|West/);
+  });
+
+  it('names a segment that vanished', async () => {
+    const lines = buildLines('2026-03-15', (date, region) => (date >= '2026-03-09' && region === 'West' ? 0 : 100));
+    expect((await writeTexts(lines)).summary).toContain(
+      'West accounted for 100% of the drop, with its sales down from $7.0K to $0.',
+    );
+  });
+
+  it('gives offsetting drivers amounts and no shares', async () => {
+    const lines = buildLines('2026-03-15', (date, region) =>
+      date >= '2026-03-09' ? { North: 170, South: 30.1, West: 100 }[region] : 100,
+    );
+    const [firstParagraph] = (await writeTexts(lines)).summary.split('\n\n');
+    expect(firstParagraph).toMatch(/offset each other\. Sales in North rose \$4\.9K .* Sales in South fell \$4\.9K/);
+    expect(firstParagraph).not.toContain('%');
+  });
+
+  it('says that sales per trading day did not move for 22 trading days against 20', async () => {
+    const lines = buildLines('2026-03-31', (date) => ([0, 6].includes(getWeekday(date)) ? 0 : 100));
+    const { headline, summary } = await writeTexts(lines, { period: '30d' });
+    expect(headline).toBe('Sales rose 10%');
+    expect(summary).toContain(
+      '22 trading days, against 20 in the previous 30 days, and sales per trading day did not move.',
+    );
+  });
+
+  it('names one large order, and explains the next week by the same order', async () => {
+    const largeOrder = { date: '2026-03-04', sales: 9000, cost: 4500, segment: { Region: 'West' }, orderId: 'large' };
+    const lines = [...buildLines('2026-03-15'), largeOrder];
+    expect((await writeTexts(lines, { periodEnd: '2026-03-08' })).summary).toContain(
+      'A single order of $9.0K (Wed, Mar 4, in West) explains the rise',
+    );
+    expect((await writeTexts(lines)).summary).toContain(
+      'A single order of $9.0K the week before (Wed, Mar 4, in West) explains the drop',
+    );
+  });
+});
