@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, StatusBar } from 'react-native';
 import { createErrorResponse } from '../../dev/fakeApi.js';
 import { renderApp } from './renderApp.js';
 import { createTestDevice } from './support/testDevice.js';
@@ -10,12 +10,19 @@ const OFFLINE_BANNER = /^Offline — showing data from/;
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const findSalesCard = () => screen.findByLabelText(/^Sales, /);
 
+const setAppState = (appState) =>
+  act(async () => {
+    AppState.currentState = appState;
+    for (const [, listener] of AppState.addEventListener.mock.calls) listener(appState);
+  });
+
 /** Loads the Dashboard, closes the app, and returns the device for its next launch. */
 async function createDeviceWithSnapshot() {
   const device = await renderApp({ isSignedIn: true });
   await findSalesCard();
   await advanceTime(100);
   screen.unmount();
+  AppState.addEventListener.mockClear();
   return createTestDevice(device);
 }
 
@@ -35,15 +42,41 @@ test('a launch draws the snapshot before any reply, reports offline after 10 s, 
   await waitFor(() => expect(screen.queryByText(OFFLINE_BANNER)).toBeNull());
 });
 
+test('a start in the background shows nothing and sends nothing until the app becomes active', async () => {
+  const device = await createDeviceWithSnapshot();
+  const previousRequestCount = device.api.requests.length;
+  await setAppState('background');
+  await renderApp({ device });
+
+  await advanceTime(1000);
+  expect(device.api.requests).toHaveLength(previousRequestCount);
+  expect(device.controls.appearance.state.get().isSplashScreenVisible).toBe(true);
+
+  await setAppState('active');
+  expect(await findSalesCard()).toBeOnTheScreen();
+  expect(device.controls.appearance.state.get().isSplashScreenVisible).toBe(false);
+});
+
+test('the Dark theme reaches the status bar, the keyboard and the system views', async () => {
+  const { controls } = await renderApp({ isSignedIn: true });
+  fireEvent.press(screen.getByRole('tab', { name: 'Account' }));
+  expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('dark-content');
+
+  fireEvent.press(await screen.findByText('Dark'));
+  fireEvent.press(screen.getByLabelText('Biometric sign-in'));
+
+  expect(await screen.findByLabelText('Password')).toHaveProp('keyboardAppearance', 'dark');
+  expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('light-content');
+  expect(controls.appearance.state.get().scheme).toBe('dark');
+});
+
 test('a return to the foreground refreshes, and a 5xx keeps the content and offers a retry', async () => {
-  AppState.addEventListener.mockClear();
   const { api } = await renderApp({ isSignedIn: true });
   await findSalesCard();
   api.overrides['GET /kpis'] = () => createErrorResponse(500, 'internal');
 
-  for (const appState of ['background', 'active']) {
-    await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState)));
-  }
+  await setAppState('background');
+  await setAppState('active');
   const retryButton = await screen.findByText('Try again');
   expect(await findSalesCard()).toBeOnTheScreen();
 

@@ -1,5 +1,6 @@
 const DEFAULT_TIMEOUT_MS = 10_000;
 const ERROR_KINDS_BY_STATUS = { 401: 'unauthorized', 404: 'notFound', 429: 'rateLimited' };
+const OFFLINE_RESULT = { error: { kind: 'offline' } };
 
 function buildUrl(apiUrl, path, params = {}) {
   const query = new URLSearchParams(Object.entries(params).filter(([, value]) => (value ?? null) !== null)).toString();
@@ -36,6 +37,10 @@ export async function sendRequest(
 ) {
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
+  // On Android, the `text()` of Expo's fetch never settles once the connection is lost or aborted.
+  const abortResult = new Promise((resolve) =>
+    controller.signal.addEventListener('abort', () => resolve(OFFLINE_RESULT)),
+  );
   const timer = setTimeout(abortRequest, timeoutMs);
   signal?.addEventListener('abort', abortRequest);
   if (signal?.aborted) abortRequest();
@@ -49,9 +54,9 @@ export async function sendRequest(
       body: body && JSON.stringify(body),
       signal: controller.signal,
     });
-    return await readResponse(response);
+    return await Promise.race([readResponse(response), abortResult]);
   } catch {
-    return { error: { kind: 'offline' } };
+    return OFFLINE_RESULT;
   } finally {
     clearTimeout(timer);
     signal?.removeEventListener('abort', abortRequest);

@@ -110,13 +110,9 @@ describe('sendRequest', () => {
     expect(error).toMatchObject({ kind: 'server', status });
   });
 
-  test('is offline after 10 seconds without the complete body', async () => {
+  test('is offline after 10 seconds if the body never completes and ignores the abort', async () => {
     const onResult = jest.fn();
-    const fetch = async (url, { signal }) => ({
-      text: () =>
-        new Promise((resolve, reject) => signal.addEventListener('abort', () => reject(new Error('Aborted')))),
-    });
-    sendWith(fetch).then(onResult);
+    sendWith(async () => ({ text: () => new Promise(() => {}) })).then(onResult);
 
     await jest.advanceTimersByTimeAsync(9_999);
     expect(onResult).not.toHaveBeenCalled();
