@@ -2,7 +2,7 @@ import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Layers from 'lucide-react-native/icons/layers';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppText } from '../components/AppText.js';
 import { Touchable } from '../components/Touchable.js';
 import { translate } from '../i18n/index.js';
@@ -17,6 +17,11 @@ const ICONS_BY_TAB = {
 };
 const MAX_BADGE_COUNT = 99;
 const MIN_BOTTOM_PADDING = 8;
+// iOS has no trait for `tablist` or `tab`. VoiceOver announces tabs when their parent view has the `tabbar` trait.
+const TAB_LIST_PROPS = Platform.select({
+  ios: { accessibilityRole: 'tabbar', collapsable: false },
+  default: { role: 'tablist' },
+});
 
 function TabButton({ routeName, isSelected, unreadCount, onPress }) {
   const { colors } = useTheme();
@@ -60,7 +65,7 @@ export function TabBar({ state, navigation, insets, unreadCounts }) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }]}>
+    <View {...TAB_LIST_PROPS} style={[styles.bar, { paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }]}>
       {state.routes.map((route, index) => (
         <TabButton
           key={route.key}

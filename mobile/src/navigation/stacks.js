@@ -11,6 +11,9 @@ import { WorkspacePickerScreen } from '../screens/workspaces/WorkspacePickerScre
 
 const Stack = createNativeStackNavigator();
 
+// By default, iOS 26 goes back on a swipe anywhere on the screen, which would cancel a drag across a chart.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 // Each tab's screens by route name. The first one is the stack's initial route.
 const SCREENS_BY_TAB = {
   DashboardTab: { Dashboard: DashboardScreen, KpiDetail: KpiDetailScreen, ReportDetail: ReportDetailScreen },
@@ -26,7 +29,7 @@ const SCREENS_BY_TAB = {
 /** The stack of the tab `route.name`. */
 export function TabStack({ route }) {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {Object.entries(SCREENS_BY_TAB[route.name]).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}
