@@ -3,23 +3,26 @@ import { Button } from '@daymark/mobile/src/components/Button.js';
 import { Card } from '@daymark/mobile/src/components/Card.js';
 import { TextField } from '@daymark/mobile/src/components/TextField.js';
 import { CARD_GAP, CONTENT_COLUMN } from '@daymark/mobile/src/theme/layout.js';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 /** Stands in for react-native-webview. It requests nothing; it shows the address and raises the navigation callbacks. */
-export function FakeWebView({ source, onShouldStartLoadWithRequest, onNavigationStateChange, onError }) {
-  const [currentUrl, setCurrentUrl] = useState(source.uri);
+export function FakeWebView({ ref, source, onShouldStartLoadWithRequest, onNavigationStateChange, onLoad, onError }) {
+  const [visitedUrls, setVisitedUrls] = useState([source.uri]);
   const [targetUrl, setTargetUrl] = useState(() => new URL('/help', source.uri).href);
+  const loadTarget = () => setVisitedUrls([...visitedUrls, targetUrl]);
+  const reportNavigation = useEffectEvent((urls) => {
+    onLoad();
+    onNavigationStateChange({ url: urls.at(-1), canGoBack: urls.length > 1 });
+  });
 
-  function loadTarget() {
-    setCurrentUrl(targetUrl);
-    onNavigationStateChange({ url: targetUrl });
-  }
+  useImperativeHandle(ref, () => ({ goBack: () => setVisitedUrls((urls) => urls.slice(0, -1)) }));
+  useEffect(() => reportNavigation(visitedUrls), [visitedUrls]);
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <Card title="Simulated web view" subtitle="A phone shows this page of the company’s platform here.">
-        <AppText color="accent">{currentUrl}</AppText>
+        <AppText color="accent">{visitedUrls.at(-1)}</AppText>
       </Card>
       <TextField label="Address on this page" value={targetUrl} onChangeText={setTargetUrl} autoCapitalize="none" />
       <Button

@@ -1,6 +1,6 @@
 import { createPersistentState } from './persistentState.js';
 
-const AndroidImportance = { NONE: 2, HIGH: 6 };
+export const AndroidImportance = { NONE: 2, HIGH: 6 };
 
 /** Simulates the notification center of Android 13. `module` stands in for expo-notifications. */
 export function createFakeNotifications(storage, appState) {
@@ -46,6 +46,7 @@ export function createFakeNotifications(storage, appState) {
       }
       return request.identifier;
     },
+    dismissNotificationAsync: async (identifier) => dismissNotification(identifier),
     dismissAllNotificationsAsync: async () => state.set({ presented: [] }),
     getLastNotificationResponse: () => state.get().lastResponse,
     clearLastNotificationResponse: () => state.set({ lastResponse: null }),
@@ -64,7 +65,7 @@ export function createFakeNotifications(storage, appState) {
 
   /** Taps `request`, by default the newest notification. With `isColdStart`, only the next launch receives the tap. */
   function tapNotification({ request = state.get().presented.at(-1), isColdStart = false } = {}) {
-    const response = { notification: { request } };
+    const response = { notification: { request, date: Date.now() } };
     dismissNotification(request.identifier);
     state.set({ lastResponse: response });
     if (!isColdStart) responseListeners.forEach((listener) => listener(response));

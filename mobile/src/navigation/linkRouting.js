@@ -1,7 +1,7 @@
 import { buildReportLink } from '@daymark/common/links';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { resolveReportLink, restoreLinkIfExpired } from '../redux/links/linkThunks.js';
+import { resolveReportLink, verifyOpenedLink } from '../redux/links/linkThunks.js';
 import {
   linkCleared,
   linkReceived,
@@ -40,7 +40,7 @@ const routePendingLink = () => (dispatch, getState) => {
   if (!destination) return;
   if (destination.type === 'page') navigationRef.navigate('PlatformPage', { url: destination.url });
   else showReports(destination);
-  dispatch(restoreLinkIfExpired(destination));
+  dispatch(verifyOpenedLink(destination));
 };
 
 const subscribeToReadiness = (listener) => navigationRef.addListener('state', listener);

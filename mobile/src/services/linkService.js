@@ -1,21 +1,21 @@
 /** Incoming and outgoing links, on the expo-linking module `linking`. */
 export function createLinkService(linking) {
-  let isLaunchUrlConsumed = false;
-
   return {
-    /** Calls `handler(url)` for the link that started the app, once, and for each later link. */
+    /**
+     * Calls `handler(url)` for the link that started the app and for each later link. Each subscription asks for the
+     * launch link, since Android can start a new activity, with a new link, in a JavaScript runtime that is still alive.
+     */
     onLink(handler) {
-      let isSubscribed = true;
-      function handleUrl(url) {
-        isLaunchUrlConsumed = true;
+      let isLaunchUrlObsolete = false;
+      const subscription = linking.addEventListener('url', ({ url }) => {
+        isLaunchUrlObsolete = true;
         handler(url);
-      }
-      const subscription = linking.addEventListener('url', ({ url }) => handleUrl(url));
+      });
       linking.getInitialURL().then((url) => {
-        if (url && isSubscribed && !isLaunchUrlConsumed) handleUrl(url);
+        if (url && !isLaunchUrlObsolete) handler(url);
       });
       return () => {
-        isSubscribed = false;
+        isLaunchUrlObsolete = true;
         subscription.remove();
       };
     },

@@ -86,6 +86,28 @@ test('the open app registers again when the server rejects its device token', as
   expect([api.sendAuthorized.mock.calls.length, getSystemState().shownCount]).toEqual([2, 1]);
 });
 
+test.each([
+  [true, 1],
+  [false, 2],
+])('a relaunch with isResumedSession=%s makes %d registrations in all', async (isResumedSession, expected) => {
+  const phone = createTestPhone();
+  await phone.enableNotifications();
+  const { api, startPolling, getSystemState } = createTestPhone(phone);
+  api.publishMessage();
+  await startPolling({ isResumedSession });
+  expect([api.sendAuthorized.mock.calls.length, getSystemState().shownCount]).toEqual([expected, 1]);
+});
+
+test("a report's second message replaces its first notification", async () => {
+  const { api, getSystemState } = await createPollingPhone();
+  api.publishMessage();
+  api.publishMessage({ reportId: 'otherReport', body: 'Margin fell 5 points' });
+  api.publishMessage({ body: 'Sales fell 12%' });
+  await advanceSeconds(1);
+  const bodies = getSystemState().presented.map(({ content }) => content.body);
+  expect(bodies).toEqual(['Margin fell 5 points', 'Sales fell 12%']);
+});
+
 test('every message shows once, despite overlapping polls, lost acknowledgements and relaunches', async () => {
   const stepArbitrary = fc.constantFrom(
     'publish',
@@ -110,7 +132,7 @@ test('every message shows once, despite overlapping polls, lost acknowledgements
       if (step === 'relaunch') {
         phone.push.stopPolling();
         phone = createTestPhone(phone);
-        await phone.startPolling();
+        await phone.startPolling({ isResumedSession: true });
       }
     }
     phone.push.stopPolling();

@@ -16,6 +16,7 @@ jest.mock('expo-modules-core', () => {
     getPermissionsAsync: jest.fn(async () => ({ granted: true })),
     requestPermissionsAsync: jest.fn(),
     scheduleNotificationAsync: jest.fn(),
+    dismissNotificationAsync: jest.fn(),
     dismissAllNotificationsAsync: jest.fn(),
     getLastNotificationResponse: jest.fn(),
     clearLastNotificationResponse: jest.fn(),
@@ -36,7 +37,7 @@ test('the adapter works on the installed module without a push token or a networ
 
   await center.showMessage({ id: 'message', title: 'US Retail', body: 'Sales rose 10%', ...data });
   const content = { title: 'US Retail', body: 'Sales rose 10%', sound: true, data };
-  expect(nativeMethods.scheduleNotificationAsync).toHaveBeenCalledWith('message', content, null);
+  expect(nativeMethods.scheduleNotificationAsync).toHaveBeenCalledWith('report', content, null);
 
   const handler = jest.fn();
   nativeMethods.getLastNotificationResponse.mockReturnValue({
@@ -46,6 +47,8 @@ test('the adapter works on the installed module without a push token or a networ
   expect(handler.mock.calls).toEqual([[data]]);
   expect(nativeMethods.clearLastNotificationResponse).toHaveBeenCalled();
 
+  await center.dismissReportNotification('report');
+  expect(nativeMethods.dismissNotificationAsync).toHaveBeenCalledWith('report');
   await center.dismissAll();
   expect(nativeMethods.dismissAllNotificationsAsync).toHaveBeenCalled();
 

@@ -26,19 +26,28 @@ test.each([
   expect(classifyNavigation({ url, isTopFrame }, page)).toBe(expected);
 });
 
-test('the launch link reaches only the first subscriber, and never replaces a newer link', async () => {
-  const { linking, openLink } = createFakeLinking('daymark://launch');
-  const handler = jest.fn();
-  const links = createLinkService(linking);
-  for (let subscriptionCount = 0; subscriptionCount < 2; subscriptionCount += 1) {
-    const unsubscribe = links.onLink(handler);
+describe('the launch link', () => {
+  test('reaches each new Android activity of one JavaScript runtime', async () => {
+    const { linking, openLink } = createFakeLinking();
+    const links = createLinkService(linking);
+    const handler = jest.fn();
+    for (const url of ['daymark://first', 'daymark://second']) {
+      openLink(url, { isColdStart: true });
+      const unsubscribe = links.onLink(handler);
+      await linking.getInitialURL();
+      unsubscribe();
+    }
+    expect(handler.mock.calls).toEqual([['daymark://first'], ['daymark://second']]);
+  });
+
+  test('never replaces a newer link', async () => {
+    const { linking, openLink } = createFakeLinking('daymark://launch');
+    const handler = jest.fn();
+    createLinkService(linking).onLink(handler);
+    openLink('daymark://newer');
     await linking.getInitialURL();
-    unsubscribe();
-  }
-  createLinkService(linking).onLink(handler);
-  openLink('daymark://newer');
-  await linking.getInitialURL();
-  expect(handler.mock.calls).toEqual([['daymark://launch'], ['daymark://newer']]);
+    expect(handler.mock.calls).toEqual([['daymark://newer']]);
+  });
 });
 
 describe('getLinkConfig', () => {

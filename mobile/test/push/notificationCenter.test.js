@@ -52,3 +52,14 @@ test.each([true, false])(
     expect(handler.mock.calls).toEqual([[data]]);
   },
 );
+
+test('a later notification of the same report can be tapped too', () => {
+  const { push, system } = createTestPhone();
+  const handler = jest.fn();
+  const request = { identifier: 'report', content: { data: {} } };
+  push.onNotificationTap(handler);
+  system.tapNotification({ request });
+  jest.advanceTimersByTime(1000);
+  system.tapNotification({ request });
+  expect(handler).toHaveBeenCalledTimes(2);
+});

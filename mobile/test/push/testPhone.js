@@ -22,15 +22,9 @@ function createPushApi() {
       return { data: { deviceToken: api.deviceToken } };
     }),
 
-    publishMessage() {
+    publishMessage({ reportId = 'report', body = 'Sales rose 10%' } = {}) {
       const id = `message-${(sequenceNumber += 1)}`;
-      api.messages.push({
-        id,
-        title: 'US Retail',
-        body: 'Sales rose 10%',
-        reportId: 'report',
-        workspaceId: 'workspace',
-      });
+      api.messages.push({ id, title: 'US Retail', body, reportId, workspaceId: 'workspace' });
       wakePolls.forEach((wakePoll) => wakePoll());
       wakePolls = [];
     },
@@ -73,8 +67,8 @@ export function createTestPhone({ api = createPushApi(), storage } = {}) {
       await push.requestPermission();
       return push.register('device', api.sendAuthorized);
     },
-    startPolling() {
-      push.startPolling({ deviceId: 'device', sendAuthorized: api.sendAuthorized, ...handlers });
+    startPolling({ isResumedSession = false } = {}) {
+      push.startPolling({ deviceId: 'device', isResumedSession, sendAuthorized: api.sendAuthorized, ...handlers });
       return jest.advanceTimersByTimeAsync(0);
     },
   };

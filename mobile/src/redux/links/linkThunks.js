@@ -1,4 +1,5 @@
-import { sendAuthorizedRequest } from '../session/authorizedRequest.js';
+import { reportEndpoints } from '../endpoints/reports.js';
+import { serverApi } from '../serverApi.js';
 import {
   selectCurrentWorkspaceId,
   selectIsSignedIn,
@@ -10,22 +11,30 @@ import { switchWorkspace, syncWorkspaces } from '../session/workspaceThunks.js';
 import { getErrorKind } from '../useWorkspaceQuery.js';
 import { linkFailed, linkResolved, selectLinkDestination, selectPendingLink } from './pendingLinkSlice.js';
 
-/** Fetches the report past the cache. Resolves to its `{ workspaceId }`, or to `{ error }`. */
-const findReportWorkspace = (destination) => async (dispatch, getState) => {
-  const request = { path: `/reports/${destination.reportId}`, params: { ws: destination.workspaceId } };
-  const { data: report, error } = await dispatch(sendAuthorizedRequest(request));
-  if (error) {
-    // Without `ws`, the current workspace may still have the report in its cache.
-    const workspaceId = selectCurrentWorkspaceId(getState());
-    return error.kind !== 'notFound' && !destination.workspaceId && workspaceId ? { workspaceId } : { error };
-  }
-  const { workspaceId } = report;
-  const isWorkspaceListed = () => selectWorkspaces(getState()).some(({ id }) => id === workspaceId);
-  const synchronization = isWorkspaceListed() ? {} : await dispatch(syncWorkspaces());
-  return isWorkspaceListed() ? { workspaceId } : { error: synchronization.error ?? { kind: 'server' } };
+/** Resolves to the `{ report }` of a link, once its workspace is in the user's list, or to `{ error }`. */
+const fetchLinkedReport =
+  ({ reportId, workspaceId }) =>
+  async (dispatch, getState) => {
+    const options = { subscribe: false, forceRefetch: true };
+    const { data: report, error } = await dispatch(
+      reportEndpoints.getReport.initiate({ reportId, workspaceId }, options),
+    );
+    // A cache reset during the request leaves neither a report nor an error.
+    if (error || !report) return { error: error ?? { kind: 'server' } };
+    const isWorkspaceListed = () => selectWorkspaces(getState()).some(({ id }) => id === report.workspaceId);
+    const synchronization = isWorkspaceListed() ? {} : await dispatch(syncWorkspaces());
+    return isWorkspaceListed() ? { report } : { error: synchronization.error ?? { kind: 'server' } };
+  };
+
+/** Switches to the workspace of `report`, and caches the report there, so that Report detail shows it at once. */
+const enterReportWorkspace = (report) => (dispatch) => {
+  const ids = { reportId: report.id, workspaceId: report.workspaceId };
+  dispatch(switchWorkspace(report.workspaceId));
+  dispatch(serverApi.util.upsertQueryEntries([{ endpointName: 'getReport', arg: ids, value: report }]));
+  dispatch(linkResolved({ type: 'report', ...ids }));
 };
 
-/** Switches to the workspace of the pending link's report, but only after the server has returned that report. */
+/** Looks up the report of the pending link. The current workspace changes only after the server has returned it. */
 export const resolveReportLink = () => async (dispatch, getState) => {
   const link = selectPendingLink(getState());
   const epoch = selectSessionEpoch(getState());
@@ -35,23 +44,27 @@ export const resolveReportLink = () => async (dispatch, getState) => {
     return;
   }
 
-  const { workspaceId, error } = await dispatch(findReportWorkspace(destination));
+  const { report, error } = await dispatch(fetchLinkedReport(destination));
   if (link !== selectPendingLink(getState()) || epoch !== selectSessionEpoch(getState())) return;
-  if (error) {
+  const workspaceId = selectCurrentWorkspaceId(getState());
+  if (report) {
+    dispatch(enterReportWorkspace(report));
+  } else if (error.kind !== 'notFound' && !destination.workspaceId && workspaceId) {
+    // Without `ws`, the current workspace may still have the report in its cache.
+    dispatch(linkResolved({ ...destination, workspaceId }));
+  } else {
     dispatch(linkFailed(getErrorKind(error)));
-    return;
   }
-  dispatch(switchWorkspace(workspaceId));
-  dispatch(linkResolved({ ...destination, workspaceId }));
 };
 
 /**
  * A link within the current workspace opens before any reply, so that it works offline. This makes `destination` pending
- * again if the session then turns out to have expired.
+ * again if the session then turns out to have expired, or the membership of the report's workspace to have ended.
  */
-export const restoreLinkIfExpired = (destination) => async (dispatch, getState) => {
-  await dispatch(sendAuthorizedRequest({ path: '/workspaces' }));
+export const verifyOpenedLink = (destination) => async (dispatch, getState) => {
+  await dispatch(syncWorkspaces());
+  const state = getState();
+  const isInterrupted = destination.type === 'report' ? !selectCurrentWorkspaceId(state) : !selectIsSignedIn(state);
   // An expired session keeps its user, and a sign-out does not.
-  const hasExpired = !selectIsSignedIn(getState()) && selectUser(getState()) !== null;
-  if (hasExpired && !selectPendingLink(getState())) dispatch(linkResolved(destination));
+  if (isInterrupted && selectUser(state) && !selectPendingLink(state)) dispatch(linkResolved(destination));
 };

@@ -1,6 +1,6 @@
 import { serverApi } from '../serverApi.js';
 import { sendAuthorizedRequest } from '../session/authorizedRequest.js';
-import { selectDeviceId, selectSessionEpoch } from '../session/selectors.js';
+import { selectDeviceId, selectLoginCount, selectSessionEpoch } from '../session/selectors.js';
 import {
   disablingConfirmed,
   failureReasonChanged,
@@ -16,8 +16,8 @@ export const sendPendingDisable =
   () =>
   async (dispatch, getState, { push }) => {
     if (!selectNotifications(getState()).isDisablePending) return;
-    if (await push.disableRegistration(selectDeviceId(getState()), createSender(dispatch)))
-      dispatch(disablingConfirmed());
+    const isConfirmed = await push.disableRegistration(selectDeviceId(getState()), createSender(dispatch));
+    if (isConfirmed) dispatch(disablingConfirmed());
   };
 
 /** Takes effect on the device at once. `useNotificationDelivery` tells the server as soon as it can. */
@@ -54,6 +54,7 @@ export const startNotificationPolling =
   (dispatch, getState, { push }) => {
     push.startPolling({
       deviceId: selectDeviceId(getState()),
+      isResumedSession: selectLoginCount(getState()) === 0,
       sendAuthorized: createSender(dispatch),
       onMessage: () => dispatch(serverApi.util.invalidateTags(['Reports'])),
       onPermissionLoss: () => dispatch(disableNotifications('permissionDenied')),

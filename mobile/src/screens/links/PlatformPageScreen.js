@@ -14,7 +14,7 @@ export function PlatformPageScreen({ navigation, route }) {
   return (
     <Screen title={new URL(url).host} onBack={navigation.goBack} isScrollable={!isAllowed} hasBottomInset>
       {isAllowed ? (
-        <PlatformWebView key={url} pageUrl={url} platformUrls={platformUrls} />
+        <PlatformWebView key={url} pageUrl={url} platformUrls={platformUrls} onClose={navigation.goBack} />
       ) : (
         <EmptyState
           icon={Lock}

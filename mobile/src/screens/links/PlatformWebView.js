@@ -1,8 +1,9 @@
 import Globe from 'lucide-react-native/icons/globe';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState.js';
+import { useHardwareBack } from '../../components/useHardwareBack.js';
 import { useToast } from '../../components/useToast.js';
 import { translate } from '../../i18n/index.js';
 import { linkReceived } from '../../redux/links/pendingLinkSlice.js';
@@ -14,23 +15,33 @@ import { classifyNavigation } from './navigationPolicy.js';
 const ALL_ORIGINS = ['*'];
 
 /** Shows `pageUrl` and other pages of its exact origin. The page receives no token, header or message bridge. */
-export function PlatformWebView({ pageUrl, platformUrls }) {
+export function PlatformWebView({ pageUrl, platformUrls, onClose }) {
   const { WebView, links } = useServices();
   const dispatch = useDispatch();
   const showToast = useToast();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const [page, setPage] = useState({ uri: pageUrl, loadCount: 0 });
-  const [hasFailed, setHasFailed] = useState(false);
+  // Null, `pageFailed` or `pageOutside`.
+  const [failureReason, setFailureReason] = useState(null);
+  const webViewRef = useRef(null);
+  const hasLoadedRef = useRef(false);
+  const canGoBackRef = useRef(false);
+
+  useHardwareBack(() => (canGoBackRef.current && !failureReason ? webViewRef.current.goBack() : onClose()));
+
+  async function openExternalUrl(url) {
+    if (!(await links.openExternalUrl(url))) showToast({ message: translate('links.openFailed') });
+  }
 
   /** Returns whether the web view may load `request`, and otherwise hands it to its proper destination. */
   function handleRequest(request) {
     const decision = classifyNavigation(request, { pageUrl, platformUrls });
     if (decision === 'route') dispatch(linkReceived(request.url));
     if (decision === 'external') {
-      links.openExternalUrl(request.url).then((isOpened) => {
-        if (!isOpened) showToast({ message: translate('links.openFailed') });
-      });
+      openExternalUrl(request.url);
+      // A refused redirect of the first page raises no error on iOS, so the view would show its spinner forever.
+      if (!hasLoadedRef.current) onClose();
     }
     return decision === 'load';
   }
@@ -40,33 +51,34 @@ export function PlatformWebView({ pageUrl, platformUrls }) {
   }
 
   // Android does not consult onShouldStartLoadWithRequest for a form POST, nor wait long for its answer.
-  function handleNavigationChange({ url }) {
-    if (classifyNavigation({ url }, { pageUrl, platformUrls }) === 'external') setHasFailed(true);
+  function handleNavigationChange({ url, canGoBack }) {
+    canGoBackRef.current = canGoBack;
+    if (classifyNavigation({ url }, { pageUrl, platformUrls }) === 'external') setFailureReason('pageOutside');
   }
 
-  if (hasFailed) {
+  if (failureReason) {
     return (
       <EmptyState
         icon={Globe}
         tone="warning"
-        title={translate('links.pageFailed.title')}
-        message={translate('links.pageFailed.message')}
-        actionLabel={translate('common.retry')}
-        onAction={() => setHasFailed(false)}
+        {...translate(`links.${failureReason}`)}
+        onAction={() => setFailureReason(null)}
       />
     );
   }
   return (
     <WebView
       key={page.loadCount}
+      ref={webViewRef}
       source={{ uri: page.uri }}
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={handleRequest}
       onOpenWindow={handleOpenWindow}
       onNavigationStateChange={handleNavigationChange}
-      onError={() => setHasFailed(true)}
-      onRenderProcessGone={() => setHasFailed(true)}
-      onContentProcessDidTerminate={() => setHasFailed(true)}
+      onLoad={() => (hasLoadedRef.current = true)}
+      onError={() => setFailureReason('pageFailed')}
+      onRenderProcessGone={() => setFailureReason('pageFailed')}
+      onContentProcessDidTerminate={() => setFailureReason('pageFailed')}
       allowsBackForwardNavigationGestures
       startInLoadingState
       renderLoading={() => (

@@ -20,6 +20,7 @@ export function createPushService(dependencies) {
   const queueRegistration = createTaskQueue();
   let unregisterCount = 0;
   let isRegistrationCurrent = false;
+  let stopLoop = null;
 
   const putRegistration = (sendAuthorized, body) => sendAuthorized({ path: '/push/registration', method: 'PUT', body });
 
@@ -50,13 +51,13 @@ export function createPushService(dependencies) {
   const disableRegistration = (deviceId, sendAuthorized) =>
     queueRegistration(async () => !(await putRegistration(sendAuthorized, { deviceId, enabled: false })).error);
 
-  let stopLoop = null;
-
   /**
-   * Long-polls while the app is open. It first registers the device with the current session, and does so again when the
-   * server rejects the device token.
+   * Long-polls while the app is open. It registers the device with a new session, and again when the server rejects the
+   * device token. With `isResumedSession` it keeps the stored token: registering replaces the token, so a lost reply
+   * would leave the background task without a valid one.
    */
-  function startPolling({ deviceId, sendAuthorized, onMessage, onPermissionLoss }) {
+  function startPolling({ deviceId, isResumedSession, sendAuthorized, onMessage, onPermissionLoss }) {
+    isRegistrationCurrent ||= isResumedSession;
     async function poll(signal) {
       const hasPermission = await notificationCenter.hasPermission();
       if (signal.aborted) return false;
@@ -79,7 +80,7 @@ export function createPushService(dependencies) {
     isRegistrationCurrent = false;
   }
 
-  /** Must be called at module scope of the entry point, since a background launch mounts no component. */
+  /** Must be called at module scope of the entry point, since a background launch on Android mounts no component. */
   function defineBackgroundTask() {
     const { Failed, Success } = backgroundTask.BackgroundTaskResult;
     taskManager.defineTask(BACKGROUND_TASK_NAME, async () => {
@@ -93,6 +94,8 @@ export function createPushService(dependencies) {
     unregister,
     onNotificationTap: notificationCenter.onNotificationTap,
     requestPermission: notificationCenter.requestPermission,
+    onPermissionGrant: notificationCenter.onPermissionGrant,
+    dismissReportNotification: notificationCenter.dismissReportNotification,
     disableRegistration,
     startPolling,
     stopPolling,

@@ -12,8 +12,8 @@ const FOREGROUND_BEHAVIOR = {
  * Permission, local display and taps, on the expo-notifications module `notifications`. It never requests a push token,
  * which is the only way in which that module contacts a vendor.
  */
-export function createNotificationCenter({ notifications, platform }) {
-  const handledIdentifiers = new Set();
+export function createNotificationCenter({ appState, notifications, platform }) {
+  let lastTapKey = null;
   // Without a handler, a notification is not shown while the app is open.
   notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
 
@@ -34,24 +34,35 @@ export function createNotificationCenter({ notifications, platform }) {
     }
     // Android 13 has the status `denied` before the first prompt, so only `canAskAgain` identifies a refusal.
     const { granted, canAskAgain } = await notifications.getPermissionsAsync();
-    if (!granted && canAskAgain)
+    if (!granted && canAskAgain) {
       await notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+    }
     return hasPermission();
   }
 
-  const showMessage = ({ id, title, body, reportId, workspaceId }) =>
+  /** Calls `handler()` whenever the app returns to the foreground with the permission granted. */
+  function onPermissionGrant(handler) {
+    const subscription = appState.addEventListener('change', async (state) => {
+      if (state === 'active' && (await hasPermission())) handler();
+    });
+    return () => subscription.remove();
+  }
+
+  // A notification replaces an earlier one with the same identifier, so a report never has two.
+  const showMessage = ({ title, body, reportId, workspaceId }) =>
     notifications.scheduleNotificationAsync({
-      identifier: id,
+      identifier: reportId,
       content: { title, body, sound: true, data: { reportId, workspaceId } },
       trigger: { channelId: CHANNEL_ID },
     });
 
   /** Calls `handler({ reportId, workspaceId })` once per tap, including the one that started the app. */
   function onNotificationTap(handler) {
-    function handleResponse({ notification: { request } }) {
+    function handleResponse({ notification: { date, request } }) {
       notifications.clearLastNotificationResponse();
-      if (handledIdentifiers.has(request.identifier)) return;
-      handledIdentifiers.add(request.identifier);
+      const tapKey = `${request.identifier}/${date}`;
+      if (tapKey === lastTapKey) return;
+      lastTapKey = tapKey;
       handler({ reportId: request.content.data?.reportId, workspaceId: request.content.data?.workspaceId });
     }
     const subscription = notifications.addNotificationResponseReceivedListener(handleResponse);
@@ -63,8 +74,10 @@ export function createNotificationCenter({ notifications, platform }) {
   return {
     hasPermission,
     requestPermission,
+    onPermissionGrant,
     showMessage,
     onNotificationTap,
+    dismissReportNotification: (reportId) => notifications.dismissNotificationAsync(reportId).catch(() => {}),
     dismissAll: () => notifications.dismissAllNotificationsAsync(),
   };
 }

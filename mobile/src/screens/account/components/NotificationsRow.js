@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../../components/Banner.js';
@@ -13,14 +13,30 @@ import { useServices } from '../../../services/ServicesContext.js';
 
 export function NotificationsRow() {
   const dispatch = useDispatch();
-  const { links } = useServices();
+  const { links, push } = useServices();
   const { isEnabled, failureReason } = useSelector(selectNotifications);
   const [isEnabling, setIsEnabling] = useState(false);
+  const [hasOpenedSettings, setHasOpenedSettings] = useState(false);
+  const isPermissionDenied = failureReason === 'permissionDenied';
 
   // A failure stays until the user has seen it and leaves the screen.
   useFocusEffect(useCallback(() => () => dispatch(failureReasonChanged(null)), [dispatch]));
 
+  // A user who went to the system settings and allowed notifications need not turn the switch on a second time.
+  useEffect(() => {
+    if (!isPermissionDenied) return undefined;
+    return push.onPermissionGrant(() =>
+      dispatch(hasOpenedSettings ? enableNotifications() : failureReasonChanged(null)),
+    );
+  }, [dispatch, hasOpenedSettings, isPermissionDenied, push]);
+
+  function openSettings() {
+    setHasOpenedSettings(true);
+    links.openSystemSettings();
+  }
+
   async function handleValueChange(shouldEnable) {
+    setHasOpenedSettings(false);
     setIsEnabling(shouldEnable);
     await dispatch(shouldEnable ? enableNotifications() : disableNotifications());
     setIsEnabling(false);
@@ -39,10 +55,10 @@ export function NotificationsRow() {
       {failureReason && (
         <Banner
           icon={BellOff}
-          tone={failureReason === 'permissionDenied' ? 'warning' : 'negative'}
+          tone={isPermissionDenied ? 'warning' : 'negative'}
           message={translate(`notifications.${failureReason}`)}
           actionLabel={translate('notifications.openSettings')}
-          onAction={failureReason === 'permissionDenied' ? links.openSystemSettings : undefined}
+          onAction={isPermissionDenied ? openSettings : undefined}
           style={styles.banner}
         />
       )}
