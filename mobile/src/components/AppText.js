@@ -11,7 +11,7 @@ export function AppText({ variant = 'body', color, isNumeric = false, headingLev
   return (
     <Text
       maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
-      style={[typography[variant], { color: colors[colorToken] }, isNumeric && styles.numeric, style]}
+      style={[styles.text, typography[variant], { color: colors[colorToken] }, isNumeric && styles.numeric, style]}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...textProps}
     />
@@ -19,5 +19,7 @@ export function AppText({ variant = 'body', color, isNumeric = false, headingLev
 }
 
 const styles = StyleSheet.create({
+  // Lets a browser break a long word in a flex row, as Yoga does.
+  text: { minWidth: 0 },
   numeric: { fontVariant: ['tabular-nums'] },
 });

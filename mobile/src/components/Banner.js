@@ -4,14 +4,15 @@ import { MIN_TOUCH_SIZE } from '../theme/layout.js';
 import { useStyles, useTheme } from '../theme/ThemeProvider.js';
 import { AppText } from './AppText.js';
 import { Touchable } from './Touchable.js';
+import { useAnnouncement } from './useAnnouncement.js';
 
 export function Banner({ message, detail, tone = 'neutral', icon: Icon = Info, actionLabel, onAction, style }) {
   const { foreground, background } = useTheme().tones[tone];
   const styles = useStyles(createStyles);
+  useAnnouncement(tone === 'negative' ? message : null);
   return (
     <View
       role={tone === 'negative' ? 'alert' : 'status'}
-      aria-live="polite"
       style={[styles.banner, { backgroundColor: background }, style]}
     >
       <View style={styles.content}>

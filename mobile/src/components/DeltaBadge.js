@@ -10,8 +10,7 @@ const DIRECTION_PROPS = {
   new: { tone: 'accent' },
 };
 
-/** `comparison` is `{ value, priorValue, deltaPct }`. Renders nothing when the change is undefined. */
-export function DeltaBadge({ comparison, style }) {
-  const change = describeChange(comparison);
+/** Shows `change`, by default that of `comparison` in percent. Renders nothing when the change is undefined. */
+export function DeltaBadge({ comparison, change = describeChange(comparison), style }) {
   return change && <Badge label={change.text} style={style} {...DIRECTION_PROPS[change.direction]} />;
 }

@@ -7,7 +7,17 @@ import { Touchable } from './Touchable.js';
  * A list row without a surface of its own. `accessory` is drawn inside the pressable area; `trailing` is drawn beside
  * it, so `trailing` can be a separate control.
  */
-export function IconRow({ icon, tone, title, subtitle, accessory, trailing, style, ...contentProps }) {
+export function IconRow({
+  icon,
+  tone,
+  title,
+  subtitle,
+  subtitleLineCount,
+  accessory,
+  trailing,
+  style,
+  ...contentProps
+}) {
   const Content = contentProps.onPress ? Touchable : View;
   return (
     <View style={[styles.row, style]}>
@@ -15,7 +25,11 @@ export function IconRow({ icon, tone, title, subtitle, accessory, trailing, styl
         <IconTile icon={icon} tone={tone} />
         <View style={styles.texts}>
           <AppText variant="subheading">{title}</AppText>
-          {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+          {subtitle ? (
+            <AppText variant="caption" numberOfLines={subtitleLineCount}>
+              {subtitle}
+            </AppText>
+          ) : null}
         </View>
         {accessory}
       </Content>

@@ -1,23 +1,22 @@
 import { StyleSheet, View } from 'react-native';
-import { describeFigure } from '../i18n/figureTexts.js';
 import { translate } from '../i18n/index.js';
 import { AppText } from './AppText.js';
 import { Card } from './Card.js';
 import { DeltaBadge } from './DeltaBadge.js';
 
 /** A Card with a metric's name, value and change. With `isNarrow`, the change is below the value, not beside the name. */
-export function KpiTile({ metric, kpi, valueText, isNarrow, children, ...cardProps }) {
+export function KpiTile({ metric, valueText, change, isNarrow, children, ...cardProps }) {
   const name = translate(`metrics.shortName.${metric}`);
   return (
-    <Card aria-label={describeFigure(name, valueText, kpi)} style={styles.tile} {...cardProps}>
+    <Card aria-label={[name, valueText, change?.text].filter(Boolean).join(', ')} style={styles.tile} {...cardProps}>
       <View style={styles.header}>
         <AppText variant="caption">{name}</AppText>
-        {!isNarrow && <DeltaBadge comparison={kpi} />}
+        {!isNarrow && <DeltaBadge change={change} />}
       </View>
       <AppText variant="figure" isNumeric>
         {valueText}
       </AppText>
-      {isNarrow && <DeltaBadge comparison={kpi} style={styles.stackedBadge} />}
+      {isNarrow && <DeltaBadge change={change} style={styles.stackedBadge} />}
       {children}
     </Card>
   );

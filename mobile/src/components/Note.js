@@ -1,6 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import { View } from 'react-native';
 import { useStyles, useTheme } from '../theme/ThemeProvider.js';
+import { TEXT_VARIANTS } from '../theme/typography.js';
 import { AppText } from './AppText.js';
 
 /** A footnote that qualifies the figures above it. */
@@ -19,8 +20,8 @@ export function Note({ text, style }) {
   );
 }
 
-const createStyles = ({ typography }) => ({
+const createStyles = ({ fontScale }) => ({
   note: { flexDirection: 'row', gap: 6 },
-  icon: { height: typography.footnote.lineHeight, justifyContent: 'center' },
+  icon: { height: TEXT_VARIANTS.footnote.lineHeight * fontScale, justifyContent: 'center' },
   text: { flex: 1 },
 });

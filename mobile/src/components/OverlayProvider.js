@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OverlayContext } from './overlayContext.js';
-import { Toast } from './Toast.js';
+import { ToastLayer } from './Toast.js';
 
 /** Draws the open Sheet and the current toast above `children`, which an open sheet hides from screen readers. */
 export function OverlayProvider({ children }) {
@@ -12,11 +12,12 @@ export function OverlayProvider({ children }) {
   return (
     <OverlayContext value={controls}>
       <View style={styles.container}>
-        <View aria-hidden={sheet !== null} style={styles.container}>
+        {/* If this view could be flattened, a change of aria-hidden would reparent the native navigator. */}
+        <View collapsable={false} aria-hidden={sheet !== null} style={styles.container}>
           {children}
         </View>
         {sheet}
-        {toast && <Toast toast={toast} onDismiss={dismissToast} />}
+        <ToastLayer toast={toast} onDismiss={dismissToast} />
       </View>
     </OverlayContext>
   );

@@ -19,7 +19,11 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
-              <AppText variant="label" color={isSelected ? 'onAccentFill' : 'textSecondary'} style={styles.label}>
+              <AppText
+                variant="compactLabel"
+                color={isSelected ? 'onAccentFill' : 'textSecondary'}
+                style={styles.label}
+              >
                 {option.label}
               </AppText>
             </View>
@@ -30,18 +34,16 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
   );
 }
 
-const createStyles = ({ colors, radii, isLargeText }) => ({
+const createStyles = ({ colors, radii }) => ({
   track: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surfaceInset,
   },
-  // Large labels take the width that they need, and wrap to a second row as whole segments.
-  segment: { flexGrow: 1, flexBasis: isLargeText ? 'auto' : 0, padding: 3 },
-  pill: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 4, borderRadius: radii.card },
+  segment: { flex: 1, padding: 3 },
+  pill: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.card },
   selectedPill: { backgroundColor: colors.accentFill },
   label: { textAlign: 'center' },
 });

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { useStyles, useTheme } from '../theme/ThemeProvider.js';
 import { TEXT_VARIANTS } from '../theme/typography.js';
 import { AppText } from './AppText.js';
+import { useAnnouncement } from './useAnnouncement.js';
 
 /** A labelled TextInput with its `error` message below. `ref` and all other props go to the TextInput. */
 export function TextField({
@@ -19,6 +20,7 @@ export function TextField({
   const { colors, scheme } = useTheme();
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && <AppText variant="subheading">{label}</AppText>}
@@ -34,7 +36,10 @@ export function TextField({
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={TEXT_VARIANTS.body.maxScale}
           placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.accentFill}
+          // Android paints this color behind the selected text as it is, so it must be translucent there.
+          selectionColor={Platform.OS === 'android' ? colors.glow : colors.accent}
+          cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
           style={styles.input}
           onFocus={(event) => {
             setIsFocused(true);
@@ -49,7 +54,7 @@ export function TextField({
         {trailing}
       </View>
       {error ? (
-        <AppText variant="caption" color="negative" role="alert" aria-live="polite">
+        <AppText variant="caption" color="negative" role="alert">
           {error}
         </AppText>
       ) : null}

@@ -9,7 +9,7 @@ import { useAnimatedProgress } from './useAnimatedProgress.js';
 
 const TAB_BAR_CLEARANCE = 80;
 
-export function Toast({ toast, onDismiss }) {
+function Toast({ toast, onDismiss }) {
   const { message, actionLabel, onAction, durationMs = 4000 } = toast;
   const styles = useStyles(createStyles);
   const marginBottom = useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE;
@@ -28,11 +28,19 @@ export function Toast({ toast, onDismiss }) {
   }
 
   return (
+    <Animated.View role="status" style={[styles.toast, { marginBottom, transform: [{ translateY }] }]}>
+      <AppText style={styles.message}>{message}</AppText>
+      {onAction && <Button variant="text" label={actionLabel} onPress={handleAction} />}
+    </Animated.View>
+  );
+}
+
+/** Stays mounted without a `toast`, because KeyboardAvoidingView misses a keyboard that opened before it mounted. */
+export function ToastLayer({ toast, onDismiss }) {
+  const styles = useStyles(createStyles);
+  return (
     <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-      <Animated.View role="status" style={[styles.toast, { marginBottom, transform: [{ translateY }] }]}>
-        <AppText style={styles.message}>{message}</AppText>
-        {onAction && <Button variant="text" label={actionLabel} onPress={handleAction} />}
-      </Animated.View>
+      {toast && <Toast toast={toast} onDismiss={onDismiss} />}
     </KeyboardAvoidingView>
   );
 }

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { translate } from '../i18n/index.js';
 import { estimateFigureWidth } from '../theme/figureWidth.js';
 import { CARD_GAP } from '../theme/layout.js';
 import { useTheme } from '../theme/ThemeProvider.js';
@@ -6,11 +7,18 @@ import { useLayoutWidth } from './charts/useLayoutWidth.js';
 
 // The horizontal padding and borders of a KpiTile.
 const TILE_INSETS = 30;
-// The width that a metric's name and its badge need side by side, at the default text size.
-const HEADER_WIDTH = 140;
+// In the header of a KpiTile, at the default text size.
+const NAME_CHARACTER_WIDTH = 6.3;
+const BADGE_CHARACTER_WIDTH = 7.7;
+const BADGE_INSETS = 31;
 
-/** Returns one layout for the KpiTiles that show `valueTexts`: the grid's props, each cell's style, and `isNarrow`. */
-export function useKpiGridLayout(valueTexts) {
+const estimateHeaderWidth = ({ metric, change }) =>
+  translate(`metrics.shortName.${metric}`).length * NAME_CHARACTER_WIDTH +
+  (change ? BADGE_INSETS + change.text.length * BADGE_CHARACTER_WIDTH : 0);
+
+/** Returns one layout for all `tiles`, each `{ metric, valueText, change }`: the grid's props, a cell's style, and `isNarrow`. */
+export function useKpiGridLayout(tiles) {
+  const valueTexts = tiles.map(({ valueText }) => valueText);
   const { fontScale } = useTheme();
   const [width, onLayout] = useLayoutWidth();
   const getContentWidth = (count) => (width || Infinity) / count - CARD_GAP - TILE_INSETS;
@@ -18,7 +26,7 @@ export function useKpiGridLayout(valueTexts) {
   return {
     gridProps: { style: styles.grid, onLayout },
     cellStyle: [styles.cell, { width: `${100 / columnCount}%` }],
-    isNarrow: getContentWidth(columnCount) < HEADER_WIDTH * fontScale,
+    isNarrow: getContentWidth(columnCount) < Math.max(...tiles.map(estimateHeaderWidth)) * fontScale,
   };
 }
 

@@ -12,7 +12,7 @@ function scaleTextVariant({ maxScale, ...textStyle }, textScale) {
 /** `textScale` is applied to the text styles here; the platform applies `systemFontScale` when it draws them. */
 export function createTheme({ scheme, textScale, systemFontScale, isMotionReduced }) {
   const colors = PALETTES[scheme];
-  const fontScale = textScale * systemFontScale;
+  const fontScale = Math.min(textScale * systemFontScale, TEXT_VARIANTS.body.maxScale);
   return {
     scheme,
     colors,

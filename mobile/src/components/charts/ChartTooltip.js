@@ -1,3 +1,4 @@
+import { getWeekday } from '@daymark/common/calendar';
 import { View } from 'react-native';
 import { translate } from '../../i18n/index.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
@@ -7,6 +8,9 @@ import { LineSwatch } from './LineSwatch.js';
 /** The date at `index`, and the value of each of `chartLines` there. */
 export function ChartTooltip({ chartLines, index, formatValue }) {
   const styles = useStyles(createStyles);
+  const selectedDate = chartLines[0].series[index].date;
+  // Periods of 30 days pair a Monday with a Saturday, which would otherwise look like a real difference.
+  const getDateStyle = (date) => (getWeekday(date) === getWeekday(selectedDate) ? 'day' : 'weekday');
 
   function renderValue(line, lineIndex) {
     if (index >= line.series.length) return null;
@@ -25,19 +29,22 @@ export function ChartTooltip({ chartLines, index, formatValue }) {
       );
     }
     return line.kind === 'current' ? (
-      <AppText key={lineIndex} variant="subheading" isNumeric style={styles.value}>
+      <AppText key={lineIndex} variant="compactLabel" isNumeric style={styles.value}>
         {formatValue(value)}
       </AppText>
     ) : (
       <AppText key={lineIndex} variant="axis" isNumeric>
-        {translate('charts.priorValue', { date: line.formatPointDate(date), value: formatValue(value) })}
+        {translate('charts.priorValue', {
+          date: line.formatPointDate(date, getDateStyle(date)),
+          value: formatValue(value),
+        })}
       </AppText>
     );
   }
 
   return (
     <View role="tooltip" style={styles.tooltip}>
-      <AppText variant="axis">{chartLines[0].formatPointDate(chartLines[0].series[index].date, 'weekday')}</AppText>
+      <AppText variant="axis">{chartLines[0].formatPointDate(selectedDate, 'weekday')}</AppText>
       {chartLines.map(renderValue)}
     </View>
   );

@@ -3,21 +3,14 @@ export const drivers = {
   secondaryTitle: 'What moved %{metric}',
   againstTrend: 'Against the trend',
   breakdown: 'Breakdown by %{dimension}',
-  breakdownCaption: '%{caption}. This shows where the change landed, not what caused it.',
-  basis: {
-    change: {
-      up: 'Share of the rise in %{metric} (%{amount})',
-      down: 'Share of the fall in %{metric} (%{amount})',
-      flat: 'Share of the change in %{metric}',
-    },
-    movement: {
-      up: 'Share of all movement in %{metric}: rises and falls largely cancel, leaving a rise of %{amount}',
-      down: 'Share of all movement in %{metric}: rises and falls largely cancel, leaving a fall of %{amount}',
-      flat: 'Share of all movement in %{metric}: rises and falls cancel out',
-    },
+  caption: {
+    up: '%{metric} rose by %{amount} overall.',
+    down: '%{metric} fell by %{amount} overall.',
+    flat: '%{metric} barely moved overall.',
+    breakdown: 'This is where the change landed, not its cause.',
+    movement: 'Rises and falls largely cancel, so each percentage is a share of all movement.',
   },
   sharedOrders: 'An order with items in several segments is shared among them.',
-  hint: 'Tap a row to see it day by day.',
   verdicts: {
     againstTrend: {
       title: 'The rest of the business made the change',
@@ -49,10 +42,11 @@ export const drivers = {
     aov: { up: 'Mostly from larger orders', down: 'Mostly from smaller orders' },
   },
   row: {
-    outside: '%{name} outside %{excluded}',
+    outside: 'outside %{excluded}',
     excludedSeparator: ' and ',
     subject: '%{metric} · %{dimension}',
-    shareOf: { up: 'of rise', down: 'of fall', movement: 'of moves' },
+    shareOf: { up: 'of the rise', down: 'of the fall', movement: 'of movement' },
+    byDay: 'By day',
     move: '%{prior} to %{current}',
     noMove: '%{current} in both periods',
     moveWithChange: '%{move} (%{change})',

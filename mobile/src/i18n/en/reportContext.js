@@ -28,7 +28,7 @@ export const reportContext = {
     dateSpan: '%{dateCount} usual trading days between %{first} and %{last}',
   },
   outlier: {
-    title: { order: 'One order of %{amount}', day: 'One unusual day' },
+    title: { order: 'One order of %{amount}', strongDay: 'One strong day', weakDay: 'One weak day' },
     priorTitle: '%{title} the %{period} before',
     location: '%{amount} on %{date} (%{segment}).',
     date: '%{amount} on %{date}.',
@@ -52,7 +52,12 @@ export const reportContext = {
     },
   },
   salesSplit: {
-    title: { up: 'More orders or larger orders?', down: 'Fewer orders or smaller orders?' },
+    title: {
+      up: 'More orders or larger orders?',
+      down: 'Fewer orders or smaller orders?',
+      moreButSmaller: 'More orders, but smaller ones',
+      fewerButLarger: 'Fewer orders, but larger ones',
+    },
     subtitle: 'What each did to sales',
     orders: { up: 'More orders', down: 'Fewer orders', flat: 'Number of orders' },
     aov: { up: 'Larger orders', down: 'Smaller orders', flat: 'Order size' },

@@ -8,7 +8,7 @@ export const reports = {
   unusual: 'Unusual',
   updated: 'Updated',
   importance: '%{level} importance',
-  latest: 'Latest report · See why',
+  latest: 'Latest report · %{period}',
   filters: {
     label: 'Filter reports',
     all: 'All',
@@ -46,6 +46,7 @@ export const reports = {
   },
   chartMetric: 'Figure shown in the chart',
   chartTitle: '%{metric} by day',
+  chartComparison: '%{current} vs %{prior} the %{period} before',
   generated: '%{company} · Generated %{time}',
   revised: 'Updated %{time}, after the data changed',
 };

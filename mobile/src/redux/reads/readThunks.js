@@ -35,8 +35,9 @@ const getFlightKey = ({ id }) => `read:${id}`;
 /** Marks `report` as read on the device at once, and then on the server. */
 export const markReportRead =
   (report) =>
-  (dispatch, getState, { runSingleFlight }) => {
+  (dispatch, getState, { push, runSingleFlight }) => {
     dispatch(reportOpened(report));
+    push.dismissReportNotification(report.id);
     return runSingleFlight(getFlightKey(report), () => dispatch(sendRead(report)));
   };
 

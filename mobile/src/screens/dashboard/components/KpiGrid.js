@@ -1,5 +1,5 @@
 import { METRICS } from '@daymark/common/metrics';
-import { formatMetric } from '@daymark/common/numberFormats';
+import { describeChange, formatMetric } from '@daymark/common/numberFormats';
 import { StyleSheet, View } from 'react-native';
 import { Sparkline } from '../../../components/charts/Sparkline.js';
 import { KpiTile } from '../../../components/KpiTile.js';
@@ -14,12 +14,13 @@ const MISSING_KPI = { value: null, priorValue: null, deltaPct: null, series: [] 
 export function KpiGrid({ data, currency, onSelect }) {
   const tiles = METRICS.map((metric) => {
     const kpi = data?.hasData ? data.kpis[metric] : MISSING_KPI;
-    return { metric, kpi, valueText: formatMetric(metric, kpi.value, { currency }) };
+    const valueText = formatMetric(metric, kpi.value, { currency });
+    return { metric, valueText, change: describeChange(kpi), series: kpi.series };
   });
-  const { gridProps, cellStyle, isNarrow } = useKpiGridLayout(tiles.map(({ valueText }) => valueText));
+  const { gridProps, cellStyle, isNarrow } = useKpiGridLayout(tiles);
   return (
     <View {...gridProps}>
-      {tiles.map((tile) => (
+      {tiles.map(({ series, ...tile }) => (
         <View key={tile.metric} style={cellStyle}>
           {data ? (
             <KpiTile
@@ -28,7 +29,7 @@ export function KpiGrid({ data, currency, onSelect }) {
               accessibilityHint={translate('dashboard.cardHint')}
               onPress={() => onSelect(tile.metric)}
             >
-              <Sparkline series={tile.kpi.series} style={styles.sparkline} />
+              <Sparkline series={series} style={styles.sparkline} />
             </KpiTile>
           ) : (
             <Shimmer height={TILE_HEIGHT} />

@@ -11,12 +11,16 @@ import { useStyles, useTheme } from '../../../theme/ThemeProvider.js';
 import { SignedBar } from './SignedBar.js';
 import { DIRECTION_COLORS, SignedFigure } from './SignedFigure.js';
 
-/** One row of `describeDriverList`. A tap shows or hides the segment's own daily line. `isStacked` puts the figures below the name. */
+/**
+ * One row of `describeDriverList`. A tap shows or hides the segment's own daily line. The amount is the main figure,
+ * because its sign always agrees with the bar; a share's sign is reversed in a fall. `isStacked` puts the figures
+ * below the name.
+ */
 export function DriverRow({ row, currency, isStacked }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const [isExpanded, setIsExpanded] = useState(false);
-  const { metric, name, amount } = row;
+  const { metric, name, exclusion, amount } = row;
   const isRemainder = row.kind === 'remainder';
   const color = isRemainder ? 'textSecondary' : DIRECTION_COLORS[amount.direction];
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
@@ -26,39 +30,34 @@ export function DriverRow({ row, currency, isStacked }) {
       <Touchable aria-expanded={isExpanded} style={styles.row} onPress={() => setIsExpanded(!isExpanded)}>
         <View style={isStacked ? styles.stackedHeader : styles.header}>
           <View style={styles.names}>
-            <View style={styles.nameLine}>
-              <AppText variant="subheading" style={styles.name}>
-                {name}
-              </AppText>
-              <View>
-                <Chevron size={16} color={isExpanded ? colors.accent : colors.textSecondary} />
-              </View>
-            </View>
+            <AppText variant="subheading">
+              {row.value}
+              {exclusion && <AppText color="textSecondary"> {exclusion}</AppText>}
+            </AppText>
             <AppText variant="caption">{row.subject}</AppText>
           </View>
-          <View style={isStacked ? styles.detail : styles.figures}>
-            <View style={styles.share}>
-              <AppText variant="heading" color={color} isNumeric>
+          <View style={isStacked ? styles.stackedFigures : styles.figures}>
+            <SignedFigure amount={amount} color={color} />
+            <AppText variant="caption">
+              <AppText variant="caption" color="textPrimary" style={styles.share}>
                 {row.share}
-              </AppText>
-              <AppText variant="footnote">{row.shareSuffix}</AppText>
-            </View>
-            <SignedFigure amount={amount} variant="caption" color="textSecondary" />
+              </AppText>{' '}
+              {row.shareSuffix}
+            </AppText>
           </View>
         </View>
         <SignedBar {...row.bar} color={colors[isRemainder ? 'chartPrior' : color]} />
-        {row.details.map(({ text, effect }) => (
-          <View key={text} style={styles.detail}>
-            <AppText variant="footnote" isNumeric style={styles.name}>
-              {text}
+        <View style={styles.footer}>
+          <AppText variant="footnote" style={styles.details}>
+            {row.details.join('\n')}
+          </AppText>
+          <View style={styles.disclosure}>
+            <AppText variant="footnote" color="accent">
+              {translate('drivers.row.byDay')}
             </AppText>
-            {effect ? (
-              <AppText variant="footnote" isNumeric>
-                {effect}
-              </AppText>
-            ) : null}
+            <Chevron size={14} color={colors.accent} />
           </View>
-        ))}
+        </View>
       </Touchable>
       {isExpanded && (
         <Card variant="inset" style={styles.chart}>
@@ -76,22 +75,23 @@ export function DriverRow({ row, currency, isStacked }) {
   );
 }
 
-const createStyles = ({ radii }) => ({
+const createStyles = ({ fonts, radii }) => ({
   container: { gap: 10 },
-  row: { gap: 3 },
+  row: { gap: 4 },
   header: { flexDirection: 'row', gap: 12 },
-  stackedHeader: { gap: 2 },
+  stackedHeader: { gap: 4 },
   names: { flexGrow: 1, flexShrink: 1, gap: 1, paddingTop: 1 },
-  nameLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  name: { flexShrink: 1 },
   figures: { alignItems: 'flex-end' },
-  share: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
-  detail: {
+  stackedFigures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: 12,
   },
+  share: { fontFamily: fonts.semibold },
+  footer: { flexDirection: 'row', alignItems: 'flex-end', gap: 12 },
+  details: { flex: 1 },
+  disclosure: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   chart: { padding: 14, borderRadius: radii.control },
 });

@@ -8,7 +8,7 @@ import { NoteRow } from './NoteRow.js';
 import { SplitTiles } from './SplitTiles.js';
 
 // A longer name would take more than two lines beside its figures.
-const MAX_INLINE_NAME_LENGTH = 32;
+const MAX_INLINE_NAME_LENGTH = 44;
 
 /** One of the `sections` of `describeReport`: the notes that explain a metric's change, then its list. */
 export function DriverSection({ section: { title, notes, list, split }, currency }) {
@@ -17,12 +17,7 @@ export function DriverSection({ section: { title, notes, list, split }, currency
   // A list with nothing above it is captioned in the card's header.
   const hasOwnHeader = list !== null && (notes.length > 0 || list.heading !== null);
   return (
-    <Card
-      role="region"
-      aria-label={title}
-      title={title}
-      subtitle={split?.title ?? (hasOwnHeader ? null : list?.caption)}
-    >
+    <Card title={title} subtitle={split?.title ?? (hasOwnHeader ? null : list?.caption)}>
       <View style={styles.content}>
         {split && <SplitTiles parts={split.parts} />}
         {notes.map((note) => (

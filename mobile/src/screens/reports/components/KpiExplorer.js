@@ -1,5 +1,4 @@
 import { METRICS } from '@daymark/common/metrics';
-import { formatMetric } from '@daymark/common/numberFormats';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card.js';
@@ -7,35 +6,35 @@ import { TrendChart } from '../../../components/charts/TrendChart.js';
 import { KpiTile } from '../../../components/KpiTile.js';
 import { useKpiGridLayout } from '../../../components/useKpiGridLayout.js';
 import { translate } from '../../../i18n/index.js';
-import { formatMoveWithAmount } from '../texts/moveTexts.js';
+import { describeKpi } from '../texts/kpiTexts.js';
 
 /** The four KPI tiles, and the daily chart of the selected one. */
-export function KpiExplorer({ kpis, primaryMetric, currency }) {
+export function KpiExplorer({ report, currency }) {
   const [chosenMetric, setChosenMetric] = useState(null);
-  const valueTexts = METRICS.map((metric) => formatMetric(metric, kpis[metric].value, { currency }));
-  const { gridProps, cellStyle, isNarrow } = useKpiGridLayout(valueTexts);
-  const selectedMetric = chosenMetric ?? primaryMetric;
-  const kpi = kpis[selectedMetric];
+  const tiles = METRICS.map((metric) => describeKpi(report, metric, currency));
+  const { gridProps, cellStyle, isNarrow } = useKpiGridLayout(tiles);
+  const selectedMetric = chosenMetric ?? report.primaryMetric;
+  const kpi = report.kpis[selectedMetric];
   const title = translate('reports.chartTitle', { metric: translate(`metrics.name.${selectedMetric}`) });
   return (
     <>
       <View role="radiogroup" aria-label={translate('reports.chartMetric')} {...gridProps}>
-        {METRICS.map((metric, index) => (
+        {tiles.map(({ metric, valueText, change }) => (
           <View key={metric} style={cellStyle}>
             <KpiTile
               role="radio"
               aria-checked={metric === selectedMetric}
               variant={metric === selectedMetric ? 'highlighted' : 'default'}
               metric={metric}
-              kpi={kpis[metric]}
-              valueText={valueTexts[index]}
+              valueText={valueText}
+              change={change}
               isNarrow={isNarrow}
               onPress={() => setChosenMetric(metric)}
             />
           </View>
         ))}
       </View>
-      <Card title={title} subtitle={formatMoveWithAmount(selectedMetric, kpi, currency)}>
+      <Card title={title} subtitle={tiles[METRICS.indexOf(selectedMetric)].comparison}>
         <TrendChart
           label={title}
           metric={selectedMetric}

@@ -1,3 +1,4 @@
+import { formatDateRange } from '@daymark/common/dateFormats';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -19,7 +20,7 @@ export function LatestReportCard() {
   if (isLoading) return <Shimmer height={66} />;
   if (reports.length === 0) return null;
 
-  const [{ id, headline, importance, isRead }] = reports;
+  const [{ id, headline, importance, isRead, periodStart, periodEnd }] = reports;
   return (
     <Card
       variant={isRead ? 'default' : 'highlighted'}
@@ -30,7 +31,9 @@ export function LatestReportCard() {
       <View style={styles.content}>
         <View style={styles.texts}>
           <AppText variant="subheading">{headline}</AppText>
-          <AppText variant="caption">{translate('reports.latest')}</AppText>
+          <AppText variant="caption">
+            {translate('reports.latest', { period: formatDateRange(periodStart, periodEnd) })}
+          </AppText>
         </View>
         <ImportanceBadge importance={importance} />
       </View>

@@ -10,7 +10,9 @@ export function NoteRow({ note: { kind, title, message } }) {
       <IconTile {...NOTE_ICONS[kind]} />
       <View style={styles.texts}>
         <AppText variant="subheading">{title}</AppText>
-        <AppText variant="caption">{message}</AppText>
+        <AppText variant="caption" color="textBody">
+          {message}
+        </AppText>
       </View>
     </View>
   );

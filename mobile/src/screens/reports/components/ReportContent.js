@@ -33,7 +33,7 @@ export function ReportContent({ report }) {
         />
       )}
       <SummaryCard summary={report.summary} source={report.summarySource} />
-      <KpiExplorer kpis={report.kpis} primaryMetric={report.primaryMetric} currency={currency} />
+      <KpiExplorer report={report} currency={currency} />
       {sections.map((section) => (
         <DriverSection key={section.title} section={section} currency={currency} />
       ))}

@@ -9,13 +9,13 @@ const ARROWS = { up: ArrowUp, down: ArrowDown };
 export const DIRECTION_COLORS = { up: 'positive', down: 'negative', flat: 'textSecondary' };
 
 /** `amount` is `{ text, direction }`, drawn with its arrow. `color` overrides the colour of the direction. */
-export function SignedFigure({ amount: { text, direction }, variant, color = DIRECTION_COLORS[direction] }) {
-  const { colors, typography } = useTheme();
+export function SignedFigure({ amount: { text, direction }, color = DIRECTION_COLORS[direction] }) {
+  const { colors, isLargeText } = useTheme();
   const Arrow = ARROWS[direction];
   return (
     <View style={styles.figure}>
-      {Arrow && <Arrow size={typography[variant].fontSize - 1} strokeWidth={2.5} color={colors[color]} />}
-      <AppText variant={variant} color={color} isNumeric>
+      {Arrow && <Arrow size={isLargeText ? 22 : 16} strokeWidth={2.5} color={colors[color]} />}
+      <AppText variant="heading" color={color} isNumeric>
         {text}
       </AppText>
     </View>

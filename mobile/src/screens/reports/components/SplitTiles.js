@@ -13,10 +13,8 @@ export function SplitTiles({ parts }) {
           <AppText variant="caption" color="textBody">
             {label}
           </AppText>
-          <SignedFigure amount={amount} variant="heading" />
-          <AppText variant="footnote" isNumeric>
-            {detail}
-          </AppText>
+          <SignedFigure amount={amount} />
+          <AppText variant="footnote">{detail}</AppText>
         </Card>
       ))}
     </View>

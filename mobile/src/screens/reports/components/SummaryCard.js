@@ -8,12 +8,17 @@ import { translate } from '../../../i18n/index.js';
 import { useStyles, useTheme } from '../../../theme/ThemeProvider.js';
 
 const SOURCE_ICONS = { model: ShieldCheck, template: FileText };
-// Prevents a line break between a minus sign and a currency symbol.
+const NO_BREAK_SPACE = '\u00A0';
 const WORD_JOINER = '\u2060';
 const NUMBER = String.raw`\d+(?:,\d{3})*(?:\.\d+)?`;
 const CURRENCY = String.raw`(?:[A-Z]{0,2}[$£¥\u20A0-\u20BF]|[A-Z]{3}\u00A0)`;
-// Matches amounts, percentages and points. Its one capture group makes `split` return them at the odd indexes.
-const FIGURE_PATTERN = new RegExp(`([+−]?(?:${CURRENCY}${NUMBER}[KMBT]?|${NUMBER}(?:%| points?\\b)))`);
+const AMOUNT = String.raw`[+−]?(?:${CURRENCY}${NUMBER}[KMBT]?|${NUMBER}(?:%| points?\b))`;
+// The preposition tells a count of orders from the number in a date or a name.
+const COUNT = String.raw`(?<=\b(?:at|by|from|to) )${NUMBER}\b`;
+// The one capture group makes `split` return the figures at the odd indexes.
+const FIGURE_PATTERN = new RegExp(`(${AMOUNT}|${COUNT})`);
+
+const preventLineBreaks = (figure) => figure.replace(/^−(?!\d)/, `−${WORD_JOINER}`).replace(' ', NO_BREAK_SPACE);
 
 export function SummaryCard({ summary, source }) {
   const { colors } = useTheme();
@@ -25,7 +30,7 @@ export function SummaryCard({ summary, source }) {
         text
       ) : (
         <AppText key={index} style={styles.figure}>
-          {text.replace(/^−(?!\d)/, `−${WORD_JOINER}`)}
+          {preventLineBreaks(text)}
         </AppText>
       ),
     );

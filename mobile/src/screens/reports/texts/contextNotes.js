@@ -106,10 +106,14 @@ function describeChangeWithout({ kind, metric, comparisonWithout: comparison }) 
   return translateNote(`outlier.without.${kind}.${direction}`, values);
 }
 
-export function describeOutlier({ period, context: { outlier } }, currency) {
+export function describeOutlier({ period, kpis, context: { outlier } }, currency) {
   if (!outlier) return null;
   const { kind, metric, isInPriorPeriod, sales, profit } = outlier;
-  const title = translateNote(`outlier.title.${kind}`, { amount: formatMetric('sales', sales, { currency }) });
+  const hasRisen = kpis[metric].value > kpis[metric].priorValue;
+  const dayKind = hasRisen === isInPriorPeriod ? 'weakDay' : 'strongDay';
+  const title = translateNote(`outlier.title.${kind === 'order' ? kind : dayKind}`, {
+    amount: formatMetric('sales', sales, { currency }),
+  });
   const profitValues = { amount: formatMetric('sales', Math.abs(profit), { currency, style: 'full' }) };
   return {
     kind,

@@ -4,11 +4,13 @@ import { translate } from '../../../i18n/index.js';
 import { describeAmount, formatMove, formatMoveWithChange, joinSentences } from './moveTexts.js';
 import { roundShares } from './roundShares.js';
 
+const MIN_MIX_TO_RATE_RATIO = 1 / 3;
+
 const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
-/** Returns the segment of `row`, with the `earlierRows` that it leaves out: "Footwear outside West, Online". */
-function getDriverName({ value, segment, excludedValues }, earlierRows) {
-  if (excludedValues.length === 0) return value;
+/** Returns the `earlierRows` that a row leaves out, as "outside West, Online", or null. */
+function describeExclusion({ segment, excludedValues }, earlierRows) {
+  if (excludedValues.length === 0) return null;
   // A value that both segments have is named once: "West outside Online".
   const excludedNames = earlierRows
     .filter((row) => excludedValues.includes(row.value))
@@ -19,7 +21,6 @@ function getDriverName({ value, segment, excludedValues }, earlierRows) {
         .join(', '),
     );
   return translate('drivers.row.outside', {
-    name: value,
     excluded: excludedNames.join(translate('drivers.row.excludedSeparator')),
   });
 }
@@ -36,18 +37,16 @@ function describeOwnRatio({ metric, priorValue, currentValue: value }, currency)
   return translate(value === null ? 'drivers.row.vanished' : 'drivers.row.appeared', values);
 }
 
-/** Returns `[{ text, effect }]`: the segment's own move or, for a ratio, its rate and mix moves with their effects. */
+/** Returns the segment's own move and, for a ratio, the move of its weight where that made a part of its contribution. */
 function listDetails(row, currency) {
   const { metric, priorValue, currentValue: value, deltaPct, ratioSplit } = row;
-  if (!ratioSplit) return [{ text: formatMoveWithChange(metric, { priorValue, value, deltaPct }, currency) }];
+  if (!ratioSplit) return [formatMoveWithChange(metric, { priorValue, value, deltaPct }, currency)];
+  const { rateEffect, mixEffect, priorWeightPct, weightPct } = ratioSplit;
+  const ownRatio = describeOwnRatio(row, currency);
+  if (Math.abs(mixEffect) <= MIN_MIX_TO_RATE_RATIO * Math.abs(rateEffect)) return [ownRatio];
   // A weight is a percentage, so it is formatted as a margin is.
-  const move = formatMove('marginPct', { priorValue: ratioSplit.priorWeightPct, value: ratioSplit.weightPct });
-  const hasBothPeriods = priorValue !== null && value !== null;
-  const formatEffect = (amount) => (hasBothPeriods ? describeAmount(metric, amount, currency).text : undefined);
-  return [
-    { text: describeOwnRatio(row, currency), effect: formatEffect(ratioSplit.rateEffect) },
-    { text: translate(`drivers.row.weight.${metric}`, { move }), effect: formatEffect(ratioSplit.mixEffect) },
-  ];
+  const move = formatMove('marginPct', { priorValue: priorWeightPct, value: weightPct });
+  return [ownRatio, translate(`drivers.row.weight.${metric}`, { move })];
 }
 
 /** Returns each row's bar as `{ zero, length }`, in signed fractions of a track that spans all amounts and their total. */
@@ -73,11 +72,14 @@ function getListHeading({ verdict }, [firstRow]) {
 // The direction is a word, because a line can break between a sign and a currency symbol.
 function getListCaption({ metric, changeAmount, shareBasis }, [firstRow], currency) {
   const { direction } = describeAmount(metric, changeAmount, currency);
-  const caption = translate(`drivers.basis.${shareBasis}.${direction}`, {
-    metric: translate(`metrics.inSentence.${metric}`),
-    amount: formatMetricChange(metric, Math.abs(changeAmount), { currency, isSigned: false }),
-  });
-  return firstRow.kind === 'breakdown' ? translate('drivers.breakdownCaption', { caption }) : caption;
+  return joinSentences(
+    translate(`drivers.caption.${direction}`, {
+      metric: translate(`metrics.name.${metric}`),
+      amount: formatMetricChange(metric, Math.abs(changeAmount), { currency, isSigned: false }),
+    }),
+    firstRow.kind === 'breakdown' && translate('drivers.caption.breakdown'),
+    shareBasis === 'movement' && translate('drivers.caption.movement'),
+  );
 }
 
 /** Returns `{ heading, caption, footnote, rows }` for the list of `explanation` in `report`, or null if it has no rows. */
@@ -86,16 +88,15 @@ export function describeDriverList(report, explanation, currency) {
   if (rows.length === 0) return null;
   const metricName = translate(`metrics.shortName.${explanation.metric}`);
   const [shares, bars] = [roundShares(rows, explanation.shareBasis), layOutBars(rows, explanation.changeAmount)];
+  const exclusions = rows.map((row, index) => describeExclusion(row, rows.slice(0, index)));
   return {
     heading: getListHeading(explanation, rows),
     caption: getListCaption(explanation, rows, currency),
-    footnote: joinSentences(
-      explanation.hasSharedOrders && translate('drivers.sharedOrders'),
-      explanation.metric === report.primaryMetric && translate('drivers.hint'),
-    ),
+    footnote: explanation.hasSharedOrders ? translate('drivers.sharedOrders') : null,
     rows: rows.map((row, index) => ({
       ...row,
-      name: getDriverName(row, rows.slice(0, index)),
+      name: [row.value, exclusions[index]].filter(Boolean).join(' '),
+      exclusion: exclusions[index],
       subject: row.dimension
         ? translate('drivers.row.subject', { metric: metricName, dimension: capitalizeText(row.dimension) })
         : metricName,

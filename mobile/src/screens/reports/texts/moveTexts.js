@@ -8,26 +8,25 @@ export function describeAmount(metric, amount, currency) {
   return { text, direction: amount > 0 ? 'up' : 'down' };
 }
 
-/** Returns "$21.0K to $39.9K". Values that abbreviate to the same text are written in full. */
-export function formatMove(metric, { priorValue, value }, currency) {
+/** Returns the texts `{ prior, current }`. Values that abbreviate to the same text are written in full. */
+export function formatValuePair(metric, { priorValue, value }, currency) {
   const formatPair = (style) => [priorValue, value].map((figure) => formatMetric(metric, figure, { currency, style }));
   const shortTexts = formatPair('short');
   const [prior, current] = shortTexts[0] === shortTexts[1] ? formatPair('full') : shortTexts;
-  return translate(prior === current ? 'drivers.row.noMove' : 'drivers.row.move', { prior, current });
+  return { prior, current };
 }
 
-const appendChange = (move, change) =>
+/** Returns "$21.0K to $39.9K". */
+export function formatMove(metric, comparison, currency) {
+  const texts = formatValuePair(metric, comparison, currency);
+  return translate(texts.prior === texts.current ? 'drivers.row.noMove' : 'drivers.row.move', texts);
+}
+
+export const appendChange = (move, change) =>
   change && change.direction !== 'flat' ? translate('drivers.row.moveWithChange', { move, change: change.text }) : move;
 
 /** Returns "$21.0K to $39.9K (+90%)". */
 export const formatMoveWithChange = (metric, comparison, currency) =>
   appendChange(formatMove(metric, comparison, currency), describeChange(comparison));
-
-/** Returns "$21.0K to $39.9K (+$18.9K)", or null when either value is undefined. */
-export function formatMoveWithAmount(metric, comparison, currency) {
-  if (comparison.value === null || comparison.priorValue === null) return null;
-  const move = formatMove(metric, comparison, currency);
-  return appendChange(move, describeAmount(metric, comparison.value - comparison.priorValue, currency));
-}
 
 export const joinSentences = (...sentences) => sentences.filter(Boolean).join(' ');

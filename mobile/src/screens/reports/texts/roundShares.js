@@ -4,9 +4,8 @@
  * difference, unless that would change its sign; then the smallest rows that can round the other way do.
  */
 export function roundShares(rows, shareBasis) {
-  const getSign = ({ contributionPct }) => (shareBasis === 'movement' && contributionPct < 0 ? -1 : 1);
   const shares = rows.map((row) => {
-    const exact = row.contributionPct * getSign(row);
+    const exact = shareBasis === 'movement' ? Math.abs(row.contributionPct) : row.contributionPct;
     return { kind: row.kind, exact, rounded: Math.sign(exact) * Math.round(Math.abs(exact)) };
   });
   const sumField = (field) => shares.reduce((sum, share) => sum + share[field], 0);
@@ -22,5 +21,5 @@ export function roundShares(rows, shareBasis) {
     for (const share of adjustableShares.slice(0, Math.abs(difference))) share.rounded += Math.sign(difference);
   }
   // Adding 0 converts negative zero to zero.
-  return rows.map((row, index) => shares[index].rounded * getSign(row) + 0);
+  return shares.map(({ rounded }) => rounded + 0);
 }

@@ -10,6 +10,11 @@ const DIRECTIONS_BY_SIGN = { 1: 'up', 0: 'flat', '-1': 'down' };
 
 const getDirection = ({ value, priorValue }) => DIRECTIONS_BY_SIGN[Math.sign(value - priorValue)];
 
+function getSalesSplitKind({ orderCountEffect, orderSizeEffect }) {
+  if (orderCountEffect * orderSizeEffect < 0) return orderCountEffect > 0 ? 'moreButSmaller' : 'fewerButLarger';
+  return orderCountEffect + orderSizeEffect < 0 ? 'down' : 'up';
+}
+
 export function describeSalesSplit({ kpis, context: { salesSplit } }, currency) {
   if (!salesSplit) return null;
   const describePart = (metric, effect) => ({
@@ -18,16 +23,16 @@ export function describeSalesSplit({ kpis, context: { salesSplit } }, currency) 
     detail: formatMove(metric, kpis[metric], currency),
   });
   return {
-    title: translate(`reportContext.salesSplit.title.${getDirection(kpis.sales) === 'down' ? 'down' : 'up'}`),
+    title: translate(`reportContext.salesSplit.title.${getSalesSplitKind(salesSplit)}`),
     subtitle: translate('reportContext.salesSplit.subtitle'),
     parts: [describePart('orders', salesSplit.orderCountEffect), describePart('aov', salesSplit.orderSizeEffect)],
   };
 }
 
-export function describeMarginSplit({ explanations, context: { marginSplit } }) {
+export function describeMarginSplit({ primaryMetric, context: { marginSplit } }) {
   if (!marginSplit) return null;
   const isMaterial = Math.max(Math.abs(marginSplit.mixEffect), Math.abs(marginSplit.rateEffect)) >= MIN_MARGIN_EFFECT;
-  if (!isMaterial && !explanations.some(({ metric }) => metric === 'marginPct')) return null;
+  if (!isMaterial && primaryMetric !== 'marginPct') return null;
   const describePart = (name, effect) => ({
     label: translate(`reportContext.marginSplit.${name}`),
     amount: describeAmount('marginPct', effect),
