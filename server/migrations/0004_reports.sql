@@ -8,7 +8,7 @@ CREATE TABLE reports (
   period_start date NOT NULL,
   period_end date NOT NULL,
   status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'ready', 'failed')),
-  -- Imports increment `data_version`. The content is current while `generated_version` equals it.
+  -- An import or a new currency increments `data_version`. The content is current while `generated_version` equals it.
   data_version integer NOT NULL DEFAULT 1,
   generated_version integer NOT NULL DEFAULT 0,
   -- Whether the first publication sends notifications.
@@ -19,6 +19,8 @@ CREATE TABLE reports (
   -- The list item and the full report as the API returns them, without `isRead`.
   preview json,
   content json,
+  -- The currency in which the summary states its amounts.
+  summary_currency text,
   summary_source text CHECK (summary_source IN ('model', 'template')),
   -- Why a configured model did not write the summary.
   fallback_reason text,

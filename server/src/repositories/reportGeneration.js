@@ -1,6 +1,8 @@
+import { IS_NEWEST, IS_OUTDATED } from './reportConditions.js';
+
 /**
  * Inserts a pending report unless the period already has one. With `isScheduled`, a period whose report was deleted is
- * skipped too.
+ * skipped too; without it, `shouldNotify` also applies to an existing report that is not yet published.
  */
 export function insertPendingReport(database, { workspaceId, period, range, createdAt, shouldNotify, isScheduled }) {
   return database.query(
@@ -10,7 +12,8 @@ export function insertPendingReport(database, { workspaceId, period, range, crea
        SELECT FROM deleted_reports WHERE workspace_id = $1 AND period = $2 AND period_end = $5
      ))
      FOR SHARE
-     ON CONFLICT (workspace_id, period, period_end) DO NOTHING`,
+     ON CONFLICT (workspace_id, period, period_end)
+     DO UPDATE SET should_notify = $7 WHERE NOT $8 AND reports.status <> 'ready'`,
     [workspaceId, period, range.priorStart, range.periodStart, range.periodEnd, createdAt, shouldNotify, isScheduled],
   );
 }
@@ -27,23 +30,20 @@ export async function findReportId(database, { workspaceId, period, periodEnd })
 export async function findReportState(database, { workspaceId, reportId }, { shouldLock = false } = {}) {
   const { rows } = await database.query(
     `SELECT period, period_end AS "periodEnd", content, should_notify AS "shouldNotify",
-       data_version AS "dataVersion", generated_version = data_version AS "isCurrent",
-       NOT EXISTS (
-         SELECT FROM reports AS later
-         WHERE later.workspace_id = $1 AND later.period = reports.period AND later.period_end > reports.period_end
-       ) AS "isNewest"
+       summary_currency AS "summaryCurrency", (SELECT currency FROM workspaces WHERE id = $1),
+       data_version AS "dataVersion", ${IS_OUTDATED} AS "isOutdated", ${IS_NEWEST} AS "isNewest"
      FROM reports WHERE workspace_id = $1 AND id = $2 ${shouldLock ? 'FOR NO KEY UPDATE' : ''}`,
     [workspaceId, reportId],
   );
   return rows[0];
 }
 
-export function saveReadyReport(client, { content, preview, fallbackReason }) {
+export function saveReadyReport(client, { content, preview, fallbackReason, currency }) {
   return client.query(
     `UPDATE reports
      SET status = 'ready', generated_version = data_version, failure_message = NULL, headline = $3, importance = $4,
        is_prior_partial = $5, created_at = $6, revised_at = $7, content = $8, preview = $9, fallback_reason = $10,
-       summary_source = $11
+       summary_source = $11, summary_currency = $12
      WHERE workspace_id = $1 AND id = $2`,
     [
       content.workspaceId,
@@ -57,6 +57,7 @@ export function saveReadyReport(client, { content, preview, fallbackReason }) {
       preview,
       fallbackReason,
       content.summarySource,
+      currency,
     ],
   );
 }

@@ -1,3 +1,5 @@
+import { IS_OUTDATED } from './reportConditions.js';
+
 export const WORKSPACE_CHECK_TASK = 'checkWorkspace';
 
 // The job key collapses repeated requests for one workspace into one waiting job.
@@ -19,7 +21,4 @@ export const enqueueAllWorkspaceChecks = (database) =>
 
 /** Enqueues a check of each workspace with a report that was started and has neither finished nor failed. */
 export const enqueueInterruptedWorkspaceChecks = (database) =>
-  enqueueChecks(
-    database,
-    'SELECT DISTINCT workspace_id FROM reports WHERE generated_version < data_version AND failure_message IS NULL',
-  );
+  enqueueChecks(database, `SELECT DISTINCT workspace_id FROM reports WHERE ${IS_OUTDATED} AND failure_message IS NULL`);

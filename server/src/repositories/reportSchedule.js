@@ -1,7 +1,10 @@
-/** Returns `{ id, currency, dataStartDate, dataEndDate }`, or undefined when the workspace is deleted or has no data. */
+import { runInTransaction } from '../core/database.js';
+import { IS_NEWEST, IS_OUTDATED } from './reportConditions.js';
+
+/** Returns `{ id, dataStartDate, dataEndDate }`, or undefined when the workspace is deleted or has no data. */
 export async function findLoadedWorkspace(database, workspaceId) {
   const { rows } = await database.query(
-    `SELECT id, currency, data_start_date AS "dataStartDate", data_end_date AS "dataEndDate"
+    `SELECT id, data_start_date AS "dataStartDate", data_end_date AS "dataEndDate"
      FROM workspaces WHERE id = $1 AND data_end_date >= data_start_date`,
     [workspaceId],
   );
@@ -22,13 +25,38 @@ export async function invalidateReports(client, { workspaceId, changedDates }) {
   );
 }
 
-/** Returns the ids of the reports that are pending, failed or older than their data, oldest period first. */
-export async function listOutdatedReportIds(database, workspaceId) {
+/** Increments `data_version` of each report whose summary is not in the workspace's currency. */
+export async function invalidateReportsByCurrency(client, { workspaceId, currency }) {
+  await client.query(
+    'UPDATE reports SET data_version = data_version + 1 WHERE workspace_id = $1 AND summary_currency IS DISTINCT FROM $2',
+    [workspaceId, currency],
+  );
+}
+
+/**
+ * Returns the ids of the reports that are pending, failed or older than their data. An urgent report can send a
+ * notification or suppress an early warning. Unpublished reports come first, oldest first so that they are listed in
+ * order; revisions follow, newest first.
+ */
+export async function listOutdatedReportIds(database, { workspaceId, isUrgent }) {
   const { rows } = await database.query(
-    'SELECT id FROM reports WHERE workspace_id = $1 AND generated_version < data_version ORDER BY period_end, period',
-    [workspaceId],
+    `SELECT reports.id FROM reports JOIN workspaces ON workspaces.id = workspace_id
+     WHERE workspace_id = $1 AND ${IS_OUTDATED}
+       AND (status <> 'ready' OR ${IS_NEWEST} OR period_end > data_end_date - 7) = $2
+     ORDER BY CASE WHEN status <> 'ready' THEN period_end END, period_end DESC, period`,
+    [workspaceId, isUrgent],
   );
   return rows.map((row) => row.id);
+}
+
+/** Runs `operation()` unless another caller holds the workspace's lock, which ends with that caller's connection. */
+export function runWithBacklogLock(pool, workspaceId, operation) {
+  return runInTransaction(pool, async (client) => {
+    const { rows } = await client.query('SELECT pg_try_advisory_xact_lock(hashtextextended($1, 0)) AS is_acquired', [
+      `report backlog ${workspaceId}`,
+    ]);
+    if (rows[0].is_acquired) await operation();
+  });
 }
 
 /** Returns the KPIs of the ready 7-day reports that overlap the week ending on `periodEnd`. */

@@ -18,7 +18,7 @@ import { writeReportTexts } from './summaries.js';
 function loadSnapshot(pool, reportKey, reissue) {
   const readSnapshot = async (client) => {
     const state = await findReportState(client, reportKey);
-    if (!state || (state.isCurrent && !reissue)) return null;
+    if (!state || !(state.isOutdated || reissue)) return null;
     const { period, periodEnd } = state;
     return {
       ...state,
@@ -34,20 +34,20 @@ const containsAnalysis = (content, analysis) => JSON.stringify({ ...content, ...
  * Brings a report's content up to date with its data. No lock is held meanwhile, so a process that dies blocks nothing;
  * when several processes run this for one report, the first to publish wins.
  */
-export async function refreshReport(context, { workspace, reportId, reissue, signal }) {
-  const reportKey = { workspaceId: workspace.id, reportId };
+export async function refreshReport(context, { workspaceId, reportId, reissue, signal }) {
+  const reportKey = { workspaceId, reportId };
   try {
     for (;;) {
       const snapshot = await loadSnapshot(context.pool, reportKey, reissue);
       if (!snapshot) return;
-      const { dataVersion } = snapshot;
+      const { dataVersion, currency } = snapshot;
       const analysis = analyzeReport(snapshot.input);
-      if (!reissue && containsAnalysis(snapshot.content, analysis)) {
+      if (!reissue && snapshot.summaryCurrency === currency && containsAnalysis(snapshot.content, analysis)) {
         await confirmReportVersion(context.pool, { ...reportKey, dataVersion });
         continue;
       }
-      const texts = await writeReportTexts(context, { analysis, currency: workspace.currency, signal });
-      if (await publishReport(context, reportKey, { dataVersion, analysis, texts, reissue })) return;
+      const texts = await writeReportTexts(context, { analysis, currency, signal });
+      if (await publishReport(context, reportKey, { dataVersion, currency, analysis, texts, reissue })) return;
     }
   } catch (error) {
     // An interrupted report stays pending, so that the next check for interrupted reports finishes it.
@@ -89,7 +89,7 @@ export async function generateReport(context, { workspace, period = '7d', endDat
   const periodEnd = await resolvePeriodEnd(context, workspace, endDate);
   await createPendingReport(context, { workspace, period, periodEnd, shouldNotify: notify, isScheduled: false });
   const reportId = await findReportId(context.pool, { workspaceId, period, periodEnd });
-  await refreshReport(context, { workspace, reportId, reissue: force ? { shouldNotify: notify } : undefined });
+  await refreshReport(context, { workspaceId, reportId, reissue: force ? { shouldNotify: notify } : undefined });
   const state = await findReportState(context.pool, { workspaceId, reportId });
   if (!state) throw createNotFoundError(`The ${period} report ending on ${periodEnd} was deleted during generation.`);
   return state.content;

@@ -9,10 +9,10 @@ import { deleteReportReads, findReportState, saveReadyReport } from '../reposito
  * superseded `dataVersion`, or when another process has published that version and `reissue` is not set. `reissue` is
  * `{ shouldNotify }`, and publishes an existing report as a new one. Returns whether the report was stored.
  */
-export function publishReport({ pool, clock }, reportKey, { dataVersion, analysis, texts, reissue }) {
+export function publishReport({ pool, clock }, reportKey, { dataVersion, currency, analysis, texts, reissue }) {
   return runInTransaction(pool, async (client) => {
     const state = await findReportState(client, reportKey, { shouldLock: true });
-    if (state?.dataVersion !== dataVersion || (state.isCurrent && !reissue)) return false;
+    if (state?.dataVersion !== dataVersion || !(state.isOutdated || reissue)) return false;
 
     const previous = reissue ? null : state.content;
     const publishedAt = clock.now().toISOString();
@@ -27,13 +27,15 @@ export function publishReport({ pool, clock }, reportKey, { dataVersion, analysi
       ...publicTexts,
       ...analysis,
     };
-    await saveReadyReport(client, { content, preview: storedPreviewSchema.parse(content), fallbackReason });
+    await saveReadyReport(client, { content, preview: storedPreviewSchema.parse(content), fallbackReason, currency });
 
     const isUnread = !previous || (state.isNewest && isAlertChanged(previous, content));
     const shouldNotify = previous ? isUnread : (reissue ?? state).shouldNotify;
     if (isUnread) await deleteReportReads(client, reportKey);
-    if (content.importance !== 'high') await withdrawReportMessages(client, reportKey);
-    else if (shouldNotify) await enqueueReportMessages(client, reportKey);
+    const isHigh = content.importance === 'high';
+    if (isHigh && shouldNotify) await enqueueReportMessages(client, reportKey);
+    // Without its read state, a message that the read had suppressed would be delivered.
+    else if (!isHigh || isUnread) await withdrawReportMessages(client, reportKey);
     return true;
   });
 }

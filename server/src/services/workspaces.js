@@ -1,4 +1,4 @@
-import { isUniqueViolation } from '../core/database.js';
+import { isUniqueViolation, runInTransaction } from '../core/database.js';
 import { createNotFoundError, OperationError } from '../core/errors.js';
 import {
   deleteWorkspaceRow,
@@ -8,6 +8,7 @@ import {
   selectWorkspaces,
   updateWorkspaceRow,
 } from '../repositories/workspaces.js';
+import { scheduleReportsAfterCurrencyChange } from './reportSchedule.js';
 import { parseWorkspaceFields } from './workspaceFields.js';
 
 function rethrowSaveError(error, name) {
@@ -22,9 +23,11 @@ export async function createWorkspace({ pool }, { currency = 'USD', timeZone = '
 
 export async function updateWorkspace({ pool }, { workspaceId, ...changes }) {
   const fields = parseWorkspaceFields(changes);
-  return updateWorkspaceRow(pool, { id: workspaceId, ...fields }).catch((error) =>
-    rethrowSaveError(error, fields.name),
-  );
+  return runInTransaction(pool, async (client) => {
+    const workspace = await updateWorkspaceRow(client, { id: workspaceId, ...fields });
+    if (fields.currency) await scheduleReportsAfterCurrencyChange(client, { workspaceId, currency: fields.currency });
+    return workspace;
+  }).catch((error) => rethrowSaveError(error, fields.name));
 }
 
 export const deleteWorkspace = ({ pool }, workspaceId) => deleteWorkspaceRow(pool, workspaceId);

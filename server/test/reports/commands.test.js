@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createPendingReport } from '../../src/services/reportGeneration.js';
 import { createTestWorkspace } from '../support/fixtures.js';
 import { runAdmin, runAdminJson } from '../support/processes.js';
 import { setUpReportWorkspaces } from '../support/reportWorkspace.js';
@@ -25,6 +26,18 @@ test('report generate returns the existing report, and --force publishes it agai
   expect((await runCommand('--force')).id).toBe(report.id);
   expect((await getReportPage()).unreadCount).toBe(1);
   expect(await device.pollMessages()).toMatchObject([{ reportId: report.id }]);
+});
+
+test('--no-notify also holds for an interrupted report, and for a forced one that was read', async () => {
+  const { context, workspace, device, importDailySales, runGenerator, markRead } = await createReportWorkspace();
+  await importDailySales('2024-03-11', '2024-03-17', 1100);
+  await createPendingReport(context, { workspace, period: '7d', periodEnd: '2024-03-17', isScheduled: true });
+  await runGenerator({ notify: false });
+  expect(await device.pollMessages()).toEqual([]);
+
+  await markRead(await runGenerator({ force: true }));
+  await runGenerator({ force: true, notify: false });
+  expect(await device.pollMessages()).toEqual([]);
 });
 
 test('a period that is not loaded is refused', async () => {

@@ -1,5 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { writeReportTexts } from '../../src/services/summaries.js';
+import { updateWorkspace } from '../../src/services/workspaces.js';
+import { importRows } from '../support/importRows.js';
 import { setUpReportWorkspaces } from '../support/reportWorkspace.js';
 
 vi.mock('../../src/services/summaries.js', { spy: true });
@@ -87,4 +89,52 @@ test('figures that an import replaces while the summary is being written are nev
   });
   expect(await runGenerator()).toMatchObject({ headline: 'A steady week', revisedAt: null });
   expect(await device.pollMessages()).toEqual([]);
+});
+
+test('a new currency rewrites the summary, without a notification', async () => {
+  const { context, workspace, report, device, markRead, getRevision } = await createWeeklyReport(1200);
+  await markRead(report);
+  await updateWorkspace(context, { workspaceId: workspace.id, currency: 'USD' });
+  expect((await getRevision()).revisedAt).toBeNull();
+
+  await updateWorkspace(context, { workspaceId: workspace.id, currency: 'EUR' });
+
+  expect(report.summary).toContain('$');
+  expect(await getRevision()).toMatchObject({ summary: report.summary.replaceAll('$', '€'), isRead: true });
+  expect(await device.pollMessages()).toEqual([]);
+});
+
+test('a report is not revised while its last day is unfinished', async () => {
+  const { context, workspace, device, importDailySales, getRevision } = await createWeeklyReport(1000);
+  const rows = [
+    { date: '2024-03-16', sales: 1000, cost: 600, orders: 10 },
+    { date: '2024-03-17', sales: 100, cost: 60, orders: 1 },
+  ];
+  await importRows(context, workspace, rows, { replace: true, endDate: '2024-03-16' });
+  expect(await getRevision()).toMatchObject({ importance: 'low', revisedAt: null });
+  expect(await device.pollMessages()).toEqual([]);
+
+  await importDailySales('2024-03-17', '2024-03-17', 1070);
+  expect((await getRevision()).kpis.sales.value).toBe(7070);
+});
+
+test('an alert does not wait for revisions of older reports, and a second check does not repeat them', async () => {
+  const { device, importDailySales, runGenerator, runSchedule, getJson } = await createWeeklyReport(1000);
+  const olderReport = await runGenerator({ endDate: '2024-01-21' });
+  await importDailySales('2024-01-21', '2024-01-21', 1070);
+  await importDailySales('2024-03-18', '2024-03-20', 500);
+  const { writeReportTexts: writeOriginalTexts } = await vi.importActual('../../src/services/summaries.js');
+  const messagesPerRevision = [];
+  async function observeRevision(context, request) {
+    if (request.analysis.periodEnd === olderReport.periodEnd) {
+      messagesPerRevision.push(await device.pollMessages());
+      if (messagesPerRevision.length === 1) await runSchedule();
+    }
+    return writeOriginalTexts(context, request);
+  }
+
+  await writeReportTexts.withImplementation(observeRevision, runSchedule);
+
+  expect(messagesPerRevision).toMatchObject([[{ body: 'Sales fell 21.4%' }]]);
+  expect((await getJson(`/reports/${olderReport.id}`)).kpis.sales.value).toBe(7070);
 });
