@@ -6,31 +6,21 @@ import { AppText } from '../../../components/AppText.js';
 import { Card } from '../../../components/Card.js';
 import { translate } from '../../../i18n/index.js';
 import { useStyles, useTheme } from '../../../theme/ThemeProvider.js';
+import { splitAtFigures } from '../texts/summaryFigures.js';
 
 const SOURCE_ICONS = { model: ShieldCheck, template: FileText };
-const NO_BREAK_SPACE = '\u00A0';
-const WORD_JOINER = '\u2060';
-const NUMBER = String.raw`\d+(?:,\d{3})*(?:\.\d+)?`;
-const CURRENCY = String.raw`(?:[A-Z]{0,2}[$£¥\u20A0-\u20BF]|[A-Z]{3}\u00A0)`;
-const AMOUNT = String.raw`[+−]?(?:${CURRENCY}${NUMBER}[KMBT]?|${NUMBER}(?:%| points?\b))`;
-// The preposition tells a count of orders from the number in a date or a name.
-const COUNT = String.raw`(?<=\b(?:at|by|from|to) )${NUMBER}\b`;
-// The one capture group makes `split` return the figures at the odd indexes.
-const FIGURE_PATTERN = new RegExp(`(${AMOUNT}|${COUNT})`);
-
-const preventLineBreaks = (figure) => figure.replace(/^−(?!\d)/, `−${WORD_JOINER}`).replace(' ', NO_BREAK_SPACE);
 
 export function SummaryCard({ summary, source }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const SourceIcon = SOURCE_ICONS[source];
   const emphasizeFigures = (paragraph) =>
-    paragraph.split(FIGURE_PATTERN).map((text, index) =>
+    splitAtFigures(paragraph).map((text, index) =>
       index % 2 === 0 ? (
         text
       ) : (
         <AppText key={index} style={styles.figure}>
-          {preventLineBreaks(text)}
+          {text}
         </AppText>
       ),
     );
