@@ -1,4 +1,4 @@
-import { queryForSession } from './sessionScope.js';
+import { defineSessionRead } from './sessionScope.js';
 
 export async function deletePeriodRollups(client, { workspaceId }) {
   await client.query('DELETE FROM period_rollups WHERE workspace_id = $1', [workspaceId]);
@@ -33,20 +33,21 @@ export async function listWidgetsWithoutRollup(database, { workspaceId }) {
   return rows.map((row) => row.widget);
 }
 
+const readKpiReply = defineSessionRead({
+  name: 'readKpiReply',
+  parameterTypes: ['uuid', 'uuid', 'text', 'boolean'],
+  text: `
+    SELECT memberships.user_id IS NOT NULL AS "isMember", (
+      SELECT coalesce(CASE WHEN $4 THEN daily_kpis_json END, kpis_json)
+      FROM period_rollups
+      WHERE workspace_id = memberships.workspace_id AND period = $3
+    ) AS json
+    FROM active_sessions
+    LEFT JOIN memberships ON memberships.workspace_id = $2 AND memberships.user_id = active_sessions.user_id
+    WHERE active_sessions.id = $1`,
+});
+
 /** Returns `{ isMember, json }`, where `json` is null when the workspace has no data. */
-export async function findKpiReply(database, { sessionId, workspaceId, period, isDaily }) {
-  const [row] = await queryForSession(database, {
-    name: 'findKpiReply',
-    text: `
-      SELECT memberships.user_id IS NOT NULL AS "isMember", (
-        SELECT coalesce(CASE WHEN $4 THEN daily_kpis_json END, kpis_json)
-        FROM period_rollups
-        WHERE workspace_id = memberships.workspace_id AND period = $3
-      ) AS json
-      FROM active_sessions
-      LEFT JOIN memberships ON memberships.workspace_id = $2 AND memberships.user_id = active_sessions.user_id
-      WHERE active_sessions.id = $1`,
-    values: [sessionId, workspaceId, period, isDaily],
-  });
-  return row;
+export function findKpiReply(pool, { sessionId, workspaceId, period, isDaily }) {
+  return readKpiReply(pool, [sessionId, workspaceId, period, isDaily]);
 }

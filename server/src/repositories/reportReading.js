@@ -1,4 +1,4 @@
-import { queryForSession } from './sessionScope.js';
+import { defineSessionRead, queryForSession } from './sessionScope.js';
 
 const PAGE_SIZE = 20;
 
@@ -13,34 +13,36 @@ const VISIBLE_REPORTS = `
 
 const REQUESTED_REPORT = `${VISIBLE_REPORTS} AND reports.id = $2 AND ($3::uuid IS NULL OR reports.workspace_id = $3)`;
 
-// Appends `isRead` to a stored JSON object as text, so that neither PostgreSQL nor Node parses the document.
-const appendReadState = (column) => `left(${column}::text, -1) || ',"isRead":' || is_read || '}'`;
+// Adds `isRead` to a stored JSON object as text, so that neither PostgreSQL nor Node parses the document.
+const prependReadState = (column) => `'{"isRead":' || is_read || ',' || right(${column}::text, -1)`;
+
+const readReportPage = defineSessionRead({
+  name: 'readReportPage',
+  parameterTypes: ['uuid', 'uuid', 'text', 'timestamptz', 'uuid'],
+  text: `
+    SELECT page.*, (SELECT count(*)::int FROM (${VISIBLE_REPORTS}) AS report WHERE workspace_id = $2 AND NOT is_read) AS unread_count
+    FROM active_sessions, LATERAL (
+      SELECT array_to_string((array_agg(${prependReadState('preview')}))[1:${PAGE_SIZE}], ',') AS items,
+        count(*) > ${PAGE_SIZE} AS has_next_page,
+        (array_agg(created_at))[${PAGE_SIZE}] AS last_created_at, (array_agg(id))[${PAGE_SIZE}] AS last_id
+      FROM (
+        SELECT id, created_at, preview, is_read FROM (${VISIBLE_REPORTS}) AS report
+        WHERE workspace_id = $2
+          AND CASE $3::text WHEN 'unread' THEN NOT is_read WHEN 'high' THEN importance = 'high' ELSE true END
+          AND ($4::timestamptz IS NULL OR (created_at, id) < ($4, $5::uuid))
+        ORDER BY created_at DESC, id DESC
+        LIMIT ${PAGE_SIZE + 1}
+      ) AS report
+    ) AS page
+    WHERE active_sessions.id = $1`,
+});
 
 /**
  * Returns `{ itemsJson, unreadCount, lastItem }`. `lastItem` is `{ createdAt, id }` when another page follows, and is
  * passed as `after` to read that page.
  */
-export async function findReportPage(database, { sessionId, workspaceId, filter, after }) {
-  const [row] = await queryForSession(database, {
-    name: 'findReportPage',
-    text: `
-      SELECT page.*, (SELECT count(*)::int FROM (${VISIBLE_REPORTS}) AS report WHERE workspace_id = $2 AND NOT is_read) AS unread_count
-      FROM active_sessions, LATERAL (
-        SELECT array_to_string((array_agg(${appendReadState('preview')}))[1:${PAGE_SIZE}], ',') AS items,
-          count(*) > ${PAGE_SIZE} AS has_next_page,
-          (array_agg(created_at))[${PAGE_SIZE}] AS last_created_at, (array_agg(id))[${PAGE_SIZE}] AS last_id
-        FROM (
-          SELECT id, created_at, preview, is_read FROM (${VISIBLE_REPORTS}) AS report
-          WHERE workspace_id = $2
-            AND CASE $3::text WHEN 'unread' THEN NOT is_read WHEN 'high' THEN importance = 'high' ELSE true END
-            AND ($4::timestamptz IS NULL OR (created_at, id) < ($4, $5::uuid))
-          ORDER BY created_at DESC, id DESC
-          LIMIT ${PAGE_SIZE + 1}
-        ) AS report
-      ) AS page
-      WHERE active_sessions.id = $1`,
-    values: [sessionId, workspaceId, filter, after?.createdAt, after?.id],
-  });
+export async function findReportPage(pool, { sessionId, workspaceId, filter, after }) {
+  const row = await readReportPage(pool, [sessionId, workspaceId, filter, after?.createdAt, after?.id]);
   return {
     itemsJson: `[${row.items ?? ''}]`,
     unreadCount: row.unread_count,
@@ -48,14 +50,16 @@ export async function findReportPage(database, { sessionId, workspaceId, filter,
   };
 }
 
+const readReport = defineSessionRead({
+  name: 'readReport',
+  parameterTypes: ['uuid', 'uuid', 'uuid'],
+  text: `SELECT (SELECT ${prependReadState('content')} FROM (${REQUESTED_REPORT}) AS report) AS report_json
+         FROM active_sessions WHERE active_sessions.id = $1`,
+});
+
 /** Returns the report as JSON text, or null when it is unknown, not ready or outside the user's workspaces. */
-export async function findReportJson(database, { sessionId, reportId, workspaceId }) {
-  const [row] = await queryForSession(database, {
-    name: 'findReportJson',
-    text: `SELECT (SELECT ${appendReadState('content')} FROM (${REQUESTED_REPORT}) AS report) AS report_json
-           FROM active_sessions WHERE active_sessions.id = $1`,
-    values: [sessionId, reportId, workspaceId],
-  });
+export async function findReportJson(pool, { sessionId, reportId, workspaceId }) {
+  const row = await readReport(pool, [sessionId, reportId, workspaceId]);
   return row.report_json;
 }
 
