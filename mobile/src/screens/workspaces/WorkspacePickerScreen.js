@@ -1,8 +1,10 @@
 import Building2 from 'lucide-react-native/icons/building-2';
 import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { AppText } from '../../components/AppText.js';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -31,17 +33,35 @@ function WorkspaceRow({ workspace, isCurrent, onPress }) {
         icon={Building2}
         title={workspace.name}
         subtitle={workspace.companyName}
-        accessory={isCurrent && <Check size={22} strokeWidth={2.5} color={colors.accent} />}
+        accessory={
+          isCurrent ? (
+            <Check size={22} strokeWidth={2.5} color={colors.accent} />
+          ) : (
+            <ChevronRight size={18} color={colors.textSecondary} />
+          )
+        }
         onPress={onPress}
       />
     </Card>
   );
 }
 
+function SignOutFooter() {
+  const dispatch = useDispatch();
+  const { email } = useSelector(selectUser);
+  return (
+    <>
+      <AppText variant="caption" style={styles.account}>
+        {translate('workspaces.signedInAs', { email })}
+      </AppText>
+      <Button variant="text" label={translate('account.signOut')} onPress={() => dispatch(signOut())} />
+    </>
+  );
+}
+
 /** Opens from Account, or in place of the tabs while there is no current workspace. */
 export function WorkspacePickerScreen({ navigation }) {
   const dispatch = useDispatch();
-  const { email } = useSelector(selectUser);
   const workspaces = useSelector(selectWorkspaces);
   const currentWorkspaceId = useSelector(selectCurrentWorkspaceId);
   const hasLostWorkspace = useSelector(selectHasLostWorkspace);
@@ -62,7 +82,7 @@ export function WorkspacePickerScreen({ navigation }) {
   }
 
   const screenProps = isChoiceRequired
-    ? { subtitle: translate('workspaces.signedInAs', { email }), hasBottomInset: true }
+    ? { subtitle: translate('workspaces.subtitle'), hasBottomInset: true }
     : { onBack: navigation.goBack };
   return (
     <Screen title={translate('workspaces.title')} isScrollable={false} {...screenProps}>
@@ -79,11 +99,7 @@ export function WorkspacePickerScreen({ navigation }) {
         ListHeaderComponent={
           hasLostWorkspace && <Banner tone="warning" message={translate('workspaces.accessLost')} style={styles.item} />
         }
-        ListFooterComponent={
-          isChoiceRequired && (
-            <Button variant="text" label={translate('account.signOut')} onPress={() => dispatch(signOut())} />
-          )
-        }
+        ListFooterComponent={isChoiceRequired && <SignOutFooter />}
       />
     </Screen>
   );
@@ -91,4 +107,5 @@ export function WorkspacePickerScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   item: { marginBottom: CARD_GAP },
+  account: { marginTop: CARD_GAP, textAlign: 'center' },
 });

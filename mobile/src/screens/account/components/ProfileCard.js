@@ -20,7 +20,7 @@ export function ProfileCard() {
   return (
     <Card style={styles.card}>
       <View aria-hidden style={styles.avatar}>
-        <AppText variant="heading" color="accent" maxFontSizeMultiplier={1.4}>
+        <AppText variant="heading" color="accent">
           {getInitials(displayName)}
         </AppText>
       </View>
@@ -32,13 +32,13 @@ export function ProfileCard() {
   );
 }
 
-const createStyles = ({ colors, radii, isLargeText }) => ({
+const createStyles = ({ colors, radii, fontScale, isLargeText }) => ({
   card: isLargeText ? { gap: 12 } : { flexDirection: 'row', alignItems: 'center', gap: 14 },
   avatar: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 60,
-    height: 60,
+    width: 36 + 24 * fontScale,
+    aspectRatio: 1,
     borderRadius: radii.pill,
     borderWidth: 2,
     borderColor: colors.accentFill,

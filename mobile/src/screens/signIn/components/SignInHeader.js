@@ -4,6 +4,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/AppText.js';
 import { BrandMark } from '../../../components/BrandMark.js';
 import { translate } from '../../../i18n/index.js';
+import { useTheme } from '../../../theme/ThemeProvider.js';
 
 const SHORT_SCREEN_HEIGHT = 700;
 
@@ -12,17 +13,20 @@ function subscribeToKeyboard(listener) {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
-/** The mark, name and tagline. It shrinks to one row while the keyboard is open, so that the form stays in view. */
+/** The mark, name and tagline. It shrinks to one row when the keyboard or large text leaves the form too little height. */
 export function SignInHeader() {
   const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
-  const markSize = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT ? 72 : 112;
+  const { isLargeText } = useTheme();
+  const isShortScreen = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT;
+  const isCompact = isKeyboardVisible || (isShortScreen && isLargeText);
+  const markSize = isShortScreen ? 72 : 112;
   return (
-    <View style={[styles.header, isKeyboardVisible && styles.compactHeader]}>
-      <BrandMark size={isKeyboardVisible ? 40 : markSize} />
+    <View style={[styles.header, isCompact && styles.compactHeader]}>
+      <BrandMark size={isCompact ? 40 : markSize} />
       <AppText variant="display" headingLevel={1}>
         {translate('signIn.appName')}
       </AppText>
-      {!isKeyboardVisible && (
+      {!isCompact && (
         <AppText color="textSecondary" style={styles.tagline}>
           {translate('signIn.tagline')}
         </AppText>
