@@ -1,8 +1,8 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { buildFacts } from '../reports/summary/facts/buildFacts.js';
 import { writeHeadline, writeTitle } from '../reports/summary/headline.js';
-import { buildPrompt } from '../reports/summary/prompt.js';
-import { composeTemplateSummary, joinParagraphs } from '../reports/summary/template.js';
+import { buildPrompt, selectPromptFacts } from '../reports/summary/prompt.js';
+import { composeTemplateParagraphs, joinParagraphs } from '../reports/summary/template.js';
 import { validateReply } from '../reports/summary/validator/validateReply.js';
 
 const MAX_REPLY_COUNT = 2;
@@ -20,7 +20,7 @@ async function requestWithRetry(modelClient, request) {
   }
 }
 
-/** Returns `{ summary }` when the model writes a valid one within its timeout, and otherwise `{ fallbackReason }`. */
+/** Returns `{ paragraphs }` when the model writes valid ones within its timeout, and otherwise `{ fallbackReason }`. */
 async function requestModelSummary({ config, logger, modelClient }, facts, callerSignal) {
   const timeoutSignal = AbortSignal.timeout(Math.ceil(config.model.timeoutMs));
   const signal = AbortSignal.any([timeoutSignal, callerSignal].filter(Boolean));
@@ -29,7 +29,7 @@ async function requestModelSummary({ config, logger, modelClient }, facts, calle
     for (let replyCount = 0; replyCount < MAX_REPLY_COUNT; replyCount += 1) {
       const content = await requestWithRetry(modelClient, { ...buildPrompt(facts, rejectionReasons), signal });
       const { paragraphs, reasons } = validateReply(content ?? '', facts);
-      if (reasons.length === 0) return { summary: joinParagraphs(paragraphs) };
+      if (reasons.length === 0) return { paragraphs };
       logger.warn({ reasons }, 'The validator rejected a model summary');
       rejectionReasons = reasons;
     }
@@ -52,14 +52,14 @@ async function requestModelSummary({ config, logger, modelClient }, facts, calle
  */
 export async function writeReportTexts(context, { analysis, currency, signal }) {
   const facts = buildFacts(analysis, currency);
-  const { summary, fallbackReason = null } = context.modelClient
-    ? await requestModelSummary(context, facts, signal)
+  const { paragraphs, fallbackReason = null } = context.modelClient
+    ? await requestModelSummary(context, selectPromptFacts(facts), signal)
     : {};
   return {
     title: writeTitle(analysis),
     headline: writeHeadline(analysis),
-    summary: summary ?? composeTemplateSummary(facts),
-    summarySource: summary ? 'model' : 'template',
+    summary: joinParagraphs(paragraphs ?? composeTemplateParagraphs(facts)),
+    summarySource: paragraphs ? 'model' : 'template',
     fallbackReason,
   };
 }

@@ -32,14 +32,14 @@ function writeTexts(lines, options) {
 describe('summary of order lines', () => {
   it('calls equal growth of every segment broad-based', async () => {
     const { summary } = await writeTexts(buildLines('2026-03-15', (date) => (date >= '2026-03-09' ? 115 : 100)));
-    expect(summary).toContain('The rise in sales was broad-based');
+    expect(summary).toContain('The rise was broad-based');
     expect(summary).not.toMatch(/North|South|West/);
   });
 
   it('names a segment that vanished', async () => {
     const lines = buildLines('2026-03-15', (date, region) => (date >= '2026-03-09' && region === 'West' ? 0 : 100));
     expect((await writeTexts(lines)).summary).toContain(
-      'West accounted for 100% of the drop, with its sales down from $7.0K to $0.',
+      'West accounted for 100% of the drop, falling from $7.0K to $0.',
     );
   });
 
@@ -48,7 +48,9 @@ describe('summary of order lines', () => {
       date >= '2026-03-09' ? { North: 170, South: 30.1, West: 100 }[region] : 100,
     );
     const [firstParagraph] = (await writeTexts(lines)).summary.split('\n\n');
-    expect(firstParagraph).toMatch(/offset each other\. Sales in North rose \$4\.9K .* Sales in South fell \$4\.9K/);
+    expect(firstParagraph).toMatch(
+      /offset each other\. Sales in North rose from \$7\.0K to \$11\.9K\. Sales in South fell from \$7\.0K to \$2\.1K/,
+    );
     expect(firstParagraph).not.toContain('%');
   });
 
@@ -65,7 +67,7 @@ describe('summary of order lines', () => {
     const largeOrder = { date: '2026-03-04', sales: 9000, cost: 4500, segment: { Region: 'West' }, orderId: 'large' };
     const lines = [...buildLines('2026-03-15'), largeOrder];
     expect((await writeTexts(lines, { periodEnd: '2026-03-08' })).summary).toContain(
-      'A single order of $9.0K (Wed, Mar 4, in West) explains the rise',
+      'A single order of $9.0K on Wed, Mar 4 (West) explains the rise',
     );
     expect((await writeTexts(lines)).summary).toContain(
       'A single order of $9.0K the week before (Wed, Mar 4, in West) explains the drop',

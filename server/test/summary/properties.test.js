@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { analyzeReport } from '../../src/reports/analysis/analyzeReport.js';
 import { buildFacts } from '../../src/reports/summary/facts/buildFacts.js';
 import { writeHeadline } from '../../src/reports/summary/headline.js';
-import { selectFacts } from '../../src/reports/summary/template.js';
+import { composeTemplateParagraphs } from '../../src/reports/summary/template.js';
 import { LEXICON } from '../../src/reports/summary/validator/lexicon/lexicon.js';
 import { validateReply } from '../../src/reports/summary/validator/validateReply.js';
 import { validateSentence } from '../../src/reports/summary/validator/validateSentence.js';
@@ -22,7 +22,7 @@ const expectAccepted = (selection, facts) =>
   ).toEqual([]);
 
 describe('for any data', () => {
-  it('the texts are well formed, and the validator accepts all facts and the template’s selection', () => {
+  it('the texts are well formed, and the validator accepts all facts and the template’s sentences', () => {
     const property = fc.property(reportInputArbitrary, currencyArbitrary, (input, currency) => {
       const analysis = analyzeReport(input);
       const facts = buildFacts(analysis, currency);
@@ -32,7 +32,8 @@ describe('for any data', () => {
         analysis.importance === 'low' ? /^A / : /(rose|fell) (.*[1-9]|from zero)|^The first/,
       );
       expectAccepted(facts, facts);
-      expectAccepted(selectFacts(facts), facts);
+      const template = JSON.stringify({ paragraphs: composeTemplateParagraphs(facts) });
+      expect(validateReply(template, facts).reasons, template).toEqual([]);
     });
     fc.assert(property, RUN_OPTIONS);
   });

@@ -5,9 +5,10 @@ import { FACT_ENTRIES } from './fixtures/analyses.js';
 
 const FIXTURE_DIRECTORY = new URL('./fixtures/', import.meta.url);
 
-export const REWORDING_FILE_NAMES = readdirSync(FIXTURE_DIRECTORY).filter((name) =>
-  name.startsWith('modelWrittenRewordings'),
-);
+const listFileNames = (prefix) => readdirSync(FIXTURE_DIRECTORY).filter((name) => name.startsWith(prefix));
+
+export const REWORDING_FILE_NAMES = listFileNames('modelWrittenRewordings');
+export const ERROR_FILE_NAMES = listFileNames('modelWrittenErrors');
 
 /** Returns the `[{ key, text }]` of a fixture file. */
 export const readSentences = (fileName) => JSON.parse(readFileSync(new URL(fileName, FIXTURE_DIRECTORY), 'utf8'));
@@ -26,5 +27,5 @@ export function isAccepted({ key, text }) {
     fact,
     facts: [primaryFact],
   } = FACT_ENTRIES.find((entry) => entry.key === key);
-  return validateSentence(text, fact, fact === primaryFact ? undefined : primaryFact.metric).length === 0;
+  return validateSentence(text, fact, fact === primaryFact ? undefined : primaryFact).length === 0;
 }

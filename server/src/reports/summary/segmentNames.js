@@ -10,7 +10,7 @@ const hasOwnWord = (name) => tokenizeText(name.toLowerCase()).some((token) => ha
  * Returns imported text as it appears in a sentence: on one line, and in quotation marks when it could be read as a
  * figure, as markup or as part of the sentence ("3M", "<b>", "Sales").
  */
-export function formatName(text) {
+function formatName(text) {
   // A quotation mark inside the name would appear to end it.
   const characters = [
     ...text
@@ -21,6 +21,12 @@ export function formatName(text) {
   const name = characters.slice(0, MAX_NAME_LENGTH).join('') + (characters.length > MAX_NAME_LENGTH ? '…' : '');
   return PLAIN_NAME_PATTERN.test(name) && hasOwnWord(name) ? name : `“${name}”`;
 }
+
+/** Returns a dimension's name as a common noun: "category". Acronyms keep their case. */
+export const formatDimensionName = (dimension) =>
+  (PLAIN_NAME_PATTERN.test(dimension) ? dimension : formatName(dimension)).replace(/\p{Lu}(?=\p{Ll})/gu, (letter) =>
+    letter.toLowerCase(),
+  );
 
 /** Returns one name per value of `segment`. A value that is meaningless alone gets its dimension: "Store 2633". */
 export const listSegmentNames = (segment) =>

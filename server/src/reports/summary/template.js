@@ -1,10 +1,12 @@
 import { PRIORITIES } from './facts/createFact.js';
 
-const MAX_WORD_COUNT = 90;
-// Low-priority facts are added only to a summary that is shorter than this.
-const MIN_WORD_COUNT = 50;
+// Longer summaries push the KPI tiles off a phone's first screen.
+const TEMPLATE_LIMITS = { maxWordCount: 70, maxSentenceCount: 6 };
+// Low-priority facts are added only to reach this count.
+const MIN_SENTENCE_COUNT = 3;
 
-const countWords = (facts) => [...facts].reduce((count, { text }) => count + text.split(' ').length, 0);
+const countWords = (facts) =>
+  [...facts].reduce((count, { text, shortText = text }) => count + shortText.split(' ').length, 0);
 
 /** Adds `fact` and, recursively, its dependencies among `facts` to the set `selection`, which it returns. */
 function addWithDependencies(selection, fact, facts) {
@@ -16,26 +18,28 @@ function addWithDependencies(selection, fact, facts) {
   return selection;
 }
 
-/** Returns the most important of `facts` that fit the word budget, in reading order. */
-export function selectFacts(facts) {
+/** Returns the essential `facts` and the most important others that fit the limits, in reading order. */
+export function selectFacts(facts, { maxWordCount, maxSentenceCount }) {
   let selection = new Set();
   for (const fact of facts.toSorted((first, second) => first.priority - second.priority)) {
-    if (fact.priority === PRIORITIES.low && countWords(selection) >= MIN_WORD_COUNT) break;
+    if (fact.priority === PRIORITIES.low && selection.size >= MIN_SENTENCE_COUNT) break;
     const candidate = addWithDependencies(new Set(selection), fact, facts);
-    if (fact.priority <= PRIORITIES.essential || countWords(candidate) <= MAX_WORD_COUNT) selection = candidate;
+    const isWithinLimits = candidate.size <= maxSentenceCount && countWords(candidate) <= maxWordCount;
+    if (fact.priority <= PRIORITIES.essential || isWithinLimits) selection = candidate;
   }
   return facts.filter((fact) => selection.has(fact));
 }
 
 /** Joins `paragraphs`, arrays of `{ text }`, into a report's `summary`. */
 export const joinParagraphs = (paragraphs) =>
-  paragraphs
-    .filter((sentences) => sentences.length > 0)
-    .map((sentences) => sentences.map(({ text }) => text).join(' '))
-    .join('\n\n');
+  paragraphs.map((sentences) => sentences.map(({ text }) => text).join(' ')).join('\n\n');
 
-/** Composes the summary from the facts' own sentences. */
-export function composeTemplateSummary(facts) {
-  const selection = selectFacts(facts);
-  return joinParagraphs([0, 1].map((index) => selection.filter(({ paragraphIndex }) => paragraphIndex === index)));
+/** Composes a summary from the facts' own sentences, as paragraphs of `{ factId, text }` like a model's reply. */
+export function composeTemplateParagraphs(facts) {
+  const selection = selectFacts(facts, TEMPLATE_LIMITS);
+  const paragraphs = [[], []];
+  for (const [index, { id, metric, paragraphIndex, text, shortText = text }] of selection.entries()) {
+    paragraphs[paragraphIndex].push({ factId: id, text: selection[index - 1]?.metric === metric ? shortText : text });
+  }
+  return paragraphs.filter((sentences) => sentences.length > 0);
 }

@@ -4,13 +4,12 @@ import { formatDeltaPct, formatMetric, formatMetricChange } from '@daymark/commo
 export const METRIC_NAMES = { sales: 'sales', marginPct: 'margin', orders: 'orders', aov: 'average order value' };
 
 export const PERIOD_WORDS = {
-  '7d': { noun: 'week', current: 'the week', prior: 'the week before', inPrior: 'the week before', cadence: 'weekly' },
+  '7d': { noun: 'week', current: 'the week', prior: 'the week before', inPrior: 'the week before' },
   '30d': {
     noun: 'month',
     current: 'the period',
     prior: 'the previous 30 days',
     inPrior: 'in the previous 30 days',
-    cadence: 'monthly',
   },
 };
 
@@ -18,6 +17,7 @@ const UP_WORDS = {
   verb: 'rose',
   slightVerb: 'edged up',
   participle: 'risen',
+  gerund: 'climbing',
   noun: 'rise',
   adverb: 'up',
   effectVerb: 'lifted',
@@ -26,6 +26,7 @@ const DOWN_WORDS = {
   verb: 'fell',
   slightVerb: 'slipped',
   participle: 'fallen',
+  gerund: 'falling',
   noun: 'drop',
   adverb: 'down',
   effectVerb: 'lowered',

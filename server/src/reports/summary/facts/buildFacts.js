@@ -1,9 +1,9 @@
 import { METRICS } from '@daymark/common/metrics';
 import { formatMetric } from '@daymark/common/numberFormats';
 import { PERIOD_WORDS } from '../wording.js';
-import { buildPartialPriorFact, buildTradingDayFacts } from './calendarFacts.js';
+import { buildPartialPriorFact, buildTradingDayFacts, isExplainedByTradingDays } from './calendarFacts.js';
 import { buildExplanationFacts } from './explanationFacts.js';
-import { buildHistoryFact } from './historyFact.js';
+import { buildHistoryFact, isOrdinaryChange } from './historyFact.js';
 import { buildKpiFacts } from './kpiFacts.js';
 import { buildOutlierFact } from './outlierFact.js';
 import { buildMarginSplitFact, buildSalesSplitFact } from './splitFacts.js';
@@ -22,31 +22,34 @@ function buildCauseFacts(analysis, currency) {
 }
 
 /**
- * Returns the facts of `analysis` in reading order, each with its `paragraphIndex`: first the primary metric and its
- * causes, then whether its move is unusual, and the other metrics.
+ * Returns the facts of `analysis` in reading order, each with its `paragraphIndex`: first the primary metric and what
+ * explains its change, then the context and the other metrics.
  */
 export function buildFacts(analysis, currency) {
   const { primaryMetric } = analysis;
   const kpiFacts = buildKpiFacts(analysis, currency);
   const causeFacts = buildCauseFacts(analysis, currency);
+  const historyFact = buildHistoryFact(analysis, currency);
+  const tradingDayFacts = buildTradingDayFacts(analysis, currency);
   const listCauses = (metric) => causeFacts.filter((fact) => fact.metric === metric);
-  const otherMetrics = METRICS.filter((metric) => metric !== primaryMetric);
-  // Trading days explain a total but not a ratio, so they follow sales unless orders is the primary metric.
-  const tradingDayMetric = primaryMetric === 'orders' ? 'orders' : 'sales';
-  const listMetricFacts = (metric) => [
+
+  const leadingFacts = [
+    kpiFacts[primaryMetric],
+    buildPartialPriorFact(analysis),
+    isOrdinaryChange(analysis) && historyFact,
+    ...(isExplainedByTradingDays(analysis) ? tradingDayFacts : []),
+    ...listCauses(primaryMetric),
+  ];
+  const metricFacts = METRICS.flatMap((metric) => [
     kpiFacts[metric],
-    metric === primaryMetric && buildPartialPriorFact(analysis),
-    ...(metric === tradingDayMetric ? buildTradingDayFacts(analysis, currency) : []),
     ...listCauses(metric),
-  ];
-  const paragraphs = [
-    listMetricFacts(primaryMetric),
-    [buildHistoryFact(analysis, currency), ...otherMetrics.flatMap(listMetricFacts)],
-  ];
+    ...(metric === 'sales' ? tradingDayFacts : []),
+  ]);
   const currencySymbol = formatMetric('sales', 0, { currency }).slice(0, -1);
-  const completeFact = (fact, paragraphIndex) => {
-    const implications = [...fact.implications, PERIOD_WORDS[analysis.period].noun];
-    return { ...fact, paragraphIndex, currencySymbol, implications };
-  };
-  return paragraphs.flatMap((facts, index) => facts.filter(Boolean).map((fact) => completeFact(fact, index)));
+  return [...new Set([...leadingFacts, historyFact, ...metricFacts])].filter(Boolean).map((fact) => ({
+    ...fact,
+    paragraphIndex: leadingFacts.includes(fact) ? 0 : 1,
+    currencySymbol,
+    implications: [...fact.implications, PERIOD_WORDS[analysis.period].noun],
+  }));
 }

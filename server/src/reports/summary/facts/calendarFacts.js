@@ -12,6 +12,13 @@ import { hasPriorData, listDegreeWords } from './kpiFacts.js';
 
 const MAX_LISTED_DATE_COUNT = 3;
 
+/** Returns whether the day counts differ in the direction of the primary metric's change, which has no outlier. */
+export function isExplainedByTradingDays({ primaryMetric, kpis, context: { tradingDays, outlier } }) {
+  if (!tradingDays || outlier || isRatioMetric(primaryMetric)) return false;
+  const { value, priorValue } = kpis[primaryMetric];
+  return (tradingDays.count - tradingDays.priorCount) * (value - priorValue) > 0;
+}
+
 export function buildPartialPriorFact(analysis) {
   if (!analysis.isPriorPartial) return null;
   const { prior } = PERIOD_WORDS[analysis.period];
@@ -46,29 +53,34 @@ function buildDayCountFact({ period, context: { tradingDays } }, currency) {
     metric: 'sales',
     priority: PRIORITIES.required,
     text: `${capitalizeText(current)} had ${counts}${describeSalesPerDay(salesPerDay, currency)}.`,
-    implications: [difference, 'despite', ...listDegreeWords(salesPerDay.deltaPct)],
+    implications: [
+      difference,
+      'despite',
+      ...(count < priorCount ? [`Only ${counts}.`] : []),
+      ...listDegreeWords(salesPerDay.deltaPct),
+    ],
   });
 }
 
-function buildMissingDateFact({ period, primaryMetric, context: { tradingDays } }) {
-  const { missingDates, priorMissingDates } = tradingDays;
+function buildMissingDateFact(analysis) {
+  const { missingDates, priorMissingDates } = analysis.context.tradingDays;
   const dates = [...priorMissingDates, ...missingDates].map(formatWeekdayDate);
   if (dates.length === 0) return null;
   const days =
     dates.length <= MAX_LISTED_DATE_COUNT
       ? dates.join(' or ')
       : `${dates.length} days between ${dates[0]} and ${dates.at(-1)}`;
-  const time = missingDates.length === 0 ? `${PERIOD_WORDS[period].inPrior}, ` : '';
+  const time = missingDates.length === 0 ? `${PERIOD_WORDS[analysis.period].inPrior}, ` : '';
   const cause = `${dates.length === 1 ? 'a holiday' : 'holidays'} or missing data`;
   return createFact({
     id: 'missing-dates',
     metric: 'sales',
-    priority: isRatioMetric(primaryMetric) && missingDates.length === 0 ? PRIORITIES.medium : PRIORITIES.essential,
+    priority: missingDates.length > 0 || isExplainedByTradingDays(analysis) ? PRIORITIES.essential : PRIORITIES.medium,
     text: capitalizeText(`${time}no sales were recorded on ${days}, which points to ${cause}.`),
-    implications: ['because', ...(priorMissingDates.length === 0 ? ['this period'] : [])],
+    implications: ['because'],
   });
 }
 
 /** Returns the facts about unequal trading day counts, and about dates without sales in either period. */
 export const buildTradingDayFacts = (analysis, currency) =>
-  analysis.context.tradingDays ? [buildDayCountFact(analysis, currency), buildMissingDateFact(analysis)] : [];
+  analysis.context.tradingDays ? [buildMissingDateFact(analysis), buildDayCountFact(analysis, currency)] : [];

@@ -1,43 +1,47 @@
 import { formatSharePct } from '@daymark/common/numberFormats';
 import { listSegmentNames } from '../segmentNames.js';
 import { capitalizeText, createFormatters, getDirectionWords, isRoundedToZero, METRIC_NAMES } from '../wording.js';
-import { createFact } from './createFact.js';
+import { createFact, writeTextVariants } from './createFact.js';
 import { listDegreeWords } from './kpiFacts.js';
 
-/** Returns the sentence that relates the move of `row` to the whole change, where a share of it is meaningful. */
+/** Returns the texts that relate the move of `row` to the whole change, where a share of it is meaningful. */
 function describeAdditiveMove({ row, rank, label, explanation: { shareBasis, changeAmount }, hasTrend, currency }) {
   const { metric, contributionAmount, contributionPct, priorValue, currentValue } = row;
-  const { formatValue, formatAmount } = createFormatters(metric, currency);
-  const { verb, adverb, noun } = getDirectionWords(contributionAmount);
+  const { formatPair, formatAmount } = createFormatters(metric, currency);
+  const { verb, gerund, noun } = getDirectionWords(contributionAmount);
   const [amountText, shareText] = [formatAmount(contributionAmount), formatSharePct(contributionPct)];
-  const hasZeroValue = priorValue === 0 || currentValue === 0;
-  const sizeText = metric === 'orders' ? `by ${amountText}` : amountText;
-  const figures = `${hasZeroValue ? `from ${formatValue(priorValue)}` : sizeText} to ${formatValue(currentValue)}`;
-  const move = `${METRIC_NAMES[metric]} in ${label} ${verb} ${figures}`;
+  const range = `from ${formatPair(priorValue, currentValue).join(' to ')}`;
+  const move = `${METRIC_NAMES[metric]} in ${label} ${verb} ${range}`;
 
-  if (hasTrend && contributionAmount * changeAmount < 0) return `Against the trend, ${move}.`;
-  if (!hasTrend || shareBasis === 'movement' || isRoundedToZero(shareText)) return `${capitalizeText(move)}.`;
+  if (hasTrend && contributionAmount * changeAmount < 0) return { text: `Against the trend, ${move}.` };
+  if (!hasTrend || shareBasis === 'movement' || isRoundedToZero(shareText)) return { text: `${capitalizeText(move)}.` };
   const share = contributionPct < 100 || shareText === '100%' ? `${shareText} of the` : 'more than the whole';
-  if (rank === 0 || hasZeroValue) {
-    return `${label} accounted for ${share} ${noun}, with its ${METRIC_NAMES[metric]} ${adverb} ${figures}.`;
+  if (rank === 0 || priorValue === 0 || currentValue === 0) {
+    return writeTextVariants(
+      metric,
+      (inMetric) => `${label} accounted for ${share} ${noun}${inMetric}, ${gerund} ${range}.`,
+    );
   }
   const amount =
     metric === 'sales' ? `${amountText} in sales` : `${amountText} ${amountText === '1' ? 'order' : 'orders'}`;
-  return `${label} ${contributionAmount > 0 ? 'added' : 'lost'} ${amount}, or ${share} ${noun}.`;
+  return { text: `${label} ${contributionAmount > 0 ? 'added' : 'lost'} ${amount}, or ${share} ${noun}.` };
 }
 
 function describeAdditiveDriver(driver) {
-  const { row, label, explanation, currency } = driver;
-  const { verb, effectVerb } = getDirectionWords(row.contributionAmount);
+  const { row, rank, label, explanation, currency } = driver;
+  const { verb, noun, effectVerb } = getDirectionWords(row.contributionAmount);
   const amountText = createFormatters(row.metric, currency).formatAmount(row.contributionAmount);
   const sharePct = explanation.shareBasis === 'change' ? row.contributionPct : 0;
   const implications = [
     `The ${label} segment ${verb} ${amountText}.`,
     `${label} ${effectVerb} ${METRIC_NAMES[row.metric]} by ${amountText}.`,
-    ...(sharePct > 0 ? [`${label} explains ${sharePct > 50 ? 'most of ' : ''}it.`] : []),
+    'as',
+    ...(sharePct > 0 ? ['because'] : []),
+    ...(sharePct > 50 ? [`${label} drove the ${noun}, mostly.`] : []),
+    ...(sharePct > 0 && rank > 0 ? ['another'] : []),
     ...listDegreeWords(row.deltaPct),
   ];
-  return { text: describeAdditiveMove(driver), implications };
+  return { ...describeAdditiveMove(driver), implications };
 }
 
 /** Returns the clause that says whether the segment's own ratio or its weight moved, or '' when neither visibly did. */
@@ -69,16 +73,22 @@ function describeRatioDriver({ row, label, currency }) {
 }
 
 /** Returns the fact for `row`, which has index `rank` by size among `rows`, the drivers of `explanation`. */
-export function buildDriverFact({ rows, row, rank, explanation, hasTrend, currency, ...fields }) {
+export function buildDriverFact({ rows, row, rank, explanation, hasTrend, currency, priority }) {
+  const { metric } = row;
   const names = listSegmentNames(row.segment);
+  // "Vodka outside Polk", not "Vodka outside Vodka, Polk".
+  const omitSharedValues = (segment) =>
+    Object.fromEntries(Object.entries(segment).filter(([dimension, value]) => row.segment[dimension] !== value));
   const excludedNames = rows
     .slice(0, rows.indexOf(row))
     .filter(({ value }) => row.excludedValues.includes(value))
-    .map(({ segment }) => listSegmentNames(segment).join(', '));
+    .map(({ segment }) => listSegmentNames(omitSharedValues(segment)).join(', '));
   const label = names.join(', ') + (excludedNames.length > 0 ? ` outside ${excludedNames.join(' and ')}` : '');
   const description = row.ratioSplit
     ? describeRatioDriver({ row, label, currency })
     : describeAdditiveDriver({ row, rank, label, explanation, hasTrend, currency });
-  const id = `${row.metric}-driver-${rank + 1}`;
-  return createFact({ id, metric: row.metric, names, excludedNames, ...description, ...fields });
+  const getFactId = (index) => `${metric}-driver-${index + 1}`;
+  // A smaller driver alone would read as the main one.
+  const dependencyIds = [rank === 0 ? metric : getFactId(rank - 1)];
+  return createFact({ id: getFactId(rank), metric, priority, names, excludedNames, dependencyIds, ...description });
 }

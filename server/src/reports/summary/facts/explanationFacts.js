@@ -1,23 +1,44 @@
+import { isRatioMetric } from '@daymark/common/metrics';
 import { isSteady } from '../../analysis/context/history.js';
-import { createFormatters, formatChangeSize, getDirectionWords, isRoundedToZero, METRIC_NAMES } from '../wording.js';
-import { createFact, PRIORITIES } from './createFact.js';
+import { sumBy } from '../../analysis/statistics.js';
+import {
+  capitalizeText,
+  createFormatters,
+  formatChangeSize,
+  getDirectionWords,
+  isRoundedToZero,
+  METRIC_NAMES,
+} from '../wording.js';
+import { createFact, PRIORITIES, writeTextVariants } from './createFact.js';
 import { buildDriverFact } from './driverFacts.js';
-import { hasVariationFact } from './historyFact.js';
+import { hasVariationFact, isOrdinaryChange } from './historyFact.js';
+
+// Named drivers that exceed the change by more than this fraction of it need a fact about what offset them.
+const MAX_UNEXPLAINED_EXCESS = 0.05;
+
+const sumContributions = (rows) => sumBy(rows, (row) => row.contributionAmount);
 
 /** Returns null when another fact is the explanation: the outlier, or the split of a workspace without dimensions. */
-function describeMissingDriver({ metric, verdict, changeAmount }, analysis) {
-  const metricName = METRIC_NAMES[metric];
-  const { noun } = getDirectionWords(changeAmount);
-  if (verdict === 'broadBased')
-    return { text: `The ${noun} in ${metricName} was broad-based, with no single segment standing out.` };
+function buildVerdictFact(analysis, { metric, verdict, changeAmount }) {
   if (analysis.context.outlier || verdict === 'noDimensions') return null;
-  if (verdict === 'insufficientData') {
-    return { text: `There is too little data to tell whether any segment drove the change in ${metricName}.` };
+  const { noun } = getDirectionWords(changeAmount);
+  const buildFact = (priority, writeText, implications = []) =>
+    createFact({ id: `${metric}-verdict`, metric, priority, implications, ...writeTextVariants(metric, writeText) });
+
+  if (verdict === 'broadBased') {
+    const writeText = (inMetric) => `The ${noun}${inMetric} was broad-based, with no single segment standing out.`;
+    return buildFact(PRIORITIES.essential, writeText, ['as']);
   }
-  // The variation fact states this verdict with its evidence.
-  return hasVariationFact(analysis)
-    ? { text: `No single segment drove the ${noun} in ${metricName}.` }
-    : { text: `No segment stood out, and the change in ${metricName} is within normal variation.` };
+  if (verdict === 'insufficientData') {
+    const writeText = (inMetric) => `There is too little data to tell whether any segment drove the change${inMetric}.`;
+    return buildFact(PRIORITIES.essential, writeText);
+  }
+  if (isOrdinaryChange(analysis) && !hasVariationFact(analysis)) {
+    const writeText = (inMetric) => `No segment stood out, and the change${inMetric} is within normal variation.`;
+    return buildFact(PRIORITIES.essential, writeText);
+  }
+  const implications = verdict === 'normalVariation' ? ['It is within normal variation.'] : [];
+  return buildFact(PRIORITIES.medium, (inMetric) => `No single segment drove the ${noun}${inMetric}.`, implications);
 }
 
 /** Returns whether the total moved clearly enough for a driver to be with it or against it. */
@@ -25,66 +46,65 @@ function hasClearTrend({ metric, shareBasis }, { kpis }) {
   return shareBasis === 'change' ? formatChangeSize(metric, kpis[metric]) !== null : !isSteady(kpis[metric]);
 }
 
-function describeBalance({ metric, verdict, shareBasis, changeAmount }, { drivers, hasTrend, currency }) {
+/** Describes what moved against `namedRows`. Returns null when they explain the change without it. */
+function describeBalance({ metric, shareBasis, changeAmount }, { namedRows, hasTrend, currency }) {
   const metricName = METRIC_NAMES[metric];
-  const remainder = drivers.find((row) => row.metric === metric && row.kind === 'remainder');
-  const amountText = createFormatters(metric, currency).formatAmount(remainder?.contributionAmount ?? 0);
-  if (verdict === 'againstTrend' && !isRoundedToZero(amountText) && hasTrend) {
-    const { noun, effectVerb } = getDirectionWords(changeAmount);
-    return {
-      text: `The ${noun} came from the rest of the business, which ${effectVerb} ${metricName} by ${amountText}.`,
-    };
+  const restAmount = changeAmount - sumContributions(namedRows);
+  const amountText = createFormatters(metric, currency).formatAmount(restAmount);
+  const isRestOpposite =
+    namedRows.every((row) => row.contributionAmount * restAmount < 0) &&
+    Math.abs(restAmount) > MAX_UNEXPLAINED_EXCESS * Math.abs(changeAmount) &&
+    !isRoundedToZero(amountText);
+  if (!isRestOpposite) {
+    const text = `Opposite moves in ${metricName} across the business largely offset each other.`;
+    return shareBasis === 'movement' ? { text, implications: ['segments'], isIntroduction: true } : null;
   }
-  if (shareBasis !== 'movement') return null;
+  const { noun, verb, effectVerb } = getDirectionWords(restAmount);
+  const effect = `${effectVerb} ${metricName} by ${amountText}`;
+  const statements = [
+    ...(isRatioMetric(metric)
+      ? []
+      : [`${capitalizeText(metricName)} in the rest of the business ${verb} by ${amountText}.`]),
+    `The rest of the business ${effect}.`,
+  ];
+  const isCause = hasTrend && restAmount * changeAmount > 0;
   return {
-    text: `Opposite moves in ${metricName} across the business largely offset each other.`,
-    implications: ['segments'],
-    isIntroduction: true,
+    text: isCause ? `The ${noun} came from the rest of the business, which ${effect}.` : statements[0],
+    implications: statements,
   };
 }
 
 /** Returns the facts that say which segments moved the metric of `explanation`, or why none is named. */
 export function buildExplanationFacts(analysis, explanation, currency) {
-  const { metric, shareBasis, hasSharedOrders, changeAmount } = explanation;
-  if (changeAmount === null) return [];
+  const { metric, verdict, shareBasis, changeAmount } = explanation;
   const isPrimary = metric === analysis.primaryMetric;
+  if (changeAmount === null || (!isPrimary && isSteady(analysis.kpis[metric]))) return [];
   const rows = analysis.drivers.filter((row) => row.metric === metric && row.kind === 'driver');
-  const buildFacts = (name, priority, description) =>
-    description ? [createFact({ id: `${metric}-${name}`, metric, priority, ...description })] : [];
-  if (rows.length === 0) {
-    return isPrimary ? buildFacts('verdict', PRIORITIES.essential, describeMissingDriver(explanation, analysis)) : [];
-  }
+  if (rows.length === 0) return isPrimary ? [buildVerdictFact(analysis, explanation)] : [];
+  // "The rest of the business made the change" would contradict the outlier, which is the more exact cause.
+  if (isPrimary && verdict === 'againstTrend' && analysis.context.outlier) return [];
 
   const hasTrend = hasClearTrend(explanation, analysis);
-  // A driver and its caveats depend on each other: neither is understandable alone.
-  const caveats = [
-    ...buildFacts(
-      'balance',
-      PRIORITIES.low,
-      describeBalance(explanation, { drivers: analysis.drivers, hasTrend, currency }),
-    ),
-    ...buildFacts(
-      'shared-orders',
-      PRIORITIES.low,
-      hasSharedOrders && {
-        text: 'Orders that span several segments are shared among them.',
-        implications: ['an order'],
-      },
-    ),
-  ];
-  const isOffsetting = shareBasis === 'movement';
-  const priorities = isPrimary
-    ? [PRIORITIES.essential, isOffsetting ? PRIORITIES.essential : PRIORITIES.high, PRIORITIES.medium]
-    : [PRIORITIES.medium];
-  const dependencyIds = [metric, ...caveats.map(({ id }) => id)];
-  const driverFacts = rows
-    .toSorted((first, second) => Math.abs(second.contributionAmount) - Math.abs(first.contributionAmount))
-    .slice(0, priorities.length)
-    .map((row, rank) =>
-      buildDriverFact({ rows, row, rank, explanation, hasTrend, currency, priority: priorities[rank], dependencyIds }),
-    );
-  const caveatFacts = caveats.map((fact) => ({ ...fact, dependencyIds: [driverFacts[0].id] }));
-  return [...driverFacts, ...caveatFacts].toSorted(
-    (first, second) => Boolean(second.isIntroduction) - Boolean(first.isIntroduction),
+  const rankedRows = rows.toSorted(
+    (first, second) => Math.abs(second.contributionAmount) - Math.abs(first.contributionAmount),
   );
+  const namedRows = rankedRows.slice(0, isPrimary || shareBasis === 'movement' ? 2 : 1);
+  const priorities = isPrimary ? [PRIORITIES.essential, PRIORITIES.high] : [];
+  const buildFact = (row, rank) => {
+    const priority = priorities[rank] ?? PRIORITIES.medium;
+    return buildDriverFact({ rows, row, rank, explanation, hasTrend, currency, priority });
+  };
+  const balance = describeBalance(explanation, { namedRows, hasTrend, currency });
+  if (!balance) {
+    const topRows = rankedRows.slice(0, 3);
+    const hasExcess = sumContributions(topRows) / changeAmount > 1 + MAX_UNEXPLAINED_EXCESS;
+    return (isPrimary && !hasExcess ? topRows : namedRows).map(buildFact);
+  }
+
+  // The balance is true only of exactly these drivers, so a summary has all of these facts or none.
+  const driverFacts = namedRows.map(buildFact);
+  const balanceFact = createFact({ id: `${metric}-balance`, metric, priority: PRIORITIES.medium, ...balance });
+  const facts = balance.isIntroduction ? [balanceFact, ...driverFacts] : [...driverFacts, balanceFact];
+  const dependencyIds = [metric, ...facts.map(({ id }) => id)];
+  return facts.map((fact) => ({ ...fact, dependencyIds: dependencyIds.filter((id) => id !== fact.id) }));
 }

@@ -1,31 +1,50 @@
 import { formatDeltaPct } from '@daymark/common/numberFormats';
-import { createFormatters, getDirectionWords, getLinkingVerb, METRIC_NAMES, PERIOD_WORDS } from '../wording.js';
+import {
+  createFormatters,
+  getDirectionWords,
+  getLinkingVerb,
+  isRoundedToZero,
+  METRIC_NAMES,
+  PERIOD_WORDS,
+} from '../wording.js';
+import { isExplainedByTradingDays } from './calendarFacts.js';
 import { createFact, PRIORITIES } from './createFact.js';
 
 function describeUnusualPrior({ metric, priorValue, typicalValue }, period, currency) {
   const [priorText, typicalText] = createFormatters(metric, currency).formatPair(priorValue, typicalValue);
   const subject = `${METRIC_NAMES[metric]} ${PERIOD_WORDS[period].inPrior} ${getLinkingVerb(metric)}`;
   const level = priorValue > typicalValue ? 'high' : 'low';
-  return `This is a return to normal: ${subject} unusually ${level} at ${priorText}, against a typical ${typicalText}.`;
+  return {
+    text: `This is a return to normal: ${subject} unusually ${level} at ${priorText}, against a typical ${typicalText}.`,
+  };
 }
 
-function describeEvidence({ metric, earlierChangeCount, largerChangeCount, largestEarlierChange }, period) {
-  const earlierChanges = `the previous ${earlierChangeCount} ${PERIOD_WORDS[period].cadence} changes`;
-  if (largerChangeCount > 0) {
-    const countText = largerChangeCount === earlierChangeCount ? 'all' : largerChangeCount;
-    return `${countText} of ${earlierChanges} ${largerChangeCount === 1 ? 'was' : 'were'} at least as large`;
+/** Returns whether normal variation is the whole explanation of the primary metric's change. */
+export const isOrdinaryChange = (analysis) =>
+  analysis.explanations[0]?.verdict === 'normalVariation' &&
+  (analysis.importance === 'low' || (!analysis.context.outlier && !isExplainedByTradingDays(analysis)));
+
+function describeVariation(analysis) {
+  const { metric, isUnusual, earlierChangeCount, largerChangeCount, largestEarlierChange } = analysis.context.variation;
+  const earlierPeriods = `the previous ${earlierChangeCount} ${PERIOD_WORDS[analysis.period].noun}s`;
+  if (isUnusual) {
+    const largestText =
+      metric === 'marginPct'
+        ? createFormatters(metric).formatAmount(largestEarlierChange)
+        : formatDeltaPct(largestEarlierChange, { isSigned: false });
+    const evidence = isRoundedToZero(largestText) ? 'did not move' : `never moved more than ${largestText}`;
+    return {
+      text: `A change of this size is unusual: in ${earlierPeriods}, ${METRIC_NAMES[metric]} ${evidence}.`,
+      implications: [`The largest was only ${largestText}.`],
+    };
   }
-  const largestText =
-    metric === 'marginPct'
-      ? createFormatters(metric).formatAmount(largestEarlierChange)
-      : formatDeltaPct(largestEarlierChange, { isSigned: false });
-  return `the largest of ${earlierChanges} was ${largestText}`;
-}
-
-function describeVariation({ period, explanations, context: { variation } }) {
-  const usualText = explanations[0]?.verdict === 'normalVariation' ? 'within normal variation' : 'not unusual';
-  const assessment = `${variation.isUnusual ? 'unusual' : usualText} for ${METRIC_NAMES[variation.metric]}`;
-  return `A move of this size is ${assessment}: ${describeEvidence(variation, period)}.`;
+  const assessment = isOrdinaryChange(analysis)
+    ? 'The change is within normal variation'
+    : 'A change of this size is not unusual';
+  const countText = largerChangeCount === earlierChangeCount ? 'all' : largerChangeCount;
+  return {
+    text: `${assessment}: ${METRIC_NAMES[metric]} moved at least as much in ${countText} of ${earlierPeriods}.`,
+  };
 }
 
 export const hasVariationFact = ({ importance, context: { unusualPrior, variation } }) =>
@@ -35,14 +54,16 @@ export const hasVariationFact = ({ importance, context: { unusualPrior, variatio
 export function buildHistoryFact(analysis, currency) {
   const { period, kpis } = analysis;
   const { unusualPrior, variation } = analysis.context;
-  function buildFact(id, { metric }, text) {
-    const implications = [
-      `The ${getDirectionWords(kpis[metric].value - kpis[metric].priorValue).noun}`,
-      'range',
-      'because',
-      'history',
-    ];
-    return createFact({ id, metric, priority: PRIORITIES.essential, dependencyIds: [metric], text, implications });
+  function buildFact(id, { metric }, { text, implications = [] }) {
+    const { noun } = getDirectionWords(kpis[metric].value - kpis[metric].priorValue);
+    return createFact({
+      id,
+      metric,
+      priority: PRIORITIES.essential,
+      dependencyIds: [metric],
+      text,
+      implications: [...implications, `The ${noun}`, 'range', 'because', 'history'],
+    });
   }
   if (unusualPrior)
     return buildFact('unusual-prior', unusualPrior, describeUnusualPrior(unusualPrior, period, currency));

@@ -1,5 +1,6 @@
 import { HIGH_IMPORTANCE_PCT } from '@daymark/common/importance';
 import { isNewValue, METRICS } from '@daymark/common/metrics';
+import { isSteady } from '../../analysis/context/history.js';
 import {
   capitalizeText,
   createFormatters,
@@ -64,10 +65,10 @@ function describeKpi(analysis, metric, currency) {
   return { text: texts[metric], implications };
 }
 
-function getKpiPriority({ primaryMetric, importance, kpis }, metric) {
+function getKpiPriority({ primaryMetric, kpis }, metric) {
   if (metric === primaryMetric) return PRIORITIES.required;
   if (metric === 'sales') return PRIORITIES.essential;
-  if (metric !== 'marginPct') return importance === 'low' ? PRIORITIES.medium : PRIORITIES.low;
+  if (metric !== 'marginPct' || isSteady(kpis.marginPct)) return PRIORITIES.low;
   return isLargeChange(kpis.marginPct.deltaPct) ? PRIORITIES.essential : PRIORITIES.high;
 }
 

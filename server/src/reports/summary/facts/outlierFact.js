@@ -14,8 +14,10 @@ import { createFact, PRIORITIES } from './createFact.js';
 function describeOrder({ metric, date, sales, profit }, { names, time, currency }) {
   const { formatValue, formatAmount } = createFormatters('sales', currency);
   const result = metric === 'marginPct' ? ` at a ${profit < 0 ? 'loss' : 'profit'} of ${formatAmount(profit)}` : '';
-  const location = names.length > 0 ? `, in ${names.join(', ')}` : '';
-  return `A single order of ${formatValue(sales)}${result}${time} (${formatWeekdayDate(date)}${location})`;
+  const order = `A single order of ${formatValue(sales)}${result}`;
+  const [dateText, label] = [formatWeekdayDate(date), names.join(', ')];
+  if (time) return `${order}${time} (${dateText}${label && `, in ${label}`})`;
+  return `${order} on ${dateText}${label && ` (${label})`}`;
 }
 
 function describeDay({ metric, date, sales, profit, orders }, { time, currency }) {
@@ -48,9 +50,11 @@ export function buildOutlierFact({ period, kpis, context: { outlier } }, currenc
   const subject = (outlier.kind === 'order' ? describeOrder : describeDay)(outlier, { names, time, currency });
   const object = `${isWholeChange ? 'the' : 'most of the'} ${getDirectionWords(change).noun}`;
   const text = `${subject} explains ${object}: ${describeRemainingChange(outlier)}.`;
-  const implications = ['single', isWholeChange && 'entirely', !outlier.isInPriorPeriod && 'this period'].filter(
-    Boolean,
-  );
+  const implications = [
+    'single',
+    ...(isWholeChange ? ['entirely', `${names.join(', ')} explains ${object}.`] : []),
+    ...(outlier.isInPriorPeriod ? [] : ['this period']),
+  ];
   return createFact({
     id: 'outlier',
     metric,

@@ -1,8 +1,9 @@
-import { buildClauses, getEffectSubject, getSubject } from './clauses.js';
+import { buildClauses, getEffectSubject, getSubject, isOverallMove } from './clauses.js';
 import { isBaselinePeriod, listFigureKeys } from './figureClaims.js';
 import { normalizeTokens } from './normalizeTokens.js';
 import { listStructureErrors } from './structureErrors.js';
 import { hasTag, tokenizeText } from './tokenize.js';
+import { listWordOrderErrors } from './wordOrderErrors.js';
 
 // A topic asserts nothing in a clause with one of these tags, so "no segment stood out" does not support "one segment".
 const TOPIC_LIMITERS = {
@@ -31,7 +32,9 @@ function listCauseKeys(clause, index, fact) {
   const isReversed =
     hasTag(source, `metric:${fact.metric}`, 'direction') &&
     getSubject(clause, sourceIndex, fact) === `total:${fact.metric}`;
-  return [isReversed ? 'cause reversed' : 'cause'];
+  if (isReversed) return ['cause reversed'];
+  // "West drove the rise" says that West made most of it.
+  return hasTag(tokens[index - 1], 'name') && isOverallMove(tokens[index + 1]) ? ['cause', 'cause main'] : ['cause'];
 }
 
 function listPeriodKeys({ tokens }, index) {
@@ -59,7 +62,8 @@ const KEY_READERS = {
   move: listNoKeys,
   total: listNoKeys,
   transitive: listNoKeys,
-  history: listNoKeys,
+  history: ({ tokens }, index) =>
+    hasTag(tokens[index + 1], 'figure') || isBaselinePeriod(tokens, index) ? [] : ['history'],
 };
 
 /** Returns the claim that says which factor "mainly" refers to: the nearest one that is not negated. */
@@ -69,6 +73,34 @@ function listMainFactorClaims(tokens) {
   const factors = tokens.filter((token) => token.isFactor && !token.isNegated);
   const [nearest] = factors.toSorted((first, second) => getDistance(first) - getDistance(second));
   return index >= 0 && nearest ? [[`main ${nearest.value}`, nearest]] : [];
+}
+
+/** Returns the claim that says which factor offset the other, and whether only in part. */
+function listOffsetClaims(tokens) {
+  const index = tokens.findIndex((token) => hasTag(token, 'qualifier:offset'));
+  if (index < 0) return [];
+  const candidates = hasTag(tokens[index + 1], 'preposition:by')
+    ? tokens.slice(index)
+    : tokens.slice(0, index).reverse();
+  const factor = candidates.find((token) => token.isFactor);
+  const extent = hasTag(tokens[index - 1], 'qualifier:partial') ? 'partial' : 'whole';
+  return factor ? [[`offset ${extent} ${factor.value}`, tokens[index]]] : [];
+}
+
+/** Returns the claims of the words that relate a token to the rest of its sentence: "only", "as" and "so". */
+function listRelationClaims(token) {
+  if (token.isLimited) return [[`only ${token.value}`, { text: `only ${token.text}` }]];
+  const isInference = hasTag(token, 'boundary:reason', 'boundary:consequence', 'cause') || token.form === 'reason';
+  return isInference ? [['inference', token]] : [];
+}
+
+/** Returns a claim for each repetition of a figure, which could only be about another period or segment. */
+function listRepetitionClaims(tokens) {
+  const figures = tokens.filter((token) => hasTag(token, 'figure'));
+  const getAmount = ({ value, unit }) => `${value} ${unit}`;
+  return figures
+    .filter((figure, index) => figures.slice(0, index).map(getAmount).includes(getAmount(figure)))
+    .map((figure) => [`repeated ${getAmount(figure)}`, figure]);
 }
 
 const getTokenKey = ({ type, value }) => (value ? `${type} ${value}` : type);
@@ -91,11 +123,19 @@ function listClauseClaims(clause, fact) {
  * same thing about `fact` have the same keys, such as "figure 187K money prior total:sales".
  */
 export function readClaims(text, fact) {
-  const tokens = normalizeTokens(tokenizeText(text, fact), fact);
+  const rawTokens = tokenizeText(text, fact);
+  const tokens = normalizeTokens(rawTokens, fact);
   const clauses = buildClauses(tokens).map((clause) => ({ ...clause, claims: listClauseClaims(clause, fact) }));
-  const errorClaims = listStructureErrors(clauses).map((sequence) => {
+  const errorClaims = [...listWordOrderErrors(rawTokens), ...listStructureErrors(clauses)].map((sequence) => {
     const sequenceText = sequence.map((token) => token.text).join(' ');
     return [`structure ${sequenceText}`, { text: sequenceText }];
   });
-  return new Map([...clauses.flatMap(({ claims }) => claims), ...listMainFactorClaims(tokens), ...errorClaims]);
+  return new Map([
+    ...clauses.flatMap(({ claims }) => claims),
+    ...tokens.flatMap(listRelationClaims),
+    ...listMainFactorClaims(tokens),
+    ...listOffsetClaims(tokens),
+    ...listRepetitionClaims(tokens),
+    ...errorClaims,
+  ]);
 }

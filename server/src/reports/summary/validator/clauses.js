@@ -91,7 +91,7 @@ export const findNearest = (tokens, index, isMatch) =>
   tokens.slice(0, index).findLast(isMatch) ?? tokens.slice(index + 1).find(isMatch);
 
 /** Returns whether `token` refers to the report's own change, as "the rise" does. */
-export const isOverallMove = (token) => token.form === 'noun' && (token.isTotal || token.isDefinite) && !token.isOwn;
+export const isOverallMove = (token) => token?.form === 'noun' && (token.isTotal || token.isDefinite) && !token.isOwn;
 
 /** Returns `metric` or `scope:metric` for the figure or direction at `index`: what it is a figure or direction of. */
 export function getSubject(clause, index, fact) {

@@ -81,7 +81,7 @@ export function listFigureKeys(clause, index, fact) {
   if (role === 'share' && unit === 'percent') {
     const isOfChange = tokens
       .slice(index + 2, index + 5)
-      .some((token) => token.form === 'noun' || hasTag(token, 'move'));
+      .some((token) => !token.isOwn && (token.form === 'noun' || hasTag(token, 'move')));
     return [`figure ${signedAmount} share of ${isOfChange ? 'change' : 'level'}`];
   }
   return [`figure ${signedAmount} ${role} ${subject}`];

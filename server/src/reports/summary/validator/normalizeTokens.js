@@ -64,7 +64,7 @@ function mergeModifiers(previous, token) {
   if (hasTag(previous, 'qualifier:exceeding', 'exclusion') && hasTag(token, 'qualifier:usual')) {
     return [{ ...token, value: 'unusual' }];
   }
-  if (hasTag(previous, 'negation:contrast') && hasTag(token, 'figure')) {
+  if (hasTag(previous, 'negation:contrast') && hasTag(token, 'figure', 'period:prior')) {
     return [{ ...previous, type: 'preposition', value: 'baseline' }, token];
   }
   // "Without the $22.6K order"
@@ -85,14 +85,20 @@ function mergeModifiers(previous, token) {
     return [previous, { ...token, isOwn: true }];
 }
 
-/** Removes articles and fillers. A token after "the", or after its modifiers, gets `isDefinite`. */
+/** Removes function words. A token after "the", or after its modifiers, gets `isDefinite`; after "only", `isLimited`. */
 function removeFunctionWords(tokens) {
   let isDefinite = false;
   return tokens.flatMap((token, index) => {
-    const result = { ...token, isDefinite, followsFiller: hasTag(tokens[index - 1], 'filler') };
+    const isLimited = hasTag(tokens[index - 1], 'limiter');
+    const result = {
+      ...token,
+      isDefinite,
+      isLimited,
+      followsFiller: hasTag(tokens[index - (isLimited ? 2 : 1)], 'filler'),
+    };
     if (!hasTag(token, 'total', 'metric', 'topic'))
       isDefinite = hasTag(token, 'article:definite', 'period:current', 'preposition:of');
-    return hasTag(token, 'article', 'filler') ? [] : result;
+    return hasTag(token, 'article', 'filler', 'limiter') && !isLimited ? [] : result;
   });
 }
 
@@ -152,7 +158,7 @@ function resolveNames(tokens, { excludedNames }) {
 function resolveAmbiguousWords(tokens) {
   const hasToken = (tag) => tokens.some((token) => hasTag(token, tag));
   for (const token of tokens) {
-    if (['loss', 'lost', 'losing'].includes(token.text) && hasToken('metric:order')) retagToken(token, 'metric:loss');
+    if (['lost', 'losing'].includes(token.text) && hasToken('metric:order')) retagToken(token, 'metric:loss');
     // "An order was worth $88 on average"
     if (hasTag(token, 'metric:order', 'metric:orders') && hasToken('average')) retagToken(token, 'metric:aov');
     // "Sales rose 5% per trading day"

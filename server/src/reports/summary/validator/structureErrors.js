@@ -26,7 +26,10 @@ const INVALID_PAIRS = [
   (first, second) =>
     hasTag(first, 'preposition:baseline', 'boundary:sequence') && first.text !== 'on' && isSubjectName(second),
   // "Since Mar 12"
-  (first, second) => hasTag(first, 'history', 'boundary:sequence', 'preposition:by') && hasTag(second, 'date'),
+  (first, second) =>
+    hasTag(first, 'history', 'boundary:sequence', 'preposition') &&
+    !['on', 'for'].includes(first.text) &&
+    hasTag(second, 'date'),
   // "More orders came mainly from the rise"
   (first, second) => hasTag(first, 'preposition:from') && isOverallMove(second),
 ];
@@ -54,19 +57,53 @@ function isUnanchored({ tokens, topics, claims }, earlierClauses) {
 /** Returns the names of a segment when the sentence treats them as separate segments: "from West to Online". */
 function listSeparatedNames(clauses) {
   const namedClauses = clauses.filter(({ tokens }) => tokens.some(isSubjectName));
-  const isTransfer = ({ tokens }) =>
-    tokens.some(
-      (token, index) => token.text === 'to' && isSubjectName(tokens[index - 1]) && isSubjectName(tokens[index + 1]),
-    );
+  // "Online sales in West" is the pair; "West made 71% of the rise in Online" is not.
+  const isInterrupted = ({ tokens }) =>
+    tokens
+      .slice(tokens.findIndex(isSubjectName), tokens.findLastIndex(isSubjectName))
+      .some((token) => !hasTag(token, 'name', 'metric', 'preposition:in'));
   const isMisplaced = ({ scope, tokens }) =>
     scope === 'remaining' && !tokens.some((token) => hasTag(token, 'metric:order'));
-  const isSeparated = namedClauses.length > 1 || namedClauses.some(isTransfer) || namedClauses.some(isMisplaced);
+  const isSeparated = namedClauses.length > 1 || namedClauses.some(isInterrupted) || namedClauses.some(isMisplaced);
   return isSeparated ? [namedClauses.flatMap(({ tokens }) => tokens.filter(isSubjectName))] : [];
 }
+
+const hasToken = ({ tokens, topics }, ...tags) => [...tokens, ...topics].some((token) => hasTag(token, ...tags));
+
+// Clauses whose claims are each in a fact, but whose combination is not.
+const INVALID_CLAUSES = [
+  // The history counts moves in both directions: "sales rose as much in 3 of the previous 8 weeks"
+  (clause) =>
+    clause.claims.some(([key]) => / (?:historyCount|maximum) /.test(key)) &&
+    clause.tokens.some((token) => hasTag(token, 'direction:up', 'direction:down') && !isOverallMove(token)),
+  // After a sentence about a segment, "its margin" would be that segment's.
+  ({ scope, opener, tokens }) => scope === 'total' && !opener && tokens[0]?.isOwn,
+  // Only segments were tested: "nothing explains the drop"
+  (clause) => hasToken(clause, 'topic:noDriver') && !hasToken(clause, 'topic:segment', 'topic:single'),
+  // Evidence given as a consequence: "so its own margin fell from 41% to 27%"
+  (clause) =>
+    hasTag(clause.opener, 'boundary:consequence') &&
+    clause.claims.some(([key]) =>
+      /^factor | historyCount | segment:|^topic data|noData|^qualifier (?:high|low)/.test(key),
+    ),
+  // The change of the whole business given as a segment's: "explains most of the rise in West"
+  ({ tokens }) =>
+    tokens.some(
+      (token, index) =>
+        hasTag(tokens[index - 1], 'preposition:of', 'cause:forward') &&
+        isOverallMove(token) &&
+        isSubjectName(
+          tokens.slice(index + 1).find((other) => other.followsFiller || !hasTag(other, 'metric', 'preposition:in')),
+        ),
+    ),
+];
 
 /** Returns the token sequences of `clauses` whose structure no fact supports. */
 export const listStructureErrors = (clauses) => [
   ...clauses.flatMap(listInvalidPairs),
   ...clauses.filter((clause, index) => isUnanchored(clause, clauses.slice(0, index))).map(({ tokens }) => tokens),
+  ...clauses
+    .filter((clause) => INVALID_CLAUSES.some((isInvalid) => isInvalid(clause)))
+    .map(({ tokens, topics }) => [...topics, ...tokens]),
   ...listSeparatedNames(clauses),
 ];

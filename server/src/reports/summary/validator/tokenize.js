@@ -1,3 +1,4 @@
+import { capitalizeText } from '../wording.js';
 import { LEXICON, MAX_PHRASE_WORD_COUNT } from './lexicon/lexicon.js';
 
 const WEEKDAY = '(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun)(?:day|sday|nesday|rsday|urday)?';
@@ -22,7 +23,7 @@ function buildTokenPattern({ names = [], excludedNames = [], mixName, currencySy
   const symbolPattern = escapePattern(currencySymbol.replace(/\s/g, ' '));
   const alternatives = [
     namePatterns.length > 0 && `(?<name>${namePatterns.join('|')})${WORD_END}`,
-    mixName && `(?<mix>${toNamePattern(mixName)})${WORD_END}`,
+    mixName && `(?<mix>${[mixName, capitalizeText(mixName)].map(toNamePattern).join('|')})${WORD_END}`,
     DATE,
     SEPARATOR,
     `(?<sign>[+−–-])?(?<symbol>${symbolPattern})?${DIGITS}${WORD_END}`,

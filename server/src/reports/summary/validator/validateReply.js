@@ -42,7 +42,7 @@ export function validateReply(content, facts) {
     const fact = citedFacts[index];
     if (!fact) return `There is no fact ${JSON.stringify(factId)}.`;
     if (citedFacts.indexOf(fact) < index) return `Fact "${factId}" is cited more than once.`;
-    const reasons = validateSentence(text, fact, citedFacts[index - 1]?.metric);
+    const reasons = validateSentence(text, fact, citedFacts[index - 1]);
     return reasons.length > 0 ? `The sentence for fact "${factId}" is wrong: ${reasons.join('; ')}.` : [];
   });
   const omissionReasons = listOmittedIds(citedFacts, facts).map((id) => `Fact "${id}" must be included.`);

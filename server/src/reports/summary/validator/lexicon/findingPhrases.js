@@ -6,7 +6,7 @@ export const FINDING_PHRASES = {
     {made|makes|making} up, responsible for, responsible, behind, represented, represents, representing, supplied, provided, produced`,
   'cause:backward': `because, because of, {due|owing|thanks|attributable} to, {is|was|comes|came} down to, through, on the back of, as a result of, {the|a} result of, reflecting, reflects, reflected,
     {driven|caused|explained|led|fueled|fuelled|powered|accounted for|delivered|generated|produced} by, {came|comes|coming|come|stemmed|stems|resulted} from, {can be|} {traced|attributed} to, traces {back|} to`,
-  'cause:noun': 'driver, drivers, cause, reason, factor, source, contributor, driven, as a result, why',
+  'cause:noun': 'driver, drivers, cause, reason, factor, source, contributor, driven, why',
   'scope:rest':
     '{the|} {rest|remainder} of the {business|company}, the rest, everything else, elsewhere {|in the business}, {other|remaining} segments, other parts of the business',
   'scope:remaining': `{without|excluding|apart from|aside from|but for|except for|minus|absent} {it|which|{that|this|the} {one|single|} {order|day|sale}}, otherwise,
@@ -46,9 +46,6 @@ export const FINDING_PHRASES = {
     the {other|opposite} {way|direction}`,
   'qualifier:offset': `{offset|offsets|offsetting|cancel|canceled|cancelled|canceling|cancelling|balanced|balancing|netted|evened} {each other|one another|} {out|}`,
   'topic:opposite': `{opposite|opposing|different} {|directions}, gains and {losses|declines}, rises and {falls|drops}, increases and {decreases|declines}`,
-  'qualifier:shared': 'shared, split, divided, apportioned, allocated, {shared|split|divided} across',
-  'topic:spanning':
-    '{span|spans|spanning|cross|crosses|crossing|touch|touches|touching|cover|covers|covering|} {several|multiple|more than one}',
   'topic:data': 'data, information, records',
   'topic:coverage': 'cover, covers, covered, covering, coverage, loaded',
   'topic:comparison':
@@ -59,7 +56,7 @@ export const FINDING_PHRASES = {
   'qualifier:holiday': '{either|} {a|} {holiday|holidays} or, or {a|} {holiday|holidays}',
   'qualifier:missing': 'missing, gap, gaps',
   'qualifier:noSales': 'zero sales',
-  'topic:hedge':
+  'qualifier:hedge':
     '{which|this|that|and} points to, pointing to, suggests, suggest, suggesting, indicates, indicate, indicating, likely, most likely, probably, possibly, perhaps, may, might, could, either',
   'qualifier:both': '{either|both} {period|periods}',
   'negation:plain qualifier:both': 'neither period',

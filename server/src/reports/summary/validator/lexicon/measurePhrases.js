@@ -11,6 +11,8 @@ export const MEASURE_PHRASES = {
   'metric:aov preposition:at': '{orders|each order} averaged',
   'direction:up:adjective metric:aov': `{larger|bigger|higher value} ${ORDERS}`,
   'direction:down:adjective metric:aov': `{smaller|lower value} ${ORDERS}`,
+  'direction:up:adjective metric:orders': 'more of them',
+  'direction:down:adjective metric:orders': 'fewer of them',
   'metric:aov direction:up': '{orders|they} {were|being|got|getting|grew|became} {larger|bigger}',
   'metric:aov direction:down': '{orders|they} {were|being|got|getting|became} smaller',
   'metric:tradingDays': `{number of|} ${DAY} {day|days}, days of trading`,
@@ -23,6 +25,7 @@ export const MEASURE_PHRASES = {
   'metric:order': '{single|one|a single|individual|one single|} {large|big|} {order|purchase|sale|deal}',
   average: 'on average',
   'metric:profit': 'profit',
+  'metric:loss': 'loss',
   'direction:up': `rose, rise, risen, rising, grew, grow, grown, growing, climbed, climbing, increased, increasing, gained, gaining, improved, improving,
     advanced, expanded, expanding, widened, strengthened, jumped, jumping, picked up, up, upward, upwards, ahead, firmed`,
   'direction:down': `fell, fallen, falling, dropped, dropping, declined, declining, decreased, decreasing, slipped, slipping, slid, sliding, dipped, dipping,
@@ -32,21 +35,20 @@ export const MEASURE_PHRASES = {
   'direction:up topic:large': 'surged, surging, soared, soaring, leapt, leaped, shot up, spiked',
   'direction:down topic:large': 'plunged, plunging, plummeted, tumbled, tumbling, slumped, collapsed, collapsing',
   'direction:up:noun': 'rise, increase, growth, gain, improvement, jump, climb, uplift, upturn, uptick, lift, boost',
-  'direction:down:noun':
-    'fall, drop, decline, decrease, dip, reduction, slide, shortfall, downturn, loss, drag, contraction',
+  'direction:down:noun': 'fall, drop, decline, decrease, dip, reduction, slide, shortfall, downturn, drag, contraction',
   'direction:up:adjective': 'higher, stronger, better, more, greater, larger, bigger, extra, wider',
   'direction:down:adjective': 'lower, weaker, fewer, smaller, thinner, softer, less, narrower, slimmer',
   'direction:up:effect':
     'lifted, lifting, raised, raising, boosted, boosting, add, adds, added, adding, contributed, contributing, {added|adding|gave|won|clawed|put} back, recovered',
   'direction:down:effect': `lowered, lowering, reduced, reducing, cut, cutting, trimmed, trimming, shaved, shaving, cost, costing, subtracted,
     subtracting, removed, erased, {weighed|weighing} on`,
-  'direction:flat': `flat, unchanged, steady, stable, constant, held, holding, same, {the|} same as, {was|were|stayed|remained|held|been} level, static`,
+  'direction:flat': `flat, unchanged, steady, stable, constant, held, holding, stayed, stays, staying, remained, remains, remaining, same, {the|} same as, {was|were|stayed|remained|held|been} level, static`,
   'direction:flat preposition:baseline':
     '{was|were|stayed|remained|held|} level with, in line with, on {a|} par with, matching, matched',
   'direction:flat preposition:at': '{stayed|remained|stays|remains|staying|remaining} at',
   transitive:
     'took, taking, pushed, pushing, pulled, pulling, dragged, dragging, knocked, knocking, wiped, wiping, brought, bringing',
-  move: 'move, moves, moved, moving, movement, movements, change, changes, changed, changing, swing, swings, shift, shifts, shifted, shifting, budge',
+  move: 'move, moves, moved, moving, movement, movements, change, changes, changed, changing, swing, swings, swung, shift, shifts, shifted, shifting, budge',
   'topic:large':
     'sharp, sharply, steep, steeply, strong, strongly, substantial, substantially, markedly, considerably, solid',
   'topic:small':
