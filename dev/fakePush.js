@@ -43,23 +43,22 @@ export function createFakePush(storage, { apiUrl, keychain, network }) {
   const { taskManager, backgroundTask, state: schedulerState, runBackgroundTask } = createFakeScheduler(storage);
   let isRegistrationFailing = false;
 
-  async function fetchOrFail(url, options) {
-    if (isRegistrationFailing && url.endsWith('/push/registration')) throw new Error('Simulated registration failure');
-    return network.fetch(url, options);
-  }
-
   const service = createPushService({
     apiUrl,
     appState,
     backgroundTask,
     keychain,
-    network: { ...network, fetch: fetchOrFail },
+    network,
     notifications,
     platform: 'android',
     storage: AsyncStorage,
     taskManager,
   });
   service.defineBackgroundTask();
+
+  const failRequest = async () => ({ error: { kind: 'server' } });
+  const register = (deviceId, sendAuthorized) =>
+    service.register(deviceId, isRegistrationFailing ? failRequest : sendAuthorized);
 
   const controls = {
     ...notificationControls,
@@ -76,5 +75,5 @@ export function createFakePush(storage, { apiUrl, keychain, network }) {
       isRegistrationFailing = isFailing;
     },
   };
-  return { service, controls };
+  return { service: { ...service, register }, controls };
 }

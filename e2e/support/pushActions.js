@@ -9,7 +9,7 @@ export const getNotification = (page) => page.getByRole('region', { name: 'Syste
 export const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 export const openLink = (page, url) => page.evaluate((link) => window.standIns.links.openLink(link), url);
 export const listOpenedUrls = (page) => page.evaluate(() => window.standIns.links.state.get().openedUrls);
-export const waitForPoll = (page) => page.waitForRequest(/\/push\/messages\?timeoutSeconds=25/);
+const waitForPoll = (page) => page.waitForRequest(/\/push\/messages\?timeoutSeconds=25/);
 
 /** Creates a workspace whose sales moved by `deltaPct` in its last week. */
 export async function createChangedWorkspace(server, deltaPct, overrides) {
