@@ -1,4 +1,4 @@
-import { createPool, isConnectionError } from './core/database.js';
+import { createPool } from './core/database.js';
 import { createConfigurationError, OperationError } from './core/errors.js';
 import { assertSchemaIsCurrent } from './services/schemaCheck.js';
 
@@ -31,17 +31,9 @@ async function startApi(context) {
   }
 }
 
-// graphile-worker does not await the query that marks a job as completed or failed, so during an outage its rejection
-// would end the process. Losing that mark is harmless: the periodic checks queue unfinished work again.
-async function startGuardedWorker(context) {
-  function handleRejection(error) {
-    if (!isConnectionError(error)) throw error;
-    context.logger.warn({ reason: error.message || error.code }, 'Job result not recorded: database unreachable');
-  }
+async function loadAndStartWorker(context) {
   const { startWorker } = await import('./workers/startWorker.js');
-  const worker = await startWorker(context);
-  process.on('unhandledRejection', handleRejection);
-  return { stop: () => worker.stop().finally(() => process.off('unhandledRejection', handleRejection)) };
+  return startWorker(context);
 }
 
 /**
@@ -55,7 +47,7 @@ export async function startServer(context, { role = 'all' } = {}) {
   await assertSchemaIsCurrent(context);
   const api = role === 'worker' ? null : await startApi(context);
   try {
-    const worker = role === 'api' ? null : await startGuardedWorker(context);
+    const worker = role === 'api' ? null : await loadAndStartWorker(context);
     return { url: api?.url, stop: () => Promise.all([api?.stop(), worker?.stop()]) };
   } catch (error) {
     await api?.stop();

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
 import { getDatabaseUrl } from '@daymark/dev/server/localDatabase.js';
 import pg from 'pg';
 import { expect } from 'vitest';
@@ -22,6 +24,37 @@ export async function runDuringOutage(context, operation) {
     await client.query(`ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS true`);
     await client.end();
   }
+}
+
+/**
+ * Starts a proxy to the database of `context`. Returns `{ databaseUrl, silenceConnections, stop }`. After
+ * `silenceConnections()`, the existing connections stay open and carry nothing, as after a failover.
+ */
+export async function startDatabaseProxy(context) {
+  const { host, port } = new pg.Client(context.config.databaseUrl);
+  const sockets = [];
+  const server = createServer((client) => {
+    const upstream = host.startsWith('/') ? connect(`${host}/.s.PGSQL.${port}`) : connect(port, host);
+    for (const [source, target] of [
+      [client, upstream],
+      [upstream, client],
+    ]) {
+      sockets.push(source);
+      source
+        .on('error', () => {})
+        .on('close', () => target.destroy())
+        .pipe(target);
+    }
+  }).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const url = new URL(context.config.databaseUrl);
+  url.searchParams.set('host', '127.0.0.1');
+  url.searchParams.set('port', server.address().port);
+  return {
+    databaseUrl: url.href,
+    silenceConnections: () => sockets.forEach((socket) => socket.unpipe().resume()),
+    stop: () => server.close(),
+  };
 }
 
 /** Suspends every transaction that publishes a high report, between saving the report and inserting its messages. */

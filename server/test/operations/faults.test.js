@@ -6,7 +6,7 @@ import { sendJson } from '../support/http.js';
 import { createNotifiedMember, importHighWeek } from '../support/populatedWorkspace.js';
 import { startServerProcess } from '../support/processes.js';
 import { createTestContext } from '../support/testContext.js';
-import { blockReportPublication, POLL_OPTIONS, runDuringOutage } from './databaseFaults.js';
+import { blockReportPublication, POLL_OPTIONS, runDuringOutage, startDatabaseProxy } from './databaseFaults.js';
 
 let context;
 let workspace;
@@ -108,6 +108,20 @@ test('a report whose worker is killed stays hidden, and the next worker publishe
   expect(await listReports(api)).toEqual([]);
   await startProcess('worker');
   await expectOneReportAndMessage(api);
+});
+
+test('a worker whose connections go silent replaces them and takes the next job', async () => {
+  const proxy = await startDatabaseProxy(context);
+  onTestFinished(proxy.stop);
+  await startProcess('worker', { DATABASE_URL: proxy.databaseUrl });
+  await expect.poll(listReportStatuses, POLL_OPTIONS).toEqual(['ready']);
+
+  proxy.silenceConnections();
+  await scheduleAllWorkspaces(context);
+
+  const countUntriedJobs = async () =>
+    (await context.pool.query('SELECT FROM graphile_worker.jobs WHERE attempts = 0')).rowCount;
+  await expect.poll(countUntriedJobs, POLL_OPTIONS).toBe(0);
 });
 
 test('a hanging model endpoint leads to one report with the template summary, and its notification', async () => {
