@@ -1,19 +1,13 @@
-import { availableParallelism } from 'node:os';
 import { isValidEmail, normalizeEmail } from '@daymark/common/email';
-import pLimit from 'p-limit';
-import { createUnavailableError, OperationError } from '../core/errors.js';
+import { OperationError } from '../core/errors.js';
 import { hashToken } from '../core/opaqueTokens.js';
 import { verifyPassword } from '../core/passwords.js';
 import { findCredentials } from '../repositories/users.js';
+import { runInLoginQueue } from './loginQueue.js';
 import { admitAttempt, getNetworkSource, recordFailure, recordSuccess } from './loginThrottle.js';
 import { startSession } from './sessions.js';
 
-const MAX_QUEUED_LOGINS = 500;
-
-// Argon2 runs on libuv's four threads, as do JWT signatures and DNS. Logins get at most half of the threads and cores.
-const limitConcurrency = pLimit(availableParallelism() >= 4 ? 2 : 1);
-
-/** Runs under `limitConcurrency`, so that queued logins with the correct password do not count as attempts. */
+/** Runs in the login queue, so that queued logins with the correct password do not count as attempts. */
 async function checkPassword(context, { attempt, password, passwordHash }) {
   await admitAttempt(context, attempt);
   const isCorrect = await verifyPassword(password, passwordHash);
@@ -30,10 +24,12 @@ export async function logIn(context, { email: typedEmail, password, deviceId, ip
   const deviceHash = deviceId ? hashToken(deviceId) : null;
   const credentials = isValidEmail(email) ? await findCredentials(context.pool, { email, deviceHash }) : undefined;
   const { userId, passwordHash, isKnownDevice } = credentials ?? {};
-  const attempt = { email, source: isKnownDevice ? `device ${deviceId}` : getNetworkSource(ipAddress) };
+  const networkSource = getNetworkSource(ipAddress);
+  const attempt = { email, source: isKnownDevice ? `device ${deviceId}` : networkSource };
 
-  if (limitConcurrency.pendingCount >= MAX_QUEUED_LOGINS) throw createUnavailableError('The login queue is full');
-  const isCorrect = await limitConcurrency(() => checkPassword(context, { attempt, password, passwordHash }));
+  const isCorrect = await runInLoginQueue(networkSource, () =>
+    checkPassword(context, { attempt, password, passwordHash }),
+  );
   const session = isCorrect && (await startSession(context, { userId, passwordHash, deviceHash }));
   if (!session) throw new OperationError('bad_credentials', 'Email or password incorrect', { statusCode: 401 });
   return session;
