@@ -17,6 +17,7 @@ const COMMAND_LOADERS = {
 const program = new Command('npm run -s admin --')
   .description('Administers Daymark in the database at DATABASE_URL')
   .option('--json', 'print the result as one JSON value')
+  .showHelpAfterError('Add --help for the options. Put quotes around a value that has spaces.')
   .configureHelp({ showGlobalOptions: true })
   .configureOutput({ outputError: (message, write) => write(escapeControlCharacters(message)) });
 

@@ -27,12 +27,12 @@ export async function confirmDeletion(question, options) {
   if (!isConfirmed) throw createCancelledError();
 }
 
-/** Reads a new password from stdin with `options.passwordStdin`, and otherwise asks for it twice. */
-export async function readNewPassword(options) {
+/** Reads a new password from stdin with `options.passwordStdin`, and otherwise asks until `findError` accepts it. */
+export async function readNewPassword(options, findError) {
   if (options.passwordStdin) return (await text(process.stdin)).replace(/\r?\n$/, '');
-  const askPassword = (message) =>
-    showPrompt('password', { message, mask: true, alternativeOption: '--password-stdin' });
-  const password = await askPassword('Password');
+  const askPassword = (message, validate) =>
+    showPrompt('password', { message, validate, mask: true, alternativeOption: '--password-stdin' });
+  const password = await askPassword('Password', (answer) => findError(answer) ?? true);
   if (password !== (await askPassword('Repeat the password'))) {
     throw new OperationError('invalid_request', 'The two passwords differ. Nothing was changed.');
   }

@@ -19,7 +19,9 @@ const isProxyAddress = (text) => proxySchema.safeParse(text).success && !text.en
 
 const environmentSchema = z
   .object({
-    DATABASE_URL: z.string('is required').refine(isDatabaseUrl, DATABASE_URL_ERROR),
+    DATABASE_URL: z
+      .string('is required, as postgres://user:password@host:port/database')
+      .refine(isDatabaseUrl, DATABASE_URL_ERROR),
     JWT_SECRET: z.string().min(32, 'must have at least 32 characters').optional(),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number('must be an integer from 0 to 65535').int().min(0).max(65535).default(4000),
@@ -28,7 +30,9 @@ const environmentSchema = z
       .transform((text) => text.split(',').map((entry) => entry.trim()))
       .refine((entries) => entries.every(isProxyAddress), PROXY_ERROR)
       .optional(),
-    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    LOG_LEVEL: z
+      .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
+      .default('info'),
     LLM_BASE_URL: z.url({ protocol: /^https?$/, error: 'must be an http or https URL' }).optional(),
     LLM_MODEL: z.string().optional(),
     LLM_API_KEY: z.string().optional(),
@@ -41,10 +45,10 @@ const environmentSchema = z
     error: 'is required when LLM_BASE_URL is set',
   });
 
-/** Returns the validated configuration. An empty variable in `environment` counts as unset. */
+/** Returns the validated configuration. A blank variable in `environment` counts as unset. */
 export function loadConfig(environment) {
   const result = environmentSchema.safeParse(
-    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
+    Object.fromEntries(Object.entries(environment).filter(([, value]) => value?.trim())),
   );
   if (!result.success) {
     const problems = result.error.issues.map((issue) => `${issue.path[0]}: ${issue.message}`);

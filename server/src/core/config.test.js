@@ -3,8 +3,8 @@ import { loadConfig } from './config.js';
 
 const DATABASE_URL = 'postgres://daymark@db.example.com/daymark';
 
-test('has safe defaults, and treats an empty variable as unset', () => {
-  expect(loadConfig({ DATABASE_URL, PORT: '', JWT_SECRET: '', LLM_BASE_URL: '' })).toMatchObject({
+test('has safe defaults, and treats a blank variable as unset', () => {
+  expect(loadConfig({ DATABASE_URL, PORT: ' ', JWT_SECRET: '', LLM_BASE_URL: '' })).toMatchObject({
     host: '127.0.0.1',
     port: 4000,
     jwtSecret: undefined,

@@ -5,4 +5,12 @@ const serializeError = ({ name, code, message, stack }) => ({ name, code, messag
 
 /** Returns a JSON logger that writes to stderr, which keeps stdout free for command output. */
 export const createLogger = ({ logLevel }) =>
-  pino({ level: logLevel, serializers: { err: serializeError } }, pino.destination(2));
+  pino(
+    {
+      level: logLevel,
+      timestamp: pino.stdTimeFunctions.isoTime,
+      formatters: { level: (label) => ({ level: label }) },
+      serializers: { err: serializeError },
+    },
+    pino.destination(2),
+  );

@@ -2,10 +2,15 @@ import { isConnectionError } from './database.js';
 import { OperationError } from './errors.js';
 import { escapeControlCharacters } from './terminalText.js';
 
+const INSUFFICIENT_PRIVILEGE_CODE = '42501';
+
 function describeFailure(error) {
   if (error instanceof OperationError) return error.message;
   if (isConnectionError(error)) {
     return `Cannot reach the database (${error.message || error.code}). Check DATABASE_URL and that PostgreSQL is running.`;
+  }
+  if (error.code === INSUFFICIENT_PRIVILEGE_CODE) {
+    return `The database refused the request (${error.message}). The role in DATABASE_URL must own the database and its tables.`;
   }
   return error.stack;
 }

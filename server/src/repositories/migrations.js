@@ -1,4 +1,4 @@
-import { readdir } from 'node:fs/promises';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -6,9 +6,17 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.me
 const MIGRATIONS_TABLE = 'schema_migrations';
 const UNDEFINED_TABLE_CODE = '42P01';
 
-export async function listMigrationFiles() {
-  const fileNames = await readdir(MIGRATIONS_DIRECTORY);
-  return fileNames.filter((name) => name.endsWith('.sql')).map((name) => path.basename(name, '.sql'));
+// Read once, since an upgrade can replace the directory while this process still runs the old code.
+export const MIGRATION_NAMES = readdirSync(MIGRATIONS_DIRECTORY)
+  .filter((name) => name.endsWith('.sql'))
+  .map((name) => path.basename(name, '.sql'));
+
+export async function selectDatabaseSettings(database) {
+  const { rows } = await database.query(
+    `SELECT quote_ident(current_database()) AS "quotedName", current_setting('server_encoding') AS encoding,
+       current_setting('DateStyle') AS "dateStyle"`,
+  );
+  return rows[0];
 }
 
 export async function listAppliedMigrations(database) {

@@ -3,7 +3,8 @@ export async function countJobs(database) {
     `SELECT count(*) FILTER (WHERE locked_at IS NULL AND attempts = 0)::int AS "waitingCount",
        count(*) FILTER (WHERE locked_at IS NOT NULL)::int AS "runningCount",
        count(*) FILTER (WHERE locked_at IS NULL AND attempts > 0)::int AS "retryingCount",
-       min(run_at) FILTER (WHERE locked_at IS NULL AND attempts = 0) AS "oldestWaitingAt"
+       min(run_at) FILTER (WHERE locked_at IS NULL AND attempts = 0) AS "oldestWaitingAt",
+       count(*) FILTER (WHERE locked_at IS NULL AND run_at < now() - interval '10 seconds')::int AS "overdueCount"
      FROM graphile_worker.jobs WHERE attempts < max_attempts`,
   );
   return rows[0];

@@ -91,6 +91,10 @@ export async function generateReport(context, { workspace, period = '7d', endDat
   const reportId = await findReportId(context.pool, { workspaceId, period, periodEnd });
   await refreshReport(context, { workspaceId, reportId, reissue: force ? { shouldNotify: notify } : undefined });
   const state = await findReportState(context.pool, { workspaceId, reportId });
-  if (!state) throw createNotFoundError(`The ${period} report ending on ${periodEnd} was deleted during generation.`);
+  if (!state?.content) {
+    throw createNotFoundError(
+      `The ${period} report ending on ${periodEnd}, or its data, was removed during generation.`,
+    );
+  }
   return state.content;
 }

@@ -4,7 +4,7 @@ import { listPendingMigrations } from './schemaCheck.js';
 
 /** Upgrades the schema and the stored replies to this release. Returns the names of the applied migrations. */
 export async function migrateSchema(context) {
-  // Refuses a schema that is ahead.
+  // Refuses unsupported settings and a schema that is ahead.
   await listPendingMigrations(context.pool);
   const appliedNames = await applyMigrations(context.pool);
   await rebuildPeriodRollups(context);

@@ -23,21 +23,38 @@ const passwordSchema = z
   .max(1024, 'must have at most 1024 characters')
   .refine((password) => !/[\p{Cc}\ufffd]/u.test(password), 'must be one line of UTF-8 text without control characters');
 
-const hashNewPassword = (password) => hashPassword(parseField('The password', passwordSchema, password));
+/** Returns why `password` cannot be set, or undefined if it can. */
+export function findPasswordError(password) {
+  const issue = passwordSchema.safeParse(password).error?.issues[0];
+  return issue && `The password ${issue.message}.`;
+}
 
-export async function createUser({ pool }, { email, displayName, password }) {
+function hashNewPassword(password) {
+  const message = findPasswordError(password);
+  if (message) throw new OperationError('invalid_request', message);
+  return hashPassword(password);
+}
+
+const createDuplicateError = (email) =>
+  new OperationError(
+    'already_exists',
+    `A user with the e-mail address ${email} already exists. To change the password, use "user set-password".`,
+  );
+
+/** Returns the normalized `{ email, displayName }`, or throws if no new user can have them. */
+export async function validateNewUser({ pool }, { email, displayName }) {
   const fields = {
     email: parseField(`The e-mail address "${email}"`, emailSchema, email),
     displayName: parseField('The user name', nameSchema, displayName),
-    passwordHash: await hashNewPassword(password),
   };
-  const user = await insertUser(pool, fields);
-  if (!user) {
-    throw new OperationError(
-      'already_exists',
-      `A user with the e-mail address ${fields.email} already exists. To change the password, use "user set-password".`,
-    );
-  }
+  if (await findUser(pool, fields.email)) throw createDuplicateError(fields.email);
+  return fields;
+}
+
+export async function createUser(context, { password, ...typedFields }) {
+  const fields = await validateNewUser(context, typedFields);
+  const user = await insertUser(context.pool, { ...fields, passwordHash: await hashNewPassword(password) });
+  if (!user) throw createDuplicateError(fields.email);
   return user;
 }
 

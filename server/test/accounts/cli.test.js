@@ -41,6 +41,7 @@ test('a user is created, given a new password, disabled, enabled and deleted', a
   const email = 'dana@example.com';
   const logInWith = (password) => createTestSession(context, { email, password });
   await expectFailure(`user create --email ${email} --name Dana`, 'Pass --password-stdin');
+  await expectFailure('user create --email dana --name Dana', 'must have the form name@example.com');
   const user = await runJson('user create --email Dana@Example.com --name Dana --password-stdin', {
     input: ' first password \r\n',
   });

@@ -1,9 +1,11 @@
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { createInterface } from 'node:readline';
 import { createTemporaryDatabase } from '@daymark/dev/server/localDatabase.js';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { buildApi } from '../../src/api/buildApi.js';
-import { listMigrationFiles } from '../../src/repositories/migrations.js';
+import { MIGRATION_NAMES } from '../../src/repositories/migrations.js';
 import { migrateSchema } from '../../src/services/schema.js';
 import { startServer } from '../../src/startServer.js';
 import { createBearerHeaders, createTestUser } from '../support/fixtures.js';
@@ -52,6 +54,11 @@ test('an unreachable database is reported in one line, without its password', as
   expect(message).not.toContain('hunter2');
 });
 
+test('a DateStyle in which dates are not YYYY-MM-DD is refused', async () => {
+  const environment = { PGOPTIONS: '-c DateStyle=German' };
+  await expectOneLineFailure(runAdmin(context, ['migrate'], { environment }), /ALTER DATABASE \w+ SET DateStyle = ISO/);
+});
+
 test('a schema that is behind is refused until one of several concurrent migrate commands applies it', async () => {
   const { databaseUrl, drop } = await createTemporaryDatabase();
   onTestFinished(drop);
@@ -63,7 +70,7 @@ test('a schema that is behind is refused until one of several concurrent migrate
 
   const results = await Promise.all([1, 2, 3].map(() => runAdminJson(context, ['migrate'], { environment })));
 
-  expect(results.flatMap((result) => result.applied)).toEqual(await listMigrationFiles());
+  expect(results.flatMap((result) => result.applied)).toEqual(MIGRATION_NAMES);
   expect(await runAdminJson(context, ['workspace', 'list'], { environment })).toEqual([]);
 });
 
@@ -79,6 +86,20 @@ test('a schema that is ahead is refused by the server, /ready, migrate and other
   const response = await api.inject('/ready');
   await api.close();
   expect([response.statusCode, response.json().code]).toEqual([503, 'schema_ahead']);
+});
+
+test('SIGTERM to "npm start" reaches the server', async () => {
+  const npm = spawn('npm', ['start', '--', '--role', 'worker'], {
+    cwd: new URL('../../..', import.meta.url),
+    env: { ...process.env, ...context.environment, LOG_LEVEL: 'info' },
+    stdio: ['ignore', 'ignore', 'pipe'],
+  });
+  const messages = [];
+  for await (const line of createInterface(npm.stderr)) {
+    messages.push(/"msg":"(.*)"/.exec(line)?.[1]);
+    if (messages.at(-1) === 'Server started') npm.kill('SIGTERM');
+  }
+  expect(messages).toContain('Server stopping');
 });
 
 test('SIGTERM answers a long poll and exits cleanly, leaving a JSON log without secrets', async () => {

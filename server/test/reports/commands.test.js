@@ -74,8 +74,9 @@ test('status shows data freshness, waiting jobs and summary fallbacks', async ()
   const { context, workspace, runGenerator } = await createReportWorkspace();
   const report = await runGenerator();
   await context.pool.query(`UPDATE reports SET fallback_reason = 'timeout' WHERE id = $1`, [report.id]);
+  await context.pool.query("SELECT graphile_worker.add_job('checkWorkspace', run_at := now() - interval '1 hour')");
   const { stdout } = await runAdmin(context, ['status']);
   expect(stdout).toMatch(new RegExp(`${workspace.name} +2024-03-17 +\\d{3,}`));
-  expect(stdout).toMatch(/Jobs: [1-9]\d* waiting since/);
+  expect(stdout).toMatch(/Jobs: [1-9]\d* waiting since.*\nNo worker is taking them/);
   expect(stdout).toContain('1 of them as a fallback.\n  timeout: 1');
 });

@@ -31,12 +31,12 @@ const formatReport = ({ id, title, headline, importance, summary }) =>
   `${headline}\n${title}, ${importance} importance\n\n${summary}\n\nId: ${id}`;
 
 export function registerReportCommands(program) {
-  const reportCommand = program.command('report').description('Generate, list and delete reports');
+  const reportCommand = program.command('report').description('generate, list and delete reports');
 
-  const generateCommand = reportCommand.command('generate').description('Generate a report, or print the existing one');
+  const generateCommand = reportCommand.command('generate').description('generate a report, or print the existing one');
   addPeriodOptions(generateCommand, "the period's last date (default: the last completely loaded date)")
     .option('--no-notify', 'send no notification')
-    .option('--force', 'generate an existing report again, as unread');
+    .option('--force', 'generate an existing report again, as unread and with its notification');
   defineCommand(generateCommand, {
     run: async (context, options) =>
       generateReport(context, { ...options, workspace: await resolveWorkspace(context, options.workspace) }),
@@ -46,21 +46,22 @@ export function registerReportCommands(program) {
   defineCommand(
     reportCommand
       .command('list')
-      .description("List a workspace's reports")
+      .description("list a workspace's reports")
       .requiredOption(...WORKSPACE_OPTION),
     {
       run: async (context, options) => listReports(context, await resolveWorkspace(context, options.workspace)),
-      format: (reports) => formatTable(reports, REPORT_COLUMNS, 'No reports.'),
+      format: (reports) => formatTable(reports, REPORT_COLUMNS, 'No reports. Add one with "report generate".'),
     },
   );
 
   const deleteCommand = reportCommand
     .command('delete [id]')
-    .description('Delete a report; the schedule does not create it again');
+    .description('delete a report; the schedule does not create it again');
   defineCommand(addPeriodOptions(deleteCommand, "the period's last date, in place of the id").option(...YES_OPTION), {
     async run(context, options, reportId) {
-      if (!reportId && !options.endDate)
-        throw new OperationError('invalid_request', "Pass the report's id or --end-date.");
+      if (!reportId && !options.endDate) {
+        throw new OperationError('invalid_request', 'Pass the id of the report or --end-date. See "report list".');
+      }
       const workspace = await resolveWorkspace(context, options.workspace);
       const report = await resolveReport(context, { ...options, workspace, reportId });
       await confirmDeletion(`Delete the ${report.period} report ending on ${report.periodEnd}?`, options);

@@ -14,9 +14,11 @@ const FAILURE_COLUMNS = {
   Error: (report) => report.message,
 };
 
-function formatQueue({ waitingCount, runningCount, retryingCount, oldestWaitingAt }) {
+function formatQueue({ waitingCount, runningCount, retryingCount, overdueCount, oldestWaitingAt }) {
   const waitingSince = oldestWaitingAt ? ` since ${oldestWaitingAt.toISOString()}` : '';
-  return `Jobs: ${waitingCount} waiting${waitingSince}, ${runningCount} running, ${retryingCount} to be retried.`;
+  const advice =
+    overdueCount > 0 && runningCount === 0 ? '\nNo worker is taking them. Start one with "npm start".' : '';
+  return `Jobs: ${waitingCount} waiting${waitingSince}, ${runningCount} running, ${retryingCount} to be retried.${advice}`;
 }
 
 function formatSummaries({ modelCount, templateCount, fallbackCount, fallbacks }) {
@@ -28,7 +30,7 @@ function formatSummaries({ modelCount, templateCount, fallbackCount, fallbacks }
 
 export function registerStatusCommands(program) {
   defineCommand(
-    program.command('status').description('Show data freshness, jobs, failed reports and summary fallbacks'),
+    program.command('status').description('show data freshness, jobs, failed reports and summary fallbacks'),
     {
       run: (context) => getStatus(context),
       format: ({ workspaces, queue, failedReports, summaries }) =>

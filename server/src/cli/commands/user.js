@@ -3,9 +3,11 @@ import {
   deleteUser,
   disableUser,
   enableUser,
+  findPasswordError,
   listUsers,
   resolveUser,
   setPassword,
+  validateNewUser,
 } from '../../services/users.js';
 import { defineCommand, EMAIL_OPTION } from '../defineCommand.js';
 import { formatTable } from '../formatTable.js';
@@ -42,12 +44,10 @@ export function registerUserCommands(program) {
       .requiredOption('--name <name>', 'the name shown in the app')
       .option(...PASSWORD_STDIN_OPTION),
     {
-      run: async (context, options) =>
-        createUser(context, {
-          email: options.email,
-          displayName: options.name,
-          password: await readNewPassword(options),
-        }),
+      async run(context, options) {
+        const fields = await validateNewUser(context, { email: options.email, displayName: options.name });
+        return createUser(context, { ...fields, password: await readNewPassword(options, findPasswordError) });
+      },
       format: ({ email }) => `Created user ${email}. Give access to a workspace with "member add".`,
     },
   );
@@ -63,7 +63,8 @@ export function registerUserCommands(program) {
       .description("replace a user's password and sign the user out everywhere")
       .option(...PASSWORD_STDIN_OPTION),
     {
-      run: async (context, user, options) => setPassword(context, { user, password: await readNewPassword(options) }),
+      run: async (context, user, options) =>
+        setPassword(context, { user, password: await readNewPassword(options, findPasswordError) }),
       format: ({ email }) => `Changed the password of ${email} and signed out all their devices.`,
     },
   );
