@@ -28,7 +28,10 @@ const SYNTAXES = {
 };
 // The dot of "Rs.5" belongs to the sign, and the dash of "100,-" stands for no cents.
 const AMOUNT_PATTERN = /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:[\d.,'’\s]*\d)?)(?:e([+-]?\d{1,3})|[.,][-–—]+|\.)?(\D*)$/iu;
-const MINUS_SIGNS = /[-−–－]/g;
+const MINUS_SIGNS = /[-−–]/g;
+
+// NFKC over the whole text would also turn the footnote mark in "12²" into a digit.
+const toHalfWidth = (text) => text.replace(/[\uff01-\uff5e]+/g, (characters) => characters.normalize('NFKC'));
 
 /** Returns `{ isNegative, currencySign }` for the text around the digits, or null if it has conflicting signs. */
 function parseAffixes(prefix, suffix) {
@@ -78,7 +81,7 @@ export function createAmountReaders({ currency, ignoreCurrency }) {
   function readAmount(cell, decimalSeparator) {
     if (typeof cell === 'string') {
       if (SYNTAXES[decimalSeparator].plain.test(cell)) return decimalSeparator === '.' ? cell : cell.replace(',', '.');
-      return cell === '' ? BLANK_AMOUNT : parseFormattedAmount(cell, decimalSeparator, checkSign);
+      return cell === '' ? BLANK_AMOUNT : parseFormattedAmount(toHalfWidth(cell), decimalSeparator, checkSign);
     }
     if (!Number.isFinite(cell)) return NOT_A_NUMBER;
     return formatWithinLimits(Big(cell.toPrecision(WORKBOOK_PRECISION)).round(WORKBOOK_DECIMALS));

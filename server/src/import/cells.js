@@ -15,4 +15,9 @@ export function toCellText(cell = '') {
   return cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell);
 }
 
+const MISSING_VALUE = /^(?:|\(blank\)|null|\\n|#n\/a)$/i;
+
+/** Returns whether `text` is blank, or is what a database or a spreadsheet writes for a blank. */
+export const isMissingValue = (text) => MISSING_VALUE.test(text);
+
 export const countFilledCells = (cells) => cells.reduce((count, cell) => count + (cell !== ''), 0);

@@ -35,17 +35,17 @@ export function listHeaderRoles(headerNames, options) {
   return Object.keys(COLUMN_ROLES).filter((role) => findRoleColumns(columns, role, options).length > 0);
 }
 
-function getOnlyColumn(matches, flag) {
-  if (matches.length <= 1) return matches[0];
+function describeAmbiguity(matches, flag) {
   const choices = matches.map(({ name, index }) => `${quoteCell(name)} (#${index + 1})`).join(', ');
-  throw createImportError(
-    `Several columns match ${flag}: ${choices}. Choose one by name or position, as in ${flag} '#${matches[0].index + 1}'.`,
-  );
+  return `Several columns match ${flag}: ${choices}. Choose one by name or position with ${flag}.`;
 }
 
 /** Returns the column that the value `reference` of the option `flag` means, or undefined. */
-export const findReferencedColumn = (columns, reference, flag) =>
-  getOnlyColumn(findReferencedColumns(columns, reference), flag);
+export function findReferencedColumn(columns, reference, flag) {
+  const matches = findReferencedColumns(columns, reference);
+  if (matches.length > 1) throw createImportError(describeAmbiguity(matches, flag));
+  return matches[0];
+}
 
 export function getReferencedColumn(columns, reference, flag) {
   const column = findReferencedColumn(columns, reference, flag);
@@ -57,12 +57,15 @@ export function getReferencedColumn(columns, reference, flag) {
 // A file needs one role of each group, the first that it has, unless the `waiver` option is set.
 const ROLE_GROUPS = [
   { roles: ['date'], problem: 'No date column was found. Name it with --date-column.' },
-  { roles: ['sales'], problem: 'No sales column was found. Name it with --sales-column.' },
   {
-    roles: ['cost', 'profit'],
+    roles: ['sales', 'unitPrice'],
+    problem: 'No sales column was found. Name one with --sales-column or --unit-price-column.',
+  },
+  {
+    roles: ['cost', 'profit', 'unitCost'],
     waiver: 'zeroCost',
     problem:
-      'No cost or profit column was found. Name one with --cost-column or --profit-column, ' +
+      'No cost or profit column was found. Name one with --cost-column, --profit-column or --unit-cost-column, ' +
       'or pass --zero-cost to accept a margin of 100%.',
   },
   {
@@ -73,12 +76,15 @@ const ROLE_GROUPS = [
       'or pass --order-per-row.',
   },
 ];
+const QUANTITY_GROUP = {
+  roles: ['quantity'],
+  problem: 'No quantity column was found. Name it with --quantity-column.',
+};
 
 /** The sets of options that exclude each other. */
-export const EXCLUSIVE_COLUMN_OPTIONS = ROLE_GROUPS.filter(({ waiver }) => waiver).map(({ roles, waiver }) => [
-  ...roles.map((role) => `${role}Column`),
-  waiver,
-]);
+export const EXCLUSIVE_COLUMN_OPTIONS = ROLE_GROUPS.map(({ roles, waiver = [] }) =>
+  roles.map((role) => `${role}Column`).concat(waiver),
+);
 
 function mapNamedColumns(columns, options) {
   const mapping = {};
@@ -99,11 +105,13 @@ export function mapColumns(columns, options) {
   const mapping = mapNamedColumns(columns, options);
   const freeColumns = columns.filter((column) => !Object.values(mapping).includes(column));
   const problems = [];
-  for (const { roles, waiver, problem } of ROLE_GROUPS) {
+  const roleGroups = mapping.unitPrice || mapping.unitCost ? [...ROLE_GROUPS, QUANTITY_GROUP] : ROLE_GROUPS;
+  for (const { roles, waiver, problem } of roleGroups) {
     if (options[waiver] || roles.some((role) => mapping[role])) continue;
     const role = roles.find((candidate) => findRoleColumns(freeColumns, candidate, options).length > 0);
-    if (role) mapping[role] = getOnlyColumn(findRoleColumns(freeColumns, role, options), toFlag(`${role}Column`));
-    else problems.push(problem);
+    const matches = role ? findRoleColumns(freeColumns, role, options) : [];
+    if (matches.length === 1) mapping[role] = matches[0];
+    else problems.push(role ? describeAmbiguity(matches, toFlag(`${role}Column`)) : problem);
   }
   if (problems.length > 0) throw createImportError([...problems, describeHeader(columns)].join('\n'));
   return { ...mapping, currency: freeColumns.find(({ key }) => CURRENCY_COLUMN_KEYS.includes(key)) };

@@ -1,5 +1,4 @@
 import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream';
 import { CsvError, parse } from 'csv-parse';
 import { parse as parseText } from 'csv-parse/sync';
 import { createImportError, quoteCell } from './importError.js';
@@ -74,22 +73,23 @@ class RecordBuilder {
 async function* readRecordBatches(file, { delimiter, firstRecord, onProgress }) {
   // The parser builds a costly Error for each record with another length than its first, so it starts at the data.
   const parser = parse({ ...PARSER_OPTIONS, delimiter, from_line: firstRecord.parserLine });
-  // A failure destroys the parser, and so surfaces in the loop below.
-  pipeline(readText(file, onProgress), parser, () => {});
   const builder = new RecordBuilder(firstRecord.line);
+  // The last loop throws the parser's error.
+  parser.on('error', () => {});
   try {
-    for await (const firstFields of parser) {
+    // The parser is drained after each chunk, so that `builder.line` is the line of a record that it cannot finish.
+    for await (const text of readText(file, onProgress)) {
+      parser.write(text);
       const records = [];
-      for (let fields = firstFields; fields !== null; fields = parser.read()) records.push(builder.build(fields));
+      for (let fields = parser.read(); fields !== null; fields = parser.read()) records.push(builder.build(fields));
+      if (parser.errored) break;
       yield records;
     }
+    for await (const fields of parser.end()) yield [builder.build(fields)];
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    const alternative = error.code === 'CSV_MAX_RECORD_SIZE' ? `, or a row is over ${LINE_LIMIT_TEXT}` : '';
-    throw createImportError(
-      `A quotation mark in row ${error.records + 1} below the header is never closed${alternative}.`,
-      error,
-    );
+    const alternative = error.code === 'CSV_MAX_RECORD_SIZE' ? `, or the line is over ${LINE_LIMIT_TEXT}` : '';
+    throw createImportError(`A quotation mark on line ${builder.line} is never closed${alternative}.`, error);
   }
 }
 

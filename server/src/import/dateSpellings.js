@@ -17,7 +17,8 @@ function parseMonthName(text) {
     const { format } = new Intl.DateTimeFormat(locale, { month: 'long', timeZone: 'UTC' });
     return Array.from({ length: 12 }, (_, index) => [normalizeName(format(Date.UTC(2000, index))), index + 1]);
   });
-  const prefix = normalizeName(text);
+  // German Excel writes "Mrz" for März.
+  const prefix = normalizeName(text).replace('mrz', 'mar');
   const months = new Set(monthNames.filter(([name]) => name.startsWith(prefix)).map(([, month]) => month));
   return prefix.length >= 3 && months.size === 1 ? [...months][0] : NaN;
 }
@@ -55,9 +56,12 @@ export function parseDateSpelling(text, fieldOrder) {
   return match && buildDate(match[3], match[1], match[2]);
 }
 
+export const dependsOnFieldOrder = (text) => /^\D*\d\d?[-/.\s]+\d\d?[-/.\s]+\d/.test(text);
+
 /** Returns the `--date-format` that reads `text`, which has three numbers, in `fieldOrder`. */
 export function suggestDatePattern(text, fieldOrder) {
   const [, firstSeparator, secondSeparator, lastField] = /\d+(\D+)\d+(\D+)(\d+)/.exec(text);
   const tokens = [...fieldOrder].map((field) => ({ d: 'dd', m: 'MM', y: 'y'.repeat(lastField.length) })[field]);
-  return tokens[0] + firstSeparator + tokens[1] + secondSeparator + tokens[2];
+  const weekday = WEEKDAY_PREFIX.exec(text)?.[0].replace(/[a-z]+/i, 'EEEE') ?? '';
+  return weekday + tokens[0] + firstSeparator + tokens[1] + secondSeparator + tokens[2];
 }

@@ -75,8 +75,8 @@ export function createDateReader({ timeZone, today, dateFormat }) {
   const datePartParsers = {};
 
   function parseText(text, fieldOrder) {
-    datePartParsers[fieldOrder] ??= memoize(
-      (part) => pattern?.parseDatePart(part) ?? parseDateSpelling(part, fieldOrder),
+    datePartParsers[fieldOrder] ??= memoize((part) =>
+      pattern ? pattern.parseDatePart(part) : parseDateSpelling(part, fieldOrder),
     );
     const time = TIME_SUFFIX.exec(text);
     const date = datePartParsers[fieldOrder](time ? text.slice(0, time.index) : text);

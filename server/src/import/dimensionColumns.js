@@ -3,7 +3,13 @@ import { describeHeader, findReferencedColumn, getReferencedColumn } from './col
 import { DimensionValues } from './dimensionValues.js';
 import { BROAD_DIMENSION_KEYS, DETAILED_DIMENSION_KEYS, PARTITION_DIMENSION_KEYS, toHeaderKey } from './headerNames.js';
 import { createImportError, quoteCell } from './importError.js';
-import { formatCount, MAX_DIMENSION_NAME_LENGTH, MAX_DIMENSION_VALUES, MAX_DIMENSIONS } from './limits.js';
+import {
+  formatCount,
+  formatQuantity,
+  MAX_DIMENSION_NAME_LENGTH,
+  MAX_DIMENSION_VALUES,
+  MAX_DIMENSIONS,
+} from './limits.js';
 
 const MAX_DETAILED_VALUES = 200;
 // In a smaller file, a single value says little about later files.
@@ -84,6 +90,13 @@ export function selectDimensions(candidates, { storedDimensions, rowCount }) {
     if (reason) omissions.push(`${quoteCell(name)} (${reason})`);
     else dimensions.push({ id: id ?? (lastId += 1), name, slot, values });
   }
-  const notices = omissions.length > 0 ? [`Not used as dimensions: ${omissions.join(', ')}. See --dimensions.`] : [];
+  // Merged cells and pivot tables name a group only on its first row.
+  const notices = dimensions
+    .filter(({ values }) => values.blankRowCount >= rowCount / 2)
+    .map(
+      ({ name, values }) =>
+        `${quoteCell(name)} is blank in ${formatQuantity(values.blankRowCount, 'row')}, shown as "(not set)".`,
+    );
+  if (omissions.length > 0) notices.push(`Not used as dimensions: ${omissions.join(', ')}. See --dimensions.`);
   return { dimensions: dimensions.sort((a, b) => a.id - b.id), notices };
 }

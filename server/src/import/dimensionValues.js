@@ -1,13 +1,13 @@
 import { normalizeSpacing, toMatchKey } from '../core/matchKey.js';
+import { isMissingValue } from './cells.js';
 import { createImportError, quoteCell } from './importError.js';
 import { formatCount, MAX_DIMENSION_VALUES } from './limits.js';
 
 const NOT_SET_LABEL = '(not set)';
-const NOT_SET_KEYS = new Set(['', '(blank)', 'null', '\\n', '#n/a']);
 
 function toValueKey(text) {
   const matchKey = toMatchKey(text);
-  return NOT_SET_KEYS.has(matchKey) ? NOT_SET_LABEL : matchKey;
+  return isMissingValue(matchKey) ? NOT_SET_LABEL : matchKey;
 }
 
 const hasMixedCase = (label) => label !== label.toUpperCase() && label !== label.toLowerCase();
@@ -39,6 +39,10 @@ export class DimensionValues {
 
   get valueCount() {
     return this.#valuesByKey.size;
+  }
+
+  get blankRowCount() {
+    return (this.#valuesByKey.get(NOT_SET_LABEL)?.spellings ?? []).reduce((sum, { rowCount }) => sum + rowCount, 0);
   }
 
   /** Counts one row with `text` and returns its value id. */

@@ -1,10 +1,10 @@
 import { toDayIndex } from '@daymark/common/calendar';
 import { ColumnFormat } from './columnFormat.js';
 import { createDateReader } from './dates.js';
-import { suggestDatePattern } from './dateSpellings.js';
+import { dependsOnFieldOrder, suggestDatePattern } from './dateSpellings.js';
+import { NUMBER_ROLES } from './headerNames.js';
 import { createImportError, quoteCell } from './importError.js';
 
-const NUMBER_ROLES = ['sales', 'cost', 'profit', 'orders'];
 const LAST_POSSIBLE_DATE = '9999-12-31';
 
 function createDateFormat(column, settings) {
@@ -16,7 +16,7 @@ function createDateFormat(column, settings) {
     readCell: readDate,
     // A future date excludes the rare year-first reading, but is too weak a reason to swap day and month.
     probeCell: (cell, fieldOrder) => (fieldOrder === 'ymd' ? readDate : readAnyDate)(cell, fieldOrder),
-    dependsOnFormat: (text) => /^\D*\d\d?[-/.\s]+\d\d?[-/.\s]+\d/.test(text),
+    dependsOnFormat: dependsOnFieldOrder,
   });
 }
 
@@ -28,7 +28,7 @@ export function createColumnFormats({ mapping, options, amountReaders, timeZone,
       column: mapping[role],
       formats: options.decimalSeparator ? [options.decimalSeparator] : ['.', ','],
       readCell: role === 'orders' ? amountReaders.readCount : amountReaders.readAmount,
-      dependsOnFormat: (text) => /[.,]/.test(text),
+      dependsOnFormat: (text) => /[.,．，]/.test(text),
     });
   }
   return formats;

@@ -11,18 +11,19 @@ export function splitCurrencySuffix(headerName) {
   return { baseName: name.slice(0, match.index), currencySign: match[1] };
 }
 
-/** Returns the key that "Order ID", "order_id" and "OrderId" share. */
+/** Returns the key that "Net sales", "net_sales", "NetSales" and a pivot table's "Sum of Net sales" share. */
 export const toHeaderKey = (name) =>
   splitCurrencySuffix(name)
     .baseName.normalize('NFKD')
     .toLowerCase()
+    .replace(/^sum of /, '')
     .replaceAll('%', 'percent')
     .replace(/#|n°/g, 'number')
     .replace(/[\u0300-\u036f]|[^\p{L}\p{M}\p{N}]/gu, '');
 
 const toKeys = (names) => names.split(',').map(toHeaderKey).filter(Boolean);
 
-const defineRole = ({ plain, qualified = '', vague = '' }) => ({
+const defineRole = ({ plain = '', qualified = '', vague = '' }) => ({
   plainKeys: toKeys(plain),
   vagueKeys: toKeys(vague),
   keys: new Set(toKeys([plain, qualified, vague].join())),
@@ -35,14 +36,15 @@ const defineRole = ({ plain, qualified = '', vague = '' }) => ({
 export const COLUMN_ROLES = {
   date: defineRole({
     plain: `date, order date, sale date, sales date, date of sale, transaction date, invoice date, purchase date,
-      business date, datum, bestelldatum, rechnungsdatum, fecha`,
+      business date, billing date, datum, bestelldatum, rechnungsdatum, fecha, date de commande, date de facture`,
     vague: `day, date time, timestamp, created, created at, created on, created date, date created, ordered at, sold at,
       order time, order datetime, order timestamp, transaction time, txn date, posting date, data`,
   }),
   sales: defineRole({
     plain: `sales, revenue, turnover, sales amount, sale amount, sales value, sales revenue, sale dollars, umsatz, ventas,
-      ventes, chiffre d'affaires, omzet`,
-    qualified: 'net sales, net revenue, net amount, net sales amount, total sales, total revenue, sales total',
+      ventes, chiffre d'affaires, montant ht, omzet`,
+    qualified:
+      'net sales, net revenue, net amount, net value, net sales amount, total sales, total revenue, sales total',
     vague: `gross sales, gross revenue, gross amount, sale, amount, total, total amount, total price, order total,
       order amount, order value, line total, line amount, subtotal, grand total, betrag, montant, importe`,
   }),
@@ -57,16 +59,28 @@ export const COLUMN_ROLES = {
   }),
   orderId: defineRole({
     plain: `order id, order number, order no, order num, order nr, order ref, order reference, sales order number,
-      sales order id, bestellnummer, auftragsnummer`,
+      sales order id, bestellnummer, auftragsnummer, n° de commande, numéro de commande`,
     vague: `order, order name, sales order, invoice, invoice id, invoice number, invoice no, transaction id,
-      transaction number, transaction no, receipt, receipt id, receipt number, receipt no, sale id, rechnungsnummer`,
+      transaction number, transaction no, receipt, receipt id, receipt number, receipt no, sale id,
+      billing document, rechnungsnummer`,
   }),
   orders: defineRole({
     plain:
       'orders, order count, orders count, number of orders, no of orders, num orders, # orders, total orders, bestellungen',
     vague: 'transactions, transaction count, number of transactions',
   }),
+  // A price times a quantity leaves out discounts, so these two never map themselves.
+  unitPrice: defineRole({}),
+  unitCost: defineRole({}),
+  quantity: defineRole({
+    plain:
+      'quantity, qty, units, units sold, quantity sold, quantity ordered, order quantity, lineitem quantity, menge',
+  }),
 };
+
+export const NUMBER_ROLES = ['sales', 'cost', 'profit', 'orders', 'unitPrice', 'unitCost', 'quantity'];
+
+export const STATUS_COLUMN_KEYS = toKeys('status, order status, invoice status, financial status');
 
 export const CURRENCY_COLUMN_KEYS = toKeys('currency, currency code, währung, devise, moneda');
 

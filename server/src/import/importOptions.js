@@ -18,6 +18,9 @@ export function validateImportOptions(options, today) {
     const flags = optionNames.filter((name) => options[name]).map(toFlag);
     if (flags.length > 1) throw createImportError(`${flags.join(' and ')} cannot be used together.`);
   }
+  if (options.quantityColumn && !options.unitPriceColumn && !options.unitCostColumn) {
+    throw createImportError('--quantity-column needs --unit-price-column or --unit-cost-column.');
+  }
   if (![undefined, '.', ','].includes(options.decimalSeparator)) {
     throw createImportError(`--decimal-separator must be "." or ",", not ${quoteCell(options.decimalSeparator)}.`);
   }

@@ -1,5 +1,5 @@
 import { countFilledCells, toCellText } from './cells.js';
-import { toHeaderKey } from './headerNames.js';
+import { NUMBER_ROLES, toHeaderKey } from './headerNames.js';
 import { DATE_SHAPE, resemblesSale } from './rowShape.js';
 
 const EXPORT_NOTE = /^(?:generated|printed|exported|created|downloaded|as of|report|period|run|date)\b\D*$/i;
@@ -7,7 +7,7 @@ const EXPORT_NOTE = /^(?:generated|printed|exported|created|downloaded|as of|rep
 /** Returns a function that tells whether a row is a repeated header, a heading, a footer or a date without figures. */
 export function createNoteDetector({ table, mapping }) {
   const headerLength = table.headerNames.length;
-  const amountColumns = [mapping.sales, mapping.cost, mapping.profit, mapping.orders].filter(Boolean);
+  const amountColumns = NUMBER_ROLES.flatMap((role) => mapping[role] ?? []);
   const figureColumns = [mapping.date, ...amountColumns];
   const headerKeys = table.headerNames.map(toHeaderKey);
 

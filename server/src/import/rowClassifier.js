@@ -1,76 +1,150 @@
+import { countFilledCells, isValid, toCellText } from './cells.js';
+import { RowCounter } from './rowCounter.js';
 import { RowErrors } from './rowErrors.js';
-import { DatedTotals } from './totals/datedTotals.js';
-import { SalesSums } from './totals/runningSums.js';
-import { UndatedTotals } from './totals/undatedTotals.js';
+import { DATE_SHAPE } from './rowShape.js';
+import { containsTotalWord, findTotalLabel, isGap, isStatisticLabel } from './totals/labels.js';
+import { addToGroup, getGroupKey, isLabelledKey, PLAIN_KEY, RowGroup } from './totals/rowGroups.js';
+import { countTotalLevels, isTotalOfOtherRows, isUndatedTotal, judgeDatedGroups } from './totals/totalGroups.js';
 
-class RowCounter {
-  rowCount = 0;
-  firstLine = Infinity;
+const AMBIGUOUS_TOTAL = {
+  reason: 'could be a sale or a total of other rows',
+  advice: 'Remove the totals rows that have a date or, if they are sales, pass --keep-total-rows.',
+};
+const UNREPEATED_LABEL = {
+  reason: 'is the total of a group whose name is missing from the row above',
+  advice: 'In a pivot table, choose "Repeat All Item Labels".',
+};
 
-  add({ line }) {
-    this.rowCount += 1;
-    this.firstLine = Math.min(this.firstLine, line);
-  }
-}
-
-/** Classifies the rows of a file as sales, totals, notes and errors. Some sales are known only after `finish`. */
+/**
+ * Classifies the rows of one pass over a file as sales, totals, notes and errors. A row with a date is a sale unless its
+ * group is in `totalKeys`, the result of `findTotalKeys` after an earlier pass.
+ */
 export class RowClassifier {
   errors = new RowErrors();
-  totals = new RowCounter();
-  notes = new RowCounter();
-  salesWithoutOrderId = new RowCounter();
-  sums = new SalesSums();
-  #sales = [];
+  #totals = new RowCounter('totals row');
+  #notes = new RowCounter('row');
+  #datedGroups = new Map();
+  #undatedGroups = new Map();
+  #labelledTotals = new RowGroup();
+  #firstSale;
   #previousSale;
-  #isNote;
-  #datedTotals;
-  #undatedTotals;
+  #settings;
 
-  constructor({ mapping, isNote, keepTotalRows }) {
-    const output = {
-      acceptSale: (row) => this.#acceptSale(row),
-      skipTotal: (row) => this.totals.add(row),
-      reject: (row) => this.errors.add(row),
-    };
-    this.#isNote = isNote;
-    this.#undatedTotals = new UndatedTotals({ sums: this.sums, mapping, output });
-    this.#datedTotals = keepTotalRows ? null : new DatedTotals({ sums: this.sums, mapping, output });
+  constructor(settings) {
+    this.#settings = settings;
   }
 
+  /** Returns whether `row` is a valid sale. */
   add(row) {
-    if (row.problem?.containsRows) {
+    if (row.problem?.containsRows) this.errors.add(row);
+    else if (row.problem && countFilledCells(row.cells) === 0) return false;
+    else if (row.problem && this.#settings.isNote(row)) this.#notes.add(row);
+    else if (row.hasDate) return this.#addDatedRow(row);
+    else this.#addUndatedRow(row);
+    return false;
+  }
+
+  findTotalKeys() {
+    return this.#judgeDatedGroups().totalGroups.map(({ key }) => key);
+  }
+
+  /** Throws if any row is bad. Returns the `sum` of the sales and the `notices`. */
+  finish() {
+    const sales = this.#settleDatedGroups();
+    this.#settleUndatedGroups(sales);
+    if (this.errors.rowCount === 0 && this.#canLastSaleBeTotal(sales)) {
+      this.errors.add({ ...this.#previousSale, problem: AMBIGUOUS_TOTAL });
+    }
+    this.errors.throwIfAny();
+    const stated = this.#labelledTotals.sum;
+    const notices = [
+      this.#totals.rowCount > 0 && `Skipped ${this.#totals.describeRows()}.`,
+      stated.sales !== 0 &&
+        countTotalLevels(stated, sales.sum) === 0 &&
+        "The file's own totals differ from the sum of its rows. Check that the export is complete.",
+      this.#notes.rowCount > 0 && `Skipped ${this.#notes.describeRows('without amounts')}.`,
+    ];
+    return { sum: sales.sum, notices };
+  }
+
+  #judgeDatedGroups() {
+    return judgeDatedGroups([...this.#datedGroups.values()], { hasOrderIds: Boolean(this.#settings.mapping.orderId) });
+  }
+
+  #getDatedKey({ cells, orderId, hasOrderId }) {
+    const { keepTotalRows, columnCount } = this.#settings;
+    // The total of one order follows that order's lines.
+    if (keepTotalRows || (hasOrderId && orderId !== this.#previousSale?.orderId)) return PLAIN_KEY;
+    const label = findTotalLabel(cells, this.#previousSale?.cells);
+    return hasOrderId && label === undefined ? PLAIN_KEY : getGroupKey({ cells, columnCount, label });
+  }
+
+  #addDatedRow(row) {
+    const key = this.#getDatedKey(row);
+    this.#firstSale ??= row;
+    if (!isLabelledKey(key)) this.#previousSale = row;
+    if (this.#settings.totalKeys.includes(key)) {
+      this.#totals.add(row);
+      return false;
+    }
+    addToGroup(this.#datedGroups, key, row);
+    if (row.problem) this.errors.add(row);
+    return !row.problem;
+  }
+
+  #addUndatedRow(row) {
+    const { cells, labels, hasOrderId } = row;
+    const { mapping, columnCount } = this.#settings;
+    const { cells: previousCells = [], labels: previousLabels = [] } = this.#previousSale ?? {};
+    const dateText = toCellText(cells[mapping.date.index]);
+    const isSparse = countFilledCells(cells) + (dateText === '') < countFilledCells(previousCells);
+    const endsUnnamedGroup = (label, slot) =>
+      previousLabels[slot] === '' && containsTotalWord(label) && findTotalLabel([label]) === undefined;
+
+    if (isStatisticLabel(dateText) || (!hasOrderId && isSparse && cells.some(isStatisticLabel))) {
+      this.#totals.add(row);
+    } else if (containsTotalWord(dateText) || (!hasOrderId && findTotalLabel(cells, previousCells) !== undefined)) {
+      this.#totals.add(row);
+      this.#labelledTotals.add(row);
+    } else if (!isValid(row.sales) || DATE_SHAPE.test(dateText) || (hasOrderId && !isSparse)) {
+      // A totals row further down includes this row, and must not be reported as a second error.
+      addToGroup(this.#datedGroups, PLAIN_KEY, row);
       this.errors.add(row);
-    } else if (row.problem && row.cells.every((cell) => cell === '')) {
-      this.sums.addCheckpoint();
-    } else if (row.problem && this.#isNote(row)) {
-      this.notes.add(row);
-      this.sums.addCheckpoint();
-    } else if (!row.hasDate) {
-      this.#undatedTotals.add(row, this.#previousSale);
-    } else if (this.#datedTotals) {
-      this.#datedTotals.add(row, this.#previousSale);
+    } else if (labels.some(endsUnnamedGroup)) {
+      this.errors.add({ ...row, problem: UNREPEATED_LABEL });
     } else {
-      this.sums.addPossibleSale(row);
-      this.#acceptSale(row);
+      const hasText = hasOrderId || ![dateText, ...labels].every(isGap);
+      addToGroup(this.#undatedGroups, getGroupKey({ cells, columnCount }), { ...row, isSparse, hasText });
     }
   }
 
-  finish() {
-    this.#datedTotals?.finish();
-    this.#undatedTotals.finish();
+  /** Rejects the groups that can be totals, and returns the others as one group. */
+  #settleDatedGroups() {
+    const rejectedGroups = Object.values(this.#judgeDatedGroups()).flat();
+    const sales = new RowGroup();
+    for (const group of this.#datedGroups.values()) {
+      if (rejectedGroups.includes(group)) this.errors.addGroup(group, AMBIGUOUS_TOTAL);
+      else sales.merge(group);
+    }
+    return sales;
   }
 
-  /** Returns the valid sales since the last call. After the first error there are none, since nothing will be stored. */
-  takeSales() {
-    const sales = this.#sales.splice(0);
-    return this.errors.rowCount > 0 ? [] : sales;
+  #settleUndatedGroups(sales) {
+    const layout = {
+      firstSaleLine: this.#firstSale?.line,
+      lastSaleLine: this.#previousSale?.line,
+      hasOtherTotals: this.#totals.rowCount > 0,
+    };
+    for (const group of this.#undatedGroups.values()) {
+      if (isUndatedTotal(group, sales.sum, layout)) this.#totals.add(group.firstRows[0], group.sum.rowCount);
+      else this.errors.addGroup(group);
+    }
   }
 
-  #acceptSale(row) {
-    this.sums.confirmSale(row);
-    this.#previousSale = row;
-    if (row.orderId === '') this.salesWithoutOrderId.add(row);
-    if (row.problem) this.errors.add(row);
-    else this.#sales.push(row);
+  /** Finds a grand total that looks like any sale, as SQL writes it with `max(date)`. */
+  #canLastSaleBeTotal(sales) {
+    const row = this.#previousSale;
+    if (!row || row.hasOrderId || this.#settings.keepTotalRows) return false;
+    return sales.sumsByDate.get(row.date).rowCount > 1 && isTotalOfOtherRows(row, sales.sum);
   }
 }

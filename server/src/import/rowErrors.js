@@ -2,7 +2,7 @@ import { toCellText } from './cells.js';
 import { createImportError, quoteCell } from './importError.js';
 import { formatCount, formatQuantity } from './limits.js';
 
-const MAX_LISTED_ROWS = 10;
+export const MAX_LISTED_ROWS = 10;
 
 function describeRow({ line, cells, problem: { column, reason } }) {
   if (!column) return `Line ${line}: ${quoteCell(cells.map(toCellText).join(' | '))} ${reason}.`;
@@ -18,6 +18,12 @@ export class RowErrors {
     this.rowCount += 1;
     if (row.line > this.#firstRows[MAX_LISTED_ROWS - 1]?.line) return;
     this.#firstRows = [...this.#firstRows, row].sort((a, b) => a.line - b.line).slice(0, MAX_LISTED_ROWS);
+  }
+
+  /** Adds the rows of a RowGroup, with `problem` in place of their own if it is given. */
+  addGroup({ firstRows, sum }, problem) {
+    for (const row of firstRows) this.add({ ...row, problem: problem ?? row.problem });
+    this.rowCount += sum.rowCount - firstRows.length;
   }
 
   throwIfAny() {

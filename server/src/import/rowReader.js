@@ -1,11 +1,12 @@
 import Big from 'big.js';
 import { BLANK_AMOUNT } from './amounts.js';
-import { InvalidCell, isValid, toCellText } from './cells.js';
+import { InvalidCell, isMissingValue, isValid, toCellText } from './cells.js';
 import { UnusableDate } from './dates.js';
 import { MAX_VALUE_LENGTH } from './limits.js';
 import { createShapeChecker } from './rowShape.js';
+import { containsTotalWord, isStatisticLabel } from './totals/labels.js';
 
-const MISSING_ORDER_ID = /^(?:-*|null|\\n|#?n\/a)$/i;
+const MISSING_ORDER_ID = /^(?:-+|n\/a)$/i;
 const ROUNDED_ORDER_ID = /^\d(?:[.,]\d+)?E\+\d+$/i;
 const ORDER_ID_ROUNDED = new InvalidCell(
   'is an order id that a spreadsheet has rounded',
@@ -15,13 +16,17 @@ const VALUE_TOO_LONG = new InvalidCell(`is over the value length limit of ${MAX_
 
 const toProblem = (column, value) => (value instanceof InvalidCell ? { column, ...value } : null);
 
+const multiplyAmount = (amount, quantity) =>
+  isValid(amount) && isValid(quantity) ? Big(amount).times(quantity).toFixed() : amount;
+
 /**
  * Returns a function that reads a record as a row. Its `date`, `sales`, `cost` and `orders` are text or an InvalidCell,
  * and `problem` is the first reason, if any, why it cannot be a sale.
  */
 export function createRowReader({ table, mapping, formats, dimensionColumns, checkCurrency, options }) {
   const checkShape = createShapeChecker(table);
-  const costFormat = formats.cost ?? formats.profit;
+  const costFormat = formats.cost ?? formats.profit ?? formats.unitCost;
+  const salesFormat = formats.sales ?? formats.unitPrice;
 
   function readNumber(format, cells, sales) {
     const value = format.read(cells);
@@ -29,9 +34,10 @@ export function createRowReader({ table, mapping, formats, dimensionColumns, che
     return value === BLANK_AMOUNT && (options.blankAsZero || Number(sales) === 0) ? '0' : value;
   }
 
-  function readCost(cells, sales) {
+  function readCost(cells, sales, quantity) {
     if (!costFormat) return '0';
     const amount = readNumber(costFormat, cells, sales);
+    if (formats.unitCost) return multiplyAmount(amount, quantity);
     return formats.profit && isValid(amount) && isValid(sales) ? Big(sales).minus(amount).toFixed() : amount;
   }
 
@@ -46,19 +52,23 @@ export function createRowReader({ table, mapping, formats, dimensionColumns, che
   return function readRow(record) {
     const { line, cells } = record;
     const date = formats.date.read(cells);
-    const sales = readNumber(formats.sales, cells);
-    const cost = readCost(cells, sales);
+    const quantity = formats.quantity && readNumber(formats.quantity, cells);
+    const amount = readNumber(salesFormat, cells);
+    const sales = formats.unitPrice ? multiplyAmount(amount, quantity) : amount;
+    const cost = readCost(cells, sales, quantity);
     const orderText = mapping.orderId ? toCellText(cells[mapping.orderId.index]) : '';
-    const orderId = MISSING_ORDER_ID.test(orderText) ? '' : orderText;
+    const orderId = isMissingValue(orderText) || MISSING_ORDER_ID.test(orderText) ? '' : orderText;
     const ownOrderCount = orderId ? '0' : '1';
     const orders = formats.orders ? readNumber(formats.orders, cells, sales) : ownOrderCount;
     const labels = dimensionColumns.map(({ index }) => toCellText(cells[index]));
     const hasDate = isValid(date) || date instanceof UnusableDate;
-    const row = { line, cells, hasDate, date, sales, cost, orderId, orders, labels, problem: null };
+    const hasOrderId = orderId !== '' && !containsTotalWord(orderId) && !isStatisticLabel(orderId);
+    const row = { line, cells, hasDate, hasOrderId, date, sales, cost, orderId, orders, labels, problem: null };
     row.problem =
       checkShape(record) ??
       toProblem(mapping.date, date) ??
-      toProblem(mapping.sales, sales) ??
+      toProblem(salesFormat.column, sales) ??
+      toProblem(mapping.quantity, quantity) ??
       toProblem(costFormat?.column, cost) ??
       toProblem(mapping.orders, orders) ??
       findTextProblem(row);

@@ -2,9 +2,9 @@ import { createAmountReaders } from './amounts.js';
 import { listColumns, mapColumns } from './columnMapping.js';
 import { createDimensionCandidates, selectDimensions } from './dimensionColumns.js';
 import { createColumnFormats, settleFormats } from './fileFormats.js';
-import { COLUMN_ROLES, splitCurrencySuffix } from './headerNames.js';
+import { COLUMN_ROLES, NUMBER_ROLES, splitCurrencySuffix } from './headerNames.js';
 import { createImportError, quoteCell } from './importError.js';
-import { formatQuantity } from './limits.js';
+import { createMappingChecks } from './mappingChecks.js';
 import { createNoteDetector } from './noteRows.js';
 import { RowClassifier } from './rowClassifier.js';
 import { createRowReader } from './rowReader.js';
@@ -12,84 +12,82 @@ import { openSalesTable } from './salesTable.js';
 
 /** Checks the currency in headers such as "Sales (EUR)". Such a header overrides a currency column. */
 function applyHeaderCurrency(mapping, checkCurrency) {
-  for (const { name } of [mapping.sales, mapping.cost, mapping.profit].filter(Boolean)) {
+  for (const { name } of NUMBER_ROLES.flatMap((role) => mapping[role] ?? [])) {
     const problem = checkCurrency(splitCurrencySuffix(name).currencySign ?? '');
     if (problem) throw createImportError(`Column ${quoteCell(name)} ${problem.reason}. ${problem.advice}`);
   }
-  return splitCurrencySuffix(mapping.sales.name).currencySign ? { ...mapping, currency: undefined } : mapping;
+  const { currencySign } = splitCurrencySuffix((mapping.sales ?? mapping.unitPrice).name);
+  return currencySign ? { ...mapping, currency: undefined } : mapping;
 }
 
-function assertPlausibleTotals({ rowCount, sales, cost }, { mapping, options }) {
-  if (rowCount === 0) throw createImportError('The file has a header but no sales rows.');
-  // Ledgers export expenses as negative amounts.
-  if (mapping.cost && options.costColumn === undefined && sales > 0 && cost < 0) {
-    throw createImportError(
-      `Column ${quoteCell(mapping.cost.name)} adds up to a negative cost, which would give a margin over 100%. ` +
-        'Export costs as positive amounts, or use --profit-column. If the column is right, name it with --cost-column.',
-    );
-  }
-}
-
-function listRowNotices({ totals, notes, salesWithoutOrderId }, { mapping, options }) {
-  const describeRows = ({ rowCount, firstLine }, noun) =>
-    `${formatQuantity(rowCount, noun)} (${rowCount === 1 ? '' : 'the first on '}line ${firstLine})`;
-  const hasBlankOrderIds = mapping.orderId && salesWithoutOrderId.rowCount > 0;
-  return [
-    totals.rowCount > 0 && `Skipped ${describeRows(totals, 'totals row')}.`,
-    notes.rowCount > 0 && `Skipped ${describeRows(notes, 'row')} without amounts.`,
-    hasBlankOrderIds && `Counted ${describeRows(salesWithoutOrderId, 'row')} without an order id as one order each.`,
-    options.zeroCost && 'Cost is 0, so the margin of these dates reads 100%.',
-  ].filter(Boolean);
-}
-
-/**
- * Opens a sales file. `readLines()` yields arrays of `{ date, sales, cost, orderId, orders, valueIds }`, with
- * `slotCount` value ids each, and throws before its end if the file has an error. After it, `summarize()` returns the
- * dimensions, the mapping and the notices.
- */
-export async function openSalesFile({ filePath, options, workspace, storedDimensions, today, onProgress }) {
+async function openSalesFile({ filePath, options, workspace, today }) {
   const table = await openSalesTable(filePath, options);
   const columns = listColumns(table.headerNames);
   const amountReaders = createAmountReaders({ currency: workspace.currency, ignoreCurrency: options.ignoreCurrency });
   const { checkCurrency } = amountReaders;
   const mapping = applyHeaderCurrency(mapColumns(columns, options), checkCurrency);
-  const isFirstImport = workspace.dataStartDate === null;
-  const candidates = createDimensionCandidates({ columns, mapping, options, storedDimensions, isFirstImport });
   const formats = createColumnFormats({ mapping, options, amountReaders, timeZone: workspace.timeZone, today });
-  const dimensionColumns = candidates.map(({ column }) => column);
-  const readRow = createRowReader({ table, mapping, formats, dimensionColumns, checkCurrency, options });
-  const isNote = createNoteDetector({ table, mapping });
-  const classifier = new RowClassifier({ mapping, isNote, keepTotalRows: options.keepTotalRows });
+  return { table, columns, mapping, formats, checkCurrency, isFirstImport: workspace.dataStartDate === null };
+}
 
-  function toLine({ date, sales, cost, orderId, orders, labels }) {
+/** Passes every sale of `file` to its `stageLines`, without the rows whose group is in `totalKeys`. */
+async function runPass(file, totalKeys) {
+  const { table, columns, mapping, formats, options } = file;
+  const candidates = createDimensionCandidates(file);
+  const readRow = createRowReader({ ...file, dimensionColumns: candidates.map(({ column }) => column) });
+  const checks = createMappingChecks(file);
+  const classifier = new RowClassifier({
+    mapping,
+    totalKeys,
+    columnCount: columns.length,
+    isNote: createNoteDetector(file),
+    keepTotalRows: options.keepTotalRows,
+  });
+
+  function toLine(row) {
+    for (const check of checks) check.observe?.(row);
+    const { date, sales, cost, orderId, orders, labels } = row;
     const valueIds = candidates.map(({ values, slot }) => values.addRow(labels[slot]));
     return { date, sales, cost, orderId, orders, valueIds };
   }
 
-  async function* readLines() {
-    for await (const records of table.readBatches(onProgress)) {
+  async function* readLineBatches() {
+    for await (const records of table.readBatches(file.onProgress)) {
       await settleFormats(formats, records, table);
-      for (const record of records) classifier.add(readRow(record));
-      yield classifier.takeSales().map(toLine);
+      const sales = records.map(readRow).filter((row) => classifier.add(row));
+      // After the first error, the rest is read only to count the bad rows.
+      if (classifier.errors.rowCount === 0) yield sales.map(toLine);
     }
-    classifier.finish();
-    classifier.errors.throwIfAny();
-    assertPlausibleTotals(classifier.sums.total, { mapping, options });
-    yield classifier.takeSales().map(toLine);
   }
 
-  function summarize() {
-    const { rowCount } = classifier.sums.total;
-    const { dimensions, notices } = selectDimensions(candidates, { storedDimensions, rowCount });
-    const roles = Object.keys(COLUMN_ROLES).filter((role) => mapping[role]);
-    return {
-      dimensions,
-      sheet: table.sheet,
-      mapping: Object.fromEntries(roles.map((role) => [role, mapping[role].name])),
-      mappingKey: [...roles, ...dimensions.map(({ id }) => id)].join(),
-      notices: [...listRowNotices(classifier, { mapping, options }), ...notices],
-    };
-  }
+  await file.stageLines({ slotCount: candidates.length, lineBatches: readLineBatches() });
+  return { candidates, checks, classifier };
+}
 
-  return { slotCount: candidates.length, readLines, summarize };
+/**
+ * Reads a sales file and returns its dimensions, mapping and notices, or throws if it has an error.
+ * `settings.stageLines({ slotCount, lineBatches })` must consume `lineBatches`, which yields arrays of
+ * `{ date, sales, cost, orderId, orders, valueIds }` with `slotCount` value ids each. If those turn out to include
+ * totals rows, it is called again, and must then discard the lines of the first call.
+ */
+export async function readSalesFile(settings) {
+  const file = { ...settings, ...(await openSalesFile(settings)) };
+  const { table, mapping, options, storedDimensions } = file;
+  const firstPass = await runPass(file, []);
+  const totalKeys = firstPass.classifier.findTotalKeys();
+  const { candidates, checks, classifier } = totalKeys.length > 0 ? await runPass(file, totalKeys) : firstPass;
+
+  const { sum, notices: rowNotices } = classifier.finish();
+  if (sum.rowCount === 0) throw createImportError('The file has a header but no sales rows.');
+  const mappingNotices = checks.map((check) => check.finish(sum));
+  const costNotice = options.zeroCost && 'Cost is 0, so the margin of these dates reads 100%.';
+  const { dimensions, notices } = selectDimensions(candidates, { storedDimensions, rowCount: sum.rowCount });
+  const roles = Object.keys(COLUMN_ROLES).filter((role) => mapping[role]);
+  return {
+    dimensions,
+    sheet: table.sheet,
+    mapping: Object.fromEntries(roles.map((role) => [role, mapping[role].name])),
+    mappingKey: [...roles, ...dimensions.map(({ id }) => id)].join(),
+    notices: [...rowNotices, ...mappingNotices, costNotice, ...notices].filter(Boolean),
+  };
 }

@@ -7,6 +7,7 @@ import { listHeaderRoles } from './columnMapping.js';
 import { readCsvTables } from './csvSource.js';
 import { createImportError, quoteCell, quoteCells } from './importError.js';
 import { formatMegabytes, MAX_FILE_BYTES, MAX_ROWS_ABOVE_HEADER } from './limits.js';
+import { resemblesSale } from './rowShape.js';
 import { readWorkbookTables } from './workbookSource.js';
 
 const ZIP_SIGNATURE = '504b0304';
@@ -81,6 +82,9 @@ export async function openSalesTable(filePath, options) {
   const header = pickBestHeader(tables.map((table) => findHeader(table, options)).filter(Boolean));
   if (!header) throw createImportError(`The ${options.sheet === undefined ? 'file' : 'sheet'} is empty.`);
   const { table, sampleIndex, names } = header;
+  if (resemblesSale(names) && listHeaderRoles(names, {}).length < 2) {
+    throw createImportError('The file has no header row. Add a first row that names the columns.');
+  }
   const sample = table.sample.slice(sampleIndex + 1).filter(({ cells }) => countFilledCells(cells) > 0);
 
   async function* readBatches(onProgress) {

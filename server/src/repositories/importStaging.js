@@ -20,6 +20,7 @@ export async function createStagingTable(client, slotCount) {
   await client.query(`
     SET LOCAL work_mem = '128MB';
     SET LOCAL jit = off;
+    DROP TABLE IF EXISTS pg_temp.import_lines;
     CREATE TEMPORARY TABLE import_lines (
       orders bigint, date date, ${valueColumns.join('')} sales numeric, cost numeric, order_id text COLLATE "C"
     ) ON COMMIT DROP`);
@@ -39,7 +40,9 @@ export async function* formatCopyRows(lineBatches) {
   for await (const lines of lineBatches) if (lines.length > 0) yield lines.map(formatCopyRow).join('');
 }
 
-export async function copyLines(client, lineBatches) {
+/** Replaces the staged lines with those of `lineBatches`. */
+export async function stageLines(client, { slotCount, lineBatches }) {
+  await createStagingTable(client, slotCount);
   await pipeline(formatCopyRows(lineBatches), client.query(copyFrom('COPY import_lines FROM STDIN')));
 }
 

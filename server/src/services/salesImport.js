@@ -7,12 +7,11 @@ import { validateImportOptions } from '../import/importOptions.js';
 import { buildImportResult } from '../import/importResult.js';
 import { formatCount, MAX_DAILY_ORDERS } from '../import/limits.js';
 import { compareDays, createRepeatedRowsError, findOverlapError } from '../import/overlap.js';
-import { openSalesFile } from '../import/salesFile.js';
+import { readSalesFile } from '../import/salesFile.js';
 import {
-  copyLines,
-  createStagingTable,
   deleteStagedDates,
   findRepeatedSampleDate,
+  stageLines,
   summarizeStagedDays,
 } from '../repositories/importStaging.js';
 import {
@@ -35,16 +34,24 @@ const getDates = (days) => days.map(({ date }) => date);
 /** Streams the file into the staging table. Returns its summary with `days`, the totals of each date. */
 async function stageFile(client, { workspace, ...settings }) {
   const storedDimensions = await selectStoredDimensions(client, workspace.id);
-  const reader = await openSalesFile({ workspace, storedDimensions, ...settings });
-  await createStagingTable(client, reader.slotCount);
-  await copyLines(client, reader.readLines());
-  const summary = reader.summarize();
-  const days = await summarizeStagedDays(client, summary.dimensions);
-  const excessiveDay = days.find(({ orders }) => orders > MAX_DAILY_ORDERS);
-  if (excessiveDay) {
-    throw createImportError(`${excessiveDay.date} is over the limit of ${formatCount(MAX_DAILY_ORDERS)} orders a day.`);
+  const summary = await readSalesFile({
+    workspace,
+    storedDimensions,
+    ...settings,
+    stageLines: (lines) => stageLines(client, lines),
+  });
+  return { ...summary, days: await summarizeStagedDays(client, summary.dimensions) };
+}
+
+/** `days` can have several entries for one date. */
+function assertDailyOrderLimit(days) {
+  const ordersByDate = {};
+  for (const { date, orders } of days) {
+    ordersByDate[date] = (ordersByDate[date] ?? 0) + orders;
+    if (ordersByDate[date] > MAX_DAILY_ORDERS) {
+      throw createImportError(`${date} is over the limit of ${formatCount(MAX_DAILY_ORDERS)} orders a day.`);
+    }
   }
-  return { ...summary, days };
 }
 
 async function findAppendError(client, { workspace, file, overlappingDays }) {
@@ -61,6 +68,7 @@ async function findAppendError(client, { workspace, file, overlappingDays }) {
 async function planImport(client, { workspace, file, options, today }) {
   const storedDays = await selectStoredDays(client, workspace.id);
   const comparison = compareDays({ ...file, storedDays, options });
+  assertDailyOrderLimit([...comparison.changedDays, ...(options.append ? comparison.overlappingDays : [])]);
   let overlapError = findOverlapError(comparison, options);
   if (options.append) overlapError ??= await findAppendError(client, { workspace, file, ...comparison });
   const dataRange = planDataRange({

@@ -38,13 +38,20 @@ function formatResult(result, options) {
   const { mapping, removed, currency } = result;
   const formatAmount = (amount) => formatMetric('sales', amount, { currency, style: 'exact' });
   const describeSource = (role, prefix) => role in mapping && `${prefix} ${quoteCell(mapping[role])}`;
-  const costSource = describeSource('cost', 'column') || describeSource('profit', 'sales minus column') || 'no column';
+  const describeProduct = (role) =>
+    role in mapping && `${describeSource(role, 'column')} × ${quoteCell(mapping.quantity)}`;
+  const salesSource = describeSource('sales', 'column') || describeProduct('unitPrice');
+  const costSource =
+    describeSource('cost', 'column') ||
+    describeProduct('unitCost') ||
+    describeSource('profit', 'sales minus column') ||
+    'no column';
   const orderSource =
     describeSource('orderId', 'distinct per date in column') || describeSource('orders', 'column') || 'one per row';
   const fields = {
     Sheet: result.sheet && quoteCell(result.sheet),
     Dates: `${result.firstDate} to ${result.lastDate} (${describeSource('date', 'column')})`,
-    Sales: `${formatAmount(result.sales)} (${describeSource('sales', 'column')})`,
+    Sales: `${formatAmount(result.sales)} (${salesSource})`,
     Cost: `${formatAmount(result.cost)} (${costSource})`,
     Orders: `${formatCount(result.orderCount)} (${orderSource})`,
     Dimensions: quoteCells(result.dimensions) || 'none',
@@ -61,7 +68,7 @@ function formatResult(result, options) {
 export function registerImportCommands(program) {
   const command = program
     .command('import')
-    .description('Load a CSV, TSV or XLSX file of order lines or daily totals')
+    .description('load a CSV, TSV or XLSX file of order lines or daily totals')
     .argument('<file>')
     .requiredOption(...WORKSPACE_OPTION)
     .option('--replace', 'replace the dates that are in the file')
@@ -73,6 +80,9 @@ export function registerImportCommands(program) {
     .option('--sales-column <column>', "the row's sales amount")
     .option('--cost-column <column>', "the row's cost")
     .option('--profit-column <column>', "the row's sales minus its cost")
+    .option('--unit-price-column <column>', 'sales are this column times the quantity')
+    .option('--unit-cost-column <column>', 'cost is this column times the quantity')
+    .option('--quantity-column <column>', "the row's number of units")
     .option('--zero-cost', 'the file has no cost, so the margin is 100%')
     .option('--order-id-column <column>', 'count each distinct date and order id as an order')
     .option('--orders-column <column>', "the row's number of orders")
@@ -85,6 +95,7 @@ export function registerImportCommands(program) {
     .option('--sheet <name-or-number>', 'the sheet of a workbook')
     .option('--blank-as-zero', 'read a blank amount as 0')
     .option('--keep-total-rows', 'read every row that has a date as a sale')
+    .option('--keep-repeated-totals', 'count each line, although all lines of an order have the same amount')
     .option('--ignore-currency', "read every amount as in the workspace's currency");
   defineCommand(command, { run: runImport, format: formatResult });
 }

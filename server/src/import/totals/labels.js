@@ -1,3 +1,5 @@
+import { isMissingValue } from '../cells.js';
+
 const TOTAL_WORDS = `totals?|sub[ -]?totals?|sum|summe|gesamt(?:summe|ergebnis)?|zwischensumme|ergebnis|sous-total|totale?s?|\
 totaal|totalt|summa|suma|razem|итого|合計|合计|总计|總計|小計|小计|합계`;
 const QUALIFIERS = `grand|overall|report|page|order|invoice|day|daily|week|weekly|month|monthly|year|sales|all|for|of|the|\
@@ -11,7 +13,8 @@ const ONLY_QUALIFIERS = new RegExp(`^(?:(?:${QUALIFIERS})(?:${PUNCTUATION}+|$))*
 const OUTER_PUNCTUATION = new RegExp(`^${PUNCTUATION}+|${PUNCTUATION}+$`, 'gu');
 const STATISTIC_LABEL =
   /^(?:average|avg|mean|median|min|minimum|max|maximum|(?:row |record )?count|rows|records)\b\D*$/i;
-const ALL_VALUES_LABEL = /^\(?(?:all(?: \p{L}+)?|overall)\)?$/iu;
+// SAP marks a subtotal with asterisks.
+const ALL_VALUES_LABEL = /^\(?(?:all(?: \p{L}+)?|overall|\*+)\)?$/iu;
 const MAX_LABEL_LENGTH = 400;
 
 export const containsTotalWord = (cell) =>
@@ -29,11 +32,13 @@ export function findTotalLabel(cells, previousCells = []) {
     const remainder = trimPunctuation(cells[index].replace(TOTAL_WORD, ''));
     if (ONLY_QUALIFIERS.test(remainder)) return trimPunctuation(cells[index]);
     const previousText = trimPunctuation(String(previousCells[index]).slice(0, MAX_LABEL_LENGTH));
-    if (remainder.replace(/^for /, '') === previousText) return `subtotal of column ${index}`;
+    // A pivot table calls a group without a name "(blank)".
+    if (remainder.replace(/^for /, '') === (previousText || 'blank')) return `subtotal of column ${index}`;
   }
   return undefined;
 }
 
 export const isStatisticLabel = (cell) => typeof cell === 'string' && STATISTIC_LABEL.test(cell);
 
-export const isAllValuesLabel = (text) => ALL_VALUES_LABEL.test(text);
+/** Returns whether `cell` names nothing in particular: it is blank, or a word such as "All". */
+export const isGap = (cell = '') => typeof cell === 'string' && (isMissingValue(cell) || ALL_VALUES_LABEL.test(cell));

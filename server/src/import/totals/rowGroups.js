@@ -1,0 +1,65 @@
+import { MAX_LISTED_ROWS } from '../rowErrors.js';
+import { isGap } from './labels.js';
+
+const MAX_GROUP_COUNT = 1000;
+
+/** The key of the rows that look like plain sales. */
+export const PLAIN_KEY = '';
+
+// These sums are floating-point, since they only recognize totals rows. An unreadable cost makes `cost` NaN.
+const createSum = () => ({ sales: 0, cost: 0, rowCount: 0 });
+
+function addToSum(sum, { sales, cost, rowCount }) {
+  sum.sales += sales;
+  sum.cost += cost;
+  sum.rowCount += rowCount;
+}
+
+/** The sum of rows that look alike, in all and by date, with the first rows for error messages. */
+export class RowGroup {
+  sum = createSum();
+  sumsByDate = new Map();
+  firstRows = [];
+
+  constructor(key = PLAIN_KEY) {
+    this.key = key;
+    this.gapCount = key.split(':')[0].split(',').length - 1;
+    this.isLabelled = isLabelledKey(key);
+  }
+
+  add(row) {
+    const amounts = { sales: Number(row.sales) || 0, cost: Number(row.cost), rowCount: 1 };
+    addToSum(this.sum, amounts);
+    if (row.hasDate) this.#addToDate(row.date, amounts);
+    if (this.firstRows.length < MAX_LISTED_ROWS) this.firstRows.push(row);
+  }
+
+  merge({ sum, sumsByDate }) {
+    addToSum(this.sum, sum);
+    for (const [date, dateSum] of sumsByDate) this.#addToDate(date, dateSum);
+    return this;
+  }
+
+  #addToDate(date, amounts) {
+    const dateSum = this.sumsByDate.get(date);
+    if (dateSum) addToSum(dateSum, amounts);
+    else this.sumsByDate.set(date, { ...amounts });
+  }
+}
+
+/** Returns the key shared by rows with the same totals `label`, if any, and gaps in the same columns. */
+export function getGroupKey({ cells, columnCount, label }) {
+  let gaps = '';
+  for (let index = 0; index < columnCount; index += 1) if (isGap(cells[index])) gaps += `${index},`;
+  return label === undefined ? gaps : `${gaps}:${label}`;
+}
+
+export const isLabelledKey = (key) => key.includes(':');
+
+/** Adds `row` to its group in the map `groups`. Once there are too many, rows with new keys share two groups. */
+export function addToGroup(groups, key, row) {
+  const overflowKey = isLabelledKey(key) ? ':' : PLAIN_KEY;
+  const groupKey = groups.size < MAX_GROUP_COUNT || groups.has(key) ? key : overflowKey;
+  if (!groups.has(groupKey)) groups.set(groupKey, new RowGroup(groupKey));
+  groups.get(groupKey).add(row);
+}
