@@ -6,9 +6,10 @@ import { migrateSchema } from '../../src/services/schema.js';
 
 /**
  * Returns a service context on a new, migrated database. It also has `environment`, the variables with which a child
- * process reaches that database, and `dispose()`, which drops it. `overrides` are passed to `createContext`.
+ * process reaches that database, and `dispose()`, which drops it. `initialSql` runs before the migrations.
+ * `overrides` are passed to `createContext`.
  */
-export async function createTestContext({ environment: extraEnvironment, ...overrides } = {}) {
+export async function createTestContext({ environment: extraEnvironment, initialSql, ...overrides } = {}) {
   const { databaseUrl, drop } = await createTemporaryDatabase();
   const environment = {
     DATABASE_URL: databaseUrl,
@@ -18,6 +19,11 @@ export async function createTestContext({ environment: extraEnvironment, ...over
     ...extraEnvironment,
   };
   const context = createContext({ config: loadConfig(environment), ...overrides });
+  if (initialSql) {
+    // A dump changes the settings of its connection, which is therefore closed.
+    const client = await context.pool.connect();
+    await client.query(initialSql).finally(() => client.release(true));
+  }
   await migrateSchema(context);
   async function dispose() {
     await context.pool.end();
