@@ -7,7 +7,6 @@ import { compareTradingDays } from './context/tradingDays.js';
 import { buildDataset } from './dataset.js';
 import { buildDriverRows, getChangeAmount } from './driverRows.js';
 import { hasFractionalOrders } from './segmentTable.js';
-import { createScope } from './selection/scope.js';
 import { selectDrivers } from './selection/selectDrivers.js';
 import { WEIGHT_FIELDS } from './totals.js';
 import { getBreakdownVerdict, getDriverVerdict } from './verdict.js';
@@ -15,13 +14,12 @@ import { getBreakdownVerdict, getDriverVerdict } from './verdict.js';
 /** Returns one list for each of `metrics` that has a driver. */
 function buildDriverLists(dataset, metrics) {
   if (!dataset.isComparable || dataset.segmentsByDimension.length === 0) return [];
-  const scope = createScope(dataset);
-  return metrics.flatMap((metric) => {
-    const changeAmount = getChangeAmount(dataset.kpis[metric]);
-    const segments = changeAmount === null ? [] : selectDrivers(dataset, scope, metric);
+  const getChange = (metric) => getChangeAmount(dataset.kpis[metric]);
+  const definedMetrics = metrics.filter((metric) => getChange(metric) !== null);
+  return selectDrivers(dataset, definedMetrics).flatMap(({ metric, segments }) => {
     if (segments.length === 0) return [];
     const { rows, shareBasis } = buildDriverRows(dataset, { metric, kind: 'driver', segments });
-    return { metric, verdict: getDriverVerdict(rows, changeAmount), rows, shareBasis };
+    return { metric, verdict: getDriverVerdict(rows, getChange(metric)), rows, shareBasis };
   });
 }
 

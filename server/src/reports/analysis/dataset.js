@@ -1,4 +1,4 @@
-import { addDays, listDates } from '@daymark/common/calendar';
+import { addDays, listDates, toDayIndex } from '@daymark/common/calendar';
 import { buildKpis } from '@daymark/common/kpis';
 import { sumTotals, ZERO_TOTALS } from '@daymark/common/metrics';
 import { getPeriodRange, PERIOD_DAY_COUNTS } from '@daymark/common/periods';
@@ -26,6 +26,7 @@ function listExtremeOrders({ extremeOrders, dimensions }, range) {
   return extremeOrders.map((order) => ({
     ...order,
     orders: 1,
+    dayOffset: toDayIndex(range.periodEnd) - toDayIndex(order.date),
     periodIndex: order.date < range.periodStart ? 1 : 0,
     segment: Object.fromEntries(Object.entries(order.segment).filter(([name]) => !omittedNames.includes(name))),
   }));

@@ -119,6 +119,16 @@ export function splitByDimension(combinations, dimension) {
 export const filterCompared = ({ cells, periodLength }, combinations) =>
   combinations.filter((combination) => cells.dayOffsets[cells.starts[combination]] < 2 * periodLength);
 
+/** Returns those of `combinations` for which `marks[combination]` is 0. */
+export function filterUnmarked(combinations, marks) {
+  const unmarked = new Int32Array(combinations.length);
+  let count = 0;
+  for (let index = 0; index < combinations.length; index++) {
+    if (marks[combinations[index]] === 0) unmarked[count++] = combinations[index];
+  }
+  return count === combinations.length ? combinations : unmarked.subarray(0, count);
+}
+
 // Rounding makes amounts that cancel, such as a sale and its refund, sum to exactly 0.
 const roundSum = (sum, { scale }) => Math.round(sum * scale) / scale + 0;
 

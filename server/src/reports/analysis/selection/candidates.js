@@ -4,6 +4,7 @@ import { buildTotals, TOTAL_FIELDS } from '../totals.js';
 
 // A smaller segment cannot have a material effect. This also bounds the number of candidates in a group.
 const MIN_VOLUME_SHARE = 0.002;
+const MAX_PARENT_SHARE = 0.9;
 
 function listPairs(table, firstSingles, secondSingles) {
   const { dimension } = secondSingles[0].conditions[0];
@@ -23,15 +24,17 @@ function listPairs(table, firstSingles, secondSingles) {
 
 /**
  * Returns the segments that could be drivers, in one group for each dimension and each two dimensions. A segment of two
- * dimensions has its two `parents`, and is left out when it equals one of them, as in nested dimensions.
+ * dimensions has its two `parents`, and is left out when it is nearly all of one, as in nested dimensions.
  */
 export function listCandidateGroups({ table, segmentsByDimension }) {
   const getVolume = ({ pair }, field) => Math.abs(pair[0][field]) + Math.abs(pair[1][field]);
   const volumes = buildTotals((field) => sumBy(segmentsByDimension[0], (segment) => getVolume(segment, field)));
   const isLarge = (segment) =>
     TOTAL_FIELDS.some((field) => getVolume(segment, field) > MIN_VOLUME_SHARE * volumes[field]);
-  const isProperSubset = ({ parents, combinations }) =>
-    parents.every((parent) => parent.combinations.length > combinations.length);
+  const isProperSubset = (segment) =>
+    segment.parents.every((parent) =>
+      TOTAL_FIELDS.some((field) => getVolume(segment, field) < MAX_PARENT_SHARE * getVolume(parent, field)),
+    );
 
   const singleGroups = segmentsByDimension
     .map((segments) => segments.filter(isLarge).map((segment) => ({ ...segment, parents: [] })))

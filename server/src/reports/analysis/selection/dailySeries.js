@@ -8,6 +8,8 @@ const FIT_PRIOR_LINE_COUNT = 3;
 // Limits the influence of a line that was sold for a small fraction of its cost.
 const MAX_COST_RATIO = 2;
 
+const mapFields = (getValues) => Object.fromEntries(SERIES_FIELDS.map((field) => [field, getValues(field)]));
+
 /** Returns the level of each combination in an additive model with one term for each dimension value. */
 function fitLevels(dimensions, sums, weights) {
   const levels = new Float64Array(sums.length);
@@ -60,10 +62,11 @@ export function createSeriesBuilder(table) {
   const sizeResiduals = computeResiduals(table, lines, (cell) => Math.log(sales[cell] / lines[cell]));
   const getMargin = (cell) => 1 - clampValue(cost[cell] / sales[cell], 0, MAX_COST_RATIO);
   const marginResiduals = computeResiduals(table, lines, getMargin);
-  const dayCount = HISTORY_PERIOD_COUNT * table.periodLength;
+  // Thousands of short series are built, and plain arrays are cheaper to allocate than typed ones.
+  const zeros = Array.from({ length: HISTORY_PERIOD_COUNT * table.periodLength }, () => 0);
 
   return function buildSeries(combinations) {
-    const series = Object.fromEntries(SERIES_FIELDS.map((field) => [field, new Float64Array(dayCount)]));
+    const series = mapFields(() => zeros.slice());
     for (let index = 0; index < combinations.length; index++) {
       for (let cell = starts[combinations[index]]; cell < starts[combinations[index] + 1]; cell++) {
         const dayOffset = dayOffsets[cell];
@@ -89,7 +92,13 @@ export function subtractSeries(series, other) {
       const difference = value - other[field][dayOffset];
       return Math.abs(difference) < CANCELLATION_TOLERANCE * Math.abs(value) ? 0 : difference;
     });
-  return Object.fromEntries(SERIES_FIELDS.map((field) => [field, subtractField(field)]));
+  return mapFields(subtractField);
+}
+
+/** Returns a contrast without the day at `dayOffset`. */
+export function omitDay({ segment, rest }, dayOffset) {
+  const clearDay = (series) => mapFields((field) => series[field].with(dayOffset, 0));
+  return { segment: clearDay(segment), rest: clearDay(rest) };
 }
 
 /** Returns the sum of `values` from `start` up to `end`, taking every `step`-th one. */

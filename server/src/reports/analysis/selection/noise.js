@@ -12,7 +12,6 @@ const MIN_WEEKDAY_FIT_DAY_COUNT = 21;
 // One exceptional earlier period counts as at most this many times the typical squared deviation.
 const MAX_SQUARE_MULTIPLE = 9;
 const CHI_SQUARE_MEDIAN = 0.455;
-const SAMPLING_FLOOR = 1;
 
 export const computeWeightedMean = (points) =>
   sumBy(points, ({ value, weight }) => value * weight) / sumBy(points, ({ weight }) => weight);
@@ -69,7 +68,7 @@ function sumWinsorized(squares, dayVariance) {
 
 /**
  * Returns the variance at weight 1 of a period around the usual level (`levelVariance`) and around the period before it
- * (`stepVariance`), with their `df`. A few earlier periods give a poor estimate, so the segment's own `summary` is
+ * (`stepVariance`). A few earlier periods give a poor estimate, so the segment's own `summary` is
  * pooled with `peers`, the summaries of segments of similar size (empirical Bayes).
  */
 export function estimateNoise(summary, peers) {
@@ -92,7 +91,7 @@ export function estimateNoise(summary, peers) {
       (sumRelativeSquares(summary) + PERIOD_PRIOR_DF * peerInflation) / (summary.periodDf + PERIOD_PRIOR_DF);
     return Math.max(
       dayVariance * Math.max(inflation, Math.min(1, peerInflation)),
-      SAMPLING_FLOOR * summary.samplingVariance * Math.min(1, dispersion),
+      summary.samplingVariance * Math.min(1, dispersion),
     );
   }
   return {

@@ -1,13 +1,18 @@
-import { sumPeriods } from '../segmentTable.js';
-import { clampValue } from '../statistics.js';
+import { filterUnmarked, sumPeriods } from '../segmentTable.js';
+import { clampValue, sumBy } from '../statistics.js';
 import { hasActivity, subtractPairs } from '../totals.js';
 import { listCandidateGroups } from './candidates.js';
 import { createSeriesBuilder, subtractSeries } from './dailySeries.js';
+import { computeShare } from './measures.js';
 import { summarizeContrast } from './noise.js';
+import { testShift } from './shiftTest.js';
 
+/** The orders that a driver needs over the current and the prior period. */
+export const MIN_ORDER_COUNT = 10;
 const PEER_COUNT = 9;
 // With fewer periods, the prior period is needed to estimate the noise between days.
 const MIN_PERIOD_COUNT_WITHOUT_PRIOR = 5;
+const PAIR_PENALTY = 3;
 
 function memoize(computeValue) {
   const values = new Map();
@@ -19,54 +24,78 @@ function memoize(computeValue) {
 
 export const countOrders = (pair) => pair[0].orders + pair[1].orders;
 
-function buildScope(source, isRemoved) {
-  const { table, candidateGroups, buildSeries, timeline } = source;
-  const filterRemaining = (combinations) => combinations.filter((combination) => !isRemoved[combination]);
-  const combinations = filterRemaining(table.combinations);
-  const scopePair = sumPeriods(table, combinations);
-  const getScopeSeries = memoize(() => buildSeries(combinations));
+const sumAbsoluteSales = (pair) => Math.abs(pair[0].sales) + Math.abs(pair[1].sales);
 
-  function buildCandidate(segment) {
-    const remaining = filterRemaining(segment.combinations);
-    const pair = sumPeriods(table, remaining);
-    const getContrast = memoize(() => {
-      const series = buildSeries(remaining);
-      return { segment: series, rest: subtractSeries(getScopeSeries(), series) };
-    });
-    const getSummary = memoize((measure) => summarizeContrast(measure, getContrast(), timeline));
-    return {
-      segment,
-      combinations: remaining,
-      pair,
-      restPair: subtractPairs(scopePair, pair),
-      getContrast,
-      getSummary,
-    };
+function buildCandidate({ table, timeline, buildSeries, isRemoved, scopePair, getScopeSeries }, segment) {
+  const combinations = filterUnmarked(segment.combinations, isRemoved);
+  const pair = sumPeriods(table, combinations);
+  const restPair = subtractPairs(scopePair, pair);
+  const getContrast = memoize(() => {
+    const series = buildSeries(combinations);
+    return { segment: series, rest: subtractSeries(getScopeSeries(), series) };
+  });
+  const getSummary = memoize((measure) => summarizeContrast(measure, getContrast(), timeline));
+  function testContrast(measure, contrast, summary = summarizeContrast(measure, contrast, timeline)) {
+    const peerSummaries = candidate.peers.map((peer) => peer.getSummary(measure));
+    return testShift({ measure, contrast, summary, peerSummaries, timeline });
   }
+  const candidate = {
+    segment,
+    combinations,
+    pair,
+    restPair,
+    share: sumBy([countOrders, sumAbsoluteSales], (getSize) => computeShare(getSize(pair), getSize(restPair))) / 2,
+    getContrast,
+    getSummary,
+    testContrast,
+    getZScore: memoize((measure) => testContrast(measure, getContrast(), getSummary(measure))),
+  };
+  return candidate;
+}
 
-  const candidates = candidateGroups.flatMap((segments) => {
-    const group = segments
-      .map(buildCandidate)
-      .filter(({ pair }) => pair.some(hasActivity))
-      .sort((first, second) => countOrders(second.pair) - countOrders(first.pair));
-    return group.map((candidate, index) => {
-      const start = clampValue(index - (PEER_COUNT >> 1), 0, Math.max(0, group.length - PEER_COUNT));
-      return Object.assign(candidate, { group, peers: group.slice(start, start + PEER_COUNT) });
-    });
+// The `penalty` for multiple testing is −2 ln of a prior probability, which is divided evenly among the groups of
+// singles or of pairs, and within a group by the square root of size.
+function buildGroup(state, segments, groupIndex) {
+  const parentCount = segments[0].parents.length;
+  const groupCount = state.candidateGroups.filter(([{ parents }]) => parents.length === parentCount).length;
+  const group = segments
+    .map((segment) => buildCandidate(state, segment))
+    .filter(({ pair }) => pair.some(hasActivity))
+    .sort((first, second) => countOrders(second.pair) - countOrders(first.pair));
+  const totalWeight = groupCount * sumBy(group, ({ share }) => Math.sqrt(share));
+  return group.map((candidate, index) => {
+    const start = clampValue(index - (PEER_COUNT >> 1), 0, Math.max(0, group.length - PEER_COUNT));
+    const penalty = 2 * Math.log(totalWeight / Math.sqrt(candidate.share)) + (parentCount > 0 ? PAIR_PENALTY : 0);
+    return Object.assign(candidate, { group, groupIndex, penalty, peers: group.slice(start, start + PEER_COUNT) });
   });
-  const removeCandidate = memoize((candidate) => {
-    const nextIsRemoved = isRemoved.slice();
-    for (const combination of candidate.combinations) nextIsRemoved[combination] = 1;
-    return buildScope(source, nextIsRemoved);
+}
+
+function buildScope(source, isRemoved) {
+  const { table, candidateGroups, buildSeries } = source;
+  const combinations = filterUnmarked(table.combinations, isRemoved);
+  const getScopeSeries = memoize(() => buildSeries(combinations));
+  const state = { ...source, isRemoved, scopePair: sumPeriods(table, combinations), getScopeSeries };
+  const markRemoved = memoize((candidate) => {
+    const marks = isRemoved.slice();
+    for (const combination of candidate.combinations) marks[combination] = 1;
+    return marks;
   });
-  return { ...source, pair: scopePair, getScopeSeries, candidates, removeCandidate };
+  return {
+    buildSeries,
+    candidates: candidateGroups.flatMap((segments, groupIndex) => buildGroup(state, segments, groupIndex)),
+    removeCandidate: memoize((candidate) => buildScope(source, markRemoved(candidate))),
+    intersectCandidates(first, second) {
+      const marks = markRemoved(first);
+      return second.combinations.filter((combination) => marks[combination]);
+    },
+  };
 }
 
 /**
- * Returns the scope of the whole business. A scope is the part of the business that no accepted driver covers:
+ * Returns the scope of the whole business. A scope is the part of the business that no accepted finding covers:
  * `removeCandidate(candidate)` returns the next one. Each of its `candidates` has its totals (`pair`), those of the
- * rest of the scope (`restPair`), its `group`, and the `peers` nearest to it in size, itself included. Series are
- * computed on first use and shared among metrics.
+ * rest of the scope (`restPair`), its `group`, and the `peers` nearest to it in size, itself included. Series and
+ * z scores are computed on first use.
  */
 export function createScope(dataset) {
   const { table, periodLength } = dataset;

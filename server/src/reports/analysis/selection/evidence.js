@@ -1,0 +1,81 @@
+// A finding's `score` approximates twice its log posterior odds: its squared z score, less a penalty for each reason
+// that makes it unlikely beforehand. It is significant above 0.
+import { findMaxBy, sumBy } from '../statistics.js';
+import { buildTotals } from '../totals.js';
+import { omitDay } from './dailySeries.js';
+import { countOrders } from './scope.js';
+
+const BASE_PENALTY = 5;
+// Slow drift makes small differences look significant in a large segment, so they need stronger evidence.
+const SMALL_SHIFT_PENALTY = 24;
+// After a first finding, an opposite move in the same dimension is more likely, and an unrelated one less.
+const OFFSETTING_PENALTY = -3;
+const UNRELATED_PENALTY = 5;
+// The squared general trend, in units of a clear change, that is as implausible as one more independent cause.
+const SQUARED_TREND_PER_CAUSE = 1;
+const MIN_FRACTION_WITHOUT_ORDER = 0.5;
+
+/**
+ * Returns whether it was `candidate` that moved, and not the rest. When the rest changed more, that is a general
+ * trend only if the rest consists of enough segments.
+ */
+function isMover(candidate, ownChange, restChange) {
+  if (Math.abs(ownChange) >= Math.abs(restChange)) return true;
+  const siblings = candidate.group.filter((other) => other !== candidate);
+  const concentration = sumBy(siblings, ({ pair }) => (countOrders(pair) / countOrders(candidate.restPair)) ** 2);
+  return restChange ** 2 - ownChange ** 2 < SQUARED_TREND_PER_CAUSE * (1 / concentration - 1);
+}
+
+// An order with lines in several segments has no value for the dimensions in which they differ.
+const canContainOrder = ({ conditions }, { segment }) =>
+  conditions.every(({ dimension: { name }, label }) => !Object.hasOwn(segment, name) || segment[name] === label);
+
+/** Returns the order, if any, whose replacement by an average one removes most of the effect of `candidate`. */
+function findDominantOrder({ extremeOrders, getAmount }, { segment, pair, restPair }) {
+  function getFractionWithout(order) {
+    const totals = pair[order.periodIndex];
+    const scale = totals.orders / Math.max(1, totals.orders - 1);
+    const adjusted = buildTotals((field) => (totals[field] - order[field]) * scale);
+    return getAmount({ pair: pair.with(order.periodIndex, adjusted), restPair }) / getAmount({ pair, restPair });
+  }
+  const orders = extremeOrders.filter((order) => canContainOrder(segment, order));
+  const dominantOrders = orders.filter((order) => getFractionWithout(order) < MIN_FRACTION_WITHOUT_ORDER);
+  return findMaxBy(dominantOrders, (order) => -getFractionWithout(order));
+}
+
+function getSequencePenalty(candidate, direction, earlierFindings) {
+  if (earlierFindings.length === 0) return 0;
+  const siblings = earlierFindings.filter((finding) => finding.candidate.groupIndex === candidate.groupIndex);
+  if (siblings.length === 0) return UNRELATED_PENALTY;
+  return siblings.some((finding) => finding.direction !== direction) ? OFFSETTING_PENALTY : 0;
+}
+
+function scoreMeasure(search, candidate, measure, earlierFindings) {
+  const zScore = candidate.getZScore(measure);
+  const direction = Math.sign(zScore);
+  const contrast = candidate.getContrast();
+  const [ownChange, restChange] = [contrast.segment, contrast.rest].map((series) =>
+    measure.getChange(series, search.periodLength),
+  );
+  const penalty =
+    BASE_PENALTY +
+    candidate.penalty +
+    measure.penalty +
+    SMALL_SHIFT_PENALTY * Math.max(0, 1 - Math.abs(ownChange - restChange)) +
+    getSequencePenalty(candidate, direction, earlierFindings);
+  if (zScore === 0 || zScore ** 2 <= penalty || !isMover(candidate, ownChange, restChange)) return [];
+
+  const order = measure.dependsOnAmounts && findDominantOrder(search, candidate);
+  const robustZScore = order ? candidate.testContrast(measure, omitDay(contrast, order.dayOffset)) : zScore;
+  const score = Math.min(zScore ** 2, Math.max(0, direction * robustZScore) ** 2) - penalty;
+  return score > 0 ? { candidate, measure, direction, score } : [];
+}
+
+/**
+ * Returns `{ candidate, measure, direction, score }` for the one of `search.measures` in which `candidate` shifted most
+ * significantly, or undefined. One order is not a shift: where it dominates, its day does not count as evidence.
+ */
+export function assessCandidate(search, candidate, earlierFindings) {
+  const findings = search.measures.flatMap((measure) => scoreMeasure(search, candidate, measure, earlierFindings));
+  return findMaxBy(findings, ({ score }) => score);
+}

@@ -1,0 +1,85 @@
+import { subtractSeries } from './dailySeries.js';
+import { getMaterialAmount, getRateEffect, getVolumeEffect, RATE_MEASURES, VOLUME_MEASURES } from './effects.js';
+import { assessCandidate } from './evidence.js';
+import { countOrders, MIN_ORDER_COUNT } from './scope.js';
+import { MIN_SUPPORTING_Z } from './shiftTest.js';
+
+export const MAX_DRIVER_COUNT = 5;
+const MAX_RIVAL_COUNT = 6;
+// A segment with this share of the scope is tested even when its effect is immaterial. If it has shifted, it must
+// leave the scope, or the other segments would appear to have moved the opposite way.
+const ALWAYS_TESTED_SHARE = 0.03;
+
+/** Returns the z score of `segment` against `rest` in the measure and the direction of `finding`, at least 0. */
+const testDifference = ({ candidate, measure, direction }, segment, rest) =>
+  Math.max(0, direction * candidate.testContrast(measure, { segment, rest }));
+
+function differsFromParents(scope, finding) {
+  const { segment } = finding.candidate.getContrast();
+  return scope.candidates
+    .filter((other) => finding.candidate.segment.parents.includes(other.segment))
+    .map((parent) => subtractSeries(parent.getContrast().segment, segment))
+    .every((restOfParent) => testDifference(finding, segment, restOfParent) >= MIN_SUPPORTING_Z);
+}
+
+/** Of two overlapping findings, such as a category and its main vendor, the better one leaves less unexplained. */
+function isBetterFit(scope, rival, leader) {
+  if (rival.direction !== leader.direction) return false;
+  const shared = scope.intersectCandidates(leader.candidate, rival.candidate);
+  if (shared.length === 0) return false;
+  const both = scope.buildSeries(shared);
+  const [leaderOnly, rivalOnly] = [leader, rival].map(({ candidate }) =>
+    subtractSeries(candidate.getContrast().segment, both),
+  );
+  const neither = subtractSeries(leader.candidate.getContrast().rest, rivalOnly);
+  function getMisfit({ candidate }, ownPart, other, otherPart) {
+    const testParts = (...parts) => testDifference({ ...other, measure: leader.measure }, ...parts);
+    return testParts(otherPart, neither) ** 2 + testParts(both, ownPart) ** 2 + candidate.penalty;
+  }
+  return getMisfit(rival, rivalOnly, leader, leaderOnly) < getMisfit(leader, leaderOnly, rival, rivalOnly);
+}
+
+function findStrongestShift(search, scope, earlierFindings) {
+  const findings = scope.candidates
+    .filter(({ pair }) => countOrders(pair) >= MIN_ORDER_COUNT)
+    .filter((candidate) => candidate.share >= ALWAYS_TESTED_SHARE || search.isMaterial(candidate))
+    .flatMap((candidate) => assessCandidate(search, candidate, earlierFindings) ?? [])
+    .sort((first, second) => second.score - first.score);
+  const rivals = [];
+  for (const finding of findings) {
+    if (rivals.length < MAX_RIVAL_COUNT && differsFromParents(scope, finding)) rivals.push(finding);
+  }
+  return rivals.slice(1).reduce((leader, rival) => (isBetterFit(scope, rival, leader) ? rival : leader), rivals[0]);
+}
+
+/** Accepts the strongest shift, removes its rows and repeats. Returns the `findings` and the `remainingScope`. */
+function findShifts(dataset, scope, { measures, metrics, getEffect }) {
+  const { extremeOrders, periodLength, totalPair } = dataset;
+  const getAmount = ({ pair, restPair }, metric = metrics[0]) =>
+    getEffect(metric, { pair, restPair, totalPair }).amount;
+  const minAmounts = metrics.map((metric) => getMaterialAmount(dataset, metric));
+  const isMaterial = (candidate) =>
+    metrics.some((metric, index) => Math.abs(getAmount(candidate, metric)) >= minAmounts[index]);
+  const search = { measures, extremeOrders, periodLength, getAmount, isMaterial };
+  const findings = [];
+  let remainingScope = scope;
+  while (findings.length < MAX_DRIVER_COUNT) {
+    const finding = findStrongestShift(search, remainingScope, findings);
+    if (!finding) break;
+    findings.push(finding);
+    remainingScope = remainingScope.removeCandidate(finding.candidate);
+  }
+  return { findings, remainingScope };
+}
+
+/** Finds the segments whose order count or order size moved differently from the rest of `scope`. */
+export const findVolumeShifts = (dataset, scope) =>
+  findShifts(dataset, scope, {
+    measures: VOLUME_MEASURES.sales,
+    metrics: ['sales', 'orders'],
+    getEffect: getVolumeEffect,
+  });
+
+/** Finds the segments whose own margin moved differently from the rest of `scope`. */
+export const findMarginShifts = (dataset, scope) =>
+  findShifts(dataset, scope, { measures: RATE_MEASURES.marginPct, metrics: ['marginPct'], getEffect: getRateEffect });
