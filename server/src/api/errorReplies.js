@@ -22,6 +22,7 @@ function toOperationError(error, request) {
   if (error.statusCode === 413) {
     return createClientError(413, `The body exceeds the request size limit of ${request.routeOptions.bodyLimit} bytes`);
   }
+  if (error.statusCode === 415) return createClientError(415, 'Content-Type must be application/json');
   if (error.statusCode >= 400 && error.statusCode < 500) return createClientError(error.statusCode, error.message);
   if (isConnectionError(error)) {
     request.log.warn({ reason: error.message || error.code }, 'Database unreachable');

@@ -29,7 +29,8 @@ export async function confirmDeletion(question, options) {
 
 /** Reads a new password from stdin with `options.passwordStdin`, and otherwise asks until `findError` accepts it. */
 export async function readNewPassword(options, findError) {
-  if (options.passwordStdin) return (await text(process.stdin)).replace(/\r?\n$/, '');
+  // A terminal would echo the password.
+  if (options.passwordStdin && !process.stdin.isTTY) return (await text(process.stdin)).replace(/\r?\n$/, '');
   const askPassword = (message, validate) =>
     showPrompt('password', { message, validate, mask: true, alternativeOption: '--password-stdin' });
   const password = await askPassword('Password', (answer) => findError(answer) ?? true);

@@ -1,7 +1,7 @@
 import { Option } from 'commander';
 import { addMember, listMembers, removeMember } from '../../services/members.js';
-import { resolveWorkspace } from '../../services/workspaces.js';
-import { defineCommand, EMAIL_OPTION, WORKSPACE_OPTION } from '../defineCommand.js';
+import { EMAIL_OPTION } from '../defineCommand.js';
+import { defineWorkspaceCommand } from '../defineWorkspaceCommand.js';
 import { formatTable } from '../formatTable.js';
 import { confirmDeletion, YES_OPTION } from '../prompts.js';
 
@@ -11,52 +11,39 @@ const MEMBER_COLUMNS = {
   Role: (member) => (member.isDisabled ? `${member.role} (disabled)` : member.role),
 };
 
-const resolveWorkspaceId = async (context, options) => (await resolveWorkspace(context, options.workspace)).id;
-
 async function runRemove(context, options) {
-  const workspace = await resolveWorkspace(context, options.workspace);
+  const { workspace, email } = options;
   // Revoking access must not fail in an offboarding script, so only a terminal is asked.
   if (process.stdin.isTTY) {
-    await confirmDeletion(`Remove ${options.email} from ${workspace.name}, with their grants and favorites?`, options);
+    await confirmDeletion(`Remove ${email} from ${workspace.name}, with their grants and favorites?`, options);
   }
-  return removeMember(context, { workspaceId: workspace.id, email: options.email });
+  return removeMember(context, { workspaceId: workspace.id, email });
 }
 
 export function registerMemberCommands(program) {
   const group = program.command('member').description('manage who can open a workspace');
 
-  defineCommand(
+  defineWorkspaceCommand(
     group
       .command('add')
       .description("give a user access to a workspace, or change a member's role")
-      .requiredOption(...WORKSPACE_OPTION)
       .requiredOption(...EMAIL_OPTION)
       .addOption(new Option('--role <role>', 'viewer for a new member').choices(['viewer', 'admin'])),
     {
-      async run(context, options) {
-        const workspaceId = await resolveWorkspaceId(context, options);
-        return addMember(context, { workspaceId, email: options.email, role: options.role });
-      },
+      run: (context, { workspace, email, role }) => addMember(context, { workspaceId: workspace.id, email, role }),
       format: ({ email, role }, options) => `${email} is a member of "${options.workspace}" with the role ${role}.`,
     },
   );
 
-  defineCommand(
-    group
-      .command('list')
-      .description("list a workspace's members")
-      .requiredOption(...WORKSPACE_OPTION),
-    {
-      run: async (context, options) => listMembers(context, await resolveWorkspaceId(context, options)),
-      format: (members) => formatTable(members, MEMBER_COLUMNS, 'No members. Add one with "member add".'),
-    },
-  );
+  defineWorkspaceCommand(group.command('list').description("list a workspace's members"), {
+    run: (context, { workspace }) => listMembers(context, workspace.id),
+    format: (members) => formatTable(members, MEMBER_COLUMNS, 'No members. Add one with "member add".'),
+  });
 
-  defineCommand(
+  defineWorkspaceCommand(
     group
       .command('remove')
       .description("end a user's access to a workspace")
-      .requiredOption(...WORKSPACE_OPTION)
       .requiredOption(...EMAIL_OPTION)
       .option(...YES_OPTION),
     { run: runRemove, format: ({ email }, options) => `Removed ${email} from "${options.workspace}".` },

@@ -5,8 +5,7 @@ import { OperationError } from '../../core/errors.js';
 import { parseField } from '../../core/validation.js';
 import { deleteReport, listReports, resolveReport } from '../../services/reportAdministration.js';
 import { generateReport } from '../../services/reportGeneration.js';
-import { resolveWorkspace } from '../../services/workspaces.js';
-import { defineCommand, WORKSPACE_OPTION } from '../defineCommand.js';
+import { defineWorkspaceCommand } from '../defineWorkspaceCommand.js';
 import { formatTable } from '../formatTable.js';
 import { confirmDeletion, YES_OPTION } from '../prompts.js';
 
@@ -23,7 +22,6 @@ const parseEndDate = (text) => parseField(`--end-date "${text}"`, z.iso.date('mu
 
 const addPeriodOptions = (command, endDateDescription) =>
   command
-    .requiredOption(...WORKSPACE_OPTION)
     .addOption(new Option('--period <period>', "the period's length").choices(REPORT_PERIODS).default('7d'))
     .option('--end-date <date>', endDateDescription, parseEndDate);
 
@@ -37,37 +35,29 @@ export function registerReportCommands(program) {
   addPeriodOptions(generateCommand, "the period's last date (default: the last completely loaded date)")
     .option('--no-notify', 'send no notification')
     .option('--force', 'generate an existing report again, as unread and with its notification');
-  defineCommand(generateCommand, {
-    run: async (context, options) =>
-      generateReport(context, { ...options, workspace: await resolveWorkspace(context, options.workspace) }),
-    format: formatReport,
-  });
+  defineWorkspaceCommand(generateCommand, { run: generateReport, format: formatReport });
 
-  defineCommand(
-    reportCommand
-      .command('list')
-      .description("list a workspace's reports")
-      .requiredOption(...WORKSPACE_OPTION),
-    {
-      run: async (context, options) => listReports(context, await resolveWorkspace(context, options.workspace)),
-      format: (reports) => formatTable(reports, REPORT_COLUMNS, 'No reports. Add one with "report generate".'),
-    },
-  );
+  defineWorkspaceCommand(reportCommand.command('list').description("list a workspace's reports"), {
+    run: (context, { workspace }) => listReports(context, workspace),
+    format: (reports) => formatTable(reports, REPORT_COLUMNS, 'No reports. Add one with "report generate".'),
+  });
 
   const deleteCommand = reportCommand
     .command('delete [id]')
     .description('delete a report; the schedule does not create it again');
-  defineCommand(addPeriodOptions(deleteCommand, "the period's last date, in place of the id").option(...YES_OPTION), {
-    async run(context, options, reportId) {
-      if (!reportId && !options.endDate) {
-        throw new OperationError('invalid_request', 'Pass the id of the report or --end-date. See "report list".');
-      }
-      const workspace = await resolveWorkspace(context, options.workspace);
-      const report = await resolveReport(context, { ...options, workspace, reportId });
-      await confirmDeletion(`Delete the ${report.period} report ending on ${report.periodEnd}?`, options);
-      await deleteReport(context, { workspace, reportId: report.id });
-      return report;
+  defineWorkspaceCommand(
+    addPeriodOptions(deleteCommand, "the period's last date, in place of the id").option(...YES_OPTION),
+    {
+      async run(context, options, reportId) {
+        if (!reportId && !options.endDate) {
+          throw new OperationError('invalid_request', 'Pass the id of the report or --end-date. See "report list".');
+        }
+        const report = await resolveReport(context, { ...options, reportId });
+        await confirmDeletion(`Delete the ${report.period} report ending on ${report.periodEnd}?`, options);
+        await deleteReport(context, { workspace: options.workspace, reportId: report.id });
+        return report;
+      },
+      format: (report) => `Deleted the ${report.period} report ending on ${report.periodEnd}.`,
     },
-    format: (report) => `Deleted the ${report.period} report ending on ${report.periodEnd}.`,
-  });
+  );
 }

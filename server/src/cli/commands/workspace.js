@@ -1,12 +1,7 @@
 import { OperationError } from '../../core/errors.js';
-import {
-  createWorkspace,
-  deleteWorkspace,
-  listWorkspaces,
-  resolveWorkspace,
-  updateWorkspace,
-} from '../../services/workspaces.js';
-import { defineCommand, WORKSPACE_OPTION } from '../defineCommand.js';
+import { createWorkspace, deleteWorkspace, listWorkspaces, updateWorkspace } from '../../services/workspaces.js';
+import { defineCommand } from '../defineCommand.js';
+import { defineWorkspaceCommand } from '../defineWorkspaceCommand.js';
 import { formatTable } from '../formatTable.js';
 import { confirmDeletion, YES_OPTION } from '../prompts.js';
 
@@ -40,12 +35,11 @@ async function runUpdate(context, options) {
       'Nothing to update. Pass --name, --company, --currency, --time-zone or --platform-url.',
     );
   }
-  const workspace = await resolveWorkspace(context, options.workspace);
-  return updateWorkspace(context, { workspaceId: workspace.id, ...changes });
+  return updateWorkspace(context, { workspaceId: options.workspace.id, ...changes });
 }
 
 async function runDelete(context, options) {
-  const workspace = await resolveWorkspace(context, options.workspace);
+  const { workspace } = options;
   await confirmDeletion(`Delete workspace ${workspace.name} with its figures, scenarios and reports?`, options);
   await deleteWorkspace(context, workspace.id);
   return workspace;
@@ -75,11 +69,10 @@ export function registerWorkspaceCommands(program) {
       formatTable(workspaces, WORKSPACE_COLUMNS, 'No workspaces. Add one with "workspace create".'),
   });
 
-  defineCommand(
+  defineWorkspaceCommand(
     group
       .command('update')
       .description("change a workspace's settings")
-      .requiredOption(...WORKSPACE_OPTION)
       .option(...NAME_OPTION)
       .option(...COMPANY_OPTION)
       .option(...CURRENCY_OPTION)
@@ -88,11 +81,10 @@ export function registerWorkspaceCommands(program) {
     { run: runUpdate, format: (workspace) => `Updated workspace ${describeWorkspace(workspace)}.` },
   );
 
-  defineCommand(
+  defineWorkspaceCommand(
     group
       .command('delete')
       .description('delete a workspace and all its data')
-      .requiredOption(...WORKSPACE_OPTION)
       .option(...YES_OPTION),
     { run: runDelete, format: ({ name }) => `Deleted workspace "${name}".` },
   );
