@@ -23,7 +23,7 @@ const createStyles = ({ colors, radii }) => ({
   chip: {
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 16,
+    paddingHorizontal: 13,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../theme/ThemeProvider.js';
 import { AppText } from './AppText.js';
 import { IconTile } from './IconTile.js';
 import { Touchable } from './Touchable.js';
@@ -18,11 +19,12 @@ export function IconRow({
   style,
   ...contentProps
 }) {
+  const { isLargeText } = useTheme();
   const Content = contentProps.onPress ? Touchable : View;
   return (
     <View style={[styles.row, style]}>
       <Content style={styles.content} {...contentProps}>
-        <IconTile icon={icon} tone={tone} />
+        {!isLargeText && <IconTile icon={icon} tone={tone} />}
         <View style={styles.texts}>
           <AppText variant="subheading">{title}</AppText>
           {subtitle ? (

@@ -1,4 +1,4 @@
-import { addDays } from '@daymark/common/calendar';
+import { addDays, listDates } from '@daymark/common/calendar';
 import { buildKpis } from '@daymark/common/kpis';
 import { METRICS } from '@daymark/common/metrics';
 import { formatMetric } from '@daymark/common/numberFormats';
@@ -6,6 +6,7 @@ import { getPeriodRange } from '@daymark/common/periods';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { Circle, Path } from 'react-native-svg';
+import { getDateLabels } from '../../src/components/charts/dateAxis.js';
 import { buildLinePath, createScales, splitIntoRuns } from '../../src/components/charts/geometry.js';
 import { Sparkline } from '../../src/components/charts/Sparkline.js';
 import { TrendChart } from '../../src/components/charts/TrendChart.js';
@@ -90,6 +91,17 @@ describe('degenerate series', () => {
     expect(getPath('sales')).toBe('M0 0L1 0L2 0L3 100L4 0L5 0L6 0');
     expect(getPath('marginPct')).toBe('M0 60L1 60L2 60M4 60L5 60L6 60');
   });
+});
+
+test.each([
+  ['2026-03-15', 40, 'Mon, Tue, Wed, Thu, Fri, Sat, Sun'],
+  ['2026-03-15', 22, 'Mon, Wed, Fri, Sun'],
+  ['2026-04-07', 9, 'Mar 9, Mar 23, Apr 7'],
+  ['2026-04-07', 4, 'Mar 9, Apr 7'],
+])('days up to %s, %i pixels apart, are labelled %s', (endDate, spacing, expectedTexts) => {
+  const labels = getDateLabels(listDates('2026-03-09', endDate), { granularity: 'day', spacing, fontScale: 1 });
+
+  expect(labels.map(({ text }) => text).join(', ')).toBe(expectedTexts);
 });
 
 describe('touch', () => {

@@ -208,7 +208,7 @@ describe('KPI tiles', () => {
     });
     expect(describeKpi(report, 'sales', 'EUR')).toMatchObject({
       change: { text: '+25%' },
-      comparison: '€7.0K vs €5.6K the week before (+€1.4K)',
+      comparison: 'Up €1.4K from €5.6K the week before',
     });
   });
 

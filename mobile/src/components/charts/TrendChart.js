@@ -37,7 +37,7 @@ export function TrendChart({
   label = translate(`metrics.name.${metric}`),
   style,
 }) {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   const [width, handleLayout] = useLayoutWidth();
   const hasBars = variant === 'bars';
   const { chartLines, ticks, scales } = useMemo(() => {
@@ -80,15 +80,20 @@ export function TrendChart({
           {width > 0 && (
             <>
               <ChartPlot chartLines={chartLines} ticks={ticks} scales={scales} hasBars={hasBars} />
-              {getDateLabels(dates, granularity).map(({ index, text, align }) => (
-                <AppText
-                  key={index}
-                  variant="axis"
-                  style={[styles.dateLabel, { left: scales.getX(index) - DATE_LABEL_OFFSETS[align], textAlign: align }]}
-                >
-                  {text}
-                </AppText>
-              ))}
+              {getDateLabels(dates, { granularity, spacing: scales.spacing, fontScale }).map(
+                ({ index, text, align }) => (
+                  <AppText
+                    key={index}
+                    variant="axis"
+                    style={[
+                      styles.dateLabel,
+                      { left: scales.getX(index) - DATE_LABEL_OFFSETS[align], textAlign: align },
+                    ]}
+                  >
+                    {text}
+                  </AppText>
+                ),
+              )}
               <ChartCursor chartLines={chartLines} scales={scales} formatValue={formatValue} />
             </>
           )}

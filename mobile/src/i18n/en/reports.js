@@ -7,7 +7,6 @@ export const reports = {
   unread: 'Unread',
   unusual: 'Unusual',
   updated: 'Updated',
-  importance: '%{level} importance',
   latest: 'Latest report · %{period}',
   filters: {
     label: 'Filter reports',
@@ -46,7 +45,11 @@ export const reports = {
   },
   chartMetric: 'Figure shown in the chart',
   chartTitle: '%{metric} by day',
-  chartComparison: '%{current} vs %{prior} the %{period} before',
+  chartComparison: {
+    up: 'Up %{amount} from %{prior} the %{period} before',
+    down: 'Down %{amount} from %{prior} the %{period} before',
+    flat: 'Level with the %{period} before',
+  },
   generated: '%{company} · Generated %{time}',
   revised: 'Updated %{time}, after the data changed',
 };

@@ -5,6 +5,8 @@ import { readDiscarded, readSynced, reportOpened, selectReadsById } from './read
 
 export const REPORT_LIST_TAG = { type: 'Reports', id: 'list' };
 
+export const refreshReportLists = () => serverApi.util.invalidateTags([REPORT_LIST_TAG]);
+
 export const buildReportRequest = ({ reportId, workspaceId }, pathSuffix = '') => ({
   path: `/reports/${encodeURIComponent(reportId)}${pathSuffix}`,
   params: { ws: workspaceId },
@@ -19,7 +21,7 @@ const sendRead =
     if (error?.kind === 'notFound') dispatch(readDiscarded(reportId));
     if (error) return;
     dispatch(readSynced(reportId));
-    dispatch(serverApi.util.invalidateTags([REPORT_LIST_TAG]));
+    dispatch(refreshReportLists());
   };
 
 /** Sends `read` unless the report has changed since, because the user has not seen the new version. */

@@ -10,7 +10,13 @@ export function ReportDetailScreen({ navigation, route }) {
   const { reportId } = route.params;
   const query = useReport(reportId);
   const report = query.data;
-  const showReports = () => navigation.navigate('ReportsTab', { screen: 'ReportList', pop: true });
+
+  function showReports() {
+    // This screen may be in the Dashboard's stack, where it would otherwise remain.
+    navigation.goBack();
+    navigation.navigate('ReportsTab', { screen: 'ReportList', pop: true });
+  }
+
   return (
     <Screen
       // A link can replace the report of an open screen, which must then start at the top.

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/AppText.js';
 import { Card } from '../../../components/Card.js';
 import { Divider } from '../../../components/Divider.js';
@@ -7,13 +8,17 @@ import { DriverRow } from './DriverRow.js';
 import { NoteRow } from './NoteRow.js';
 import { SplitTiles } from './SplitTiles.js';
 
-// A longer name would take more than two lines beside its figures.
-const MAX_INLINE_NAME_LENGTH = 44;
+// The margins of the screen and the card, plus the figures of a row.
+const RESERVED_WIDTH = 200;
+const NAME_CHARACTER_WIDTH = 8.5;
+const MAX_NAME_LINE_COUNT = 2;
 
 /** One of the `sections` of `describeReport`: the notes that explain a metric's change, then its list. */
 export function DriverSection({ section: { title, notes, list, split }, currency }) {
   const { isLargeText } = useTheme();
-  const isStacked = isLargeText || list?.rows.some(({ name }) => name.length > MAX_INLINE_NAME_LENGTH);
+  const maxInlineNameLength =
+    (MAX_NAME_LINE_COUNT * (useSafeAreaFrame().width - RESERVED_WIDTH)) / NAME_CHARACTER_WIDTH;
+  const isStacked = isLargeText || list?.rows.some(({ name }) => name.length > maxInlineNameLength);
   // A list with nothing above it is captioned in the card's header.
   const hasOwnHeader = list !== null && (notes.length > 0 || list.heading !== null);
   return (

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/AppText.js';
 import { Card } from '../../../components/Card.js';
 import { IconTile } from '../../../components/IconTile.js';
@@ -12,10 +13,13 @@ import { translate } from '../../../i18n/index.js';
 import { useTheme } from '../../../theme/ThemeProvider.js';
 import { useReportList } from '../hooks/useReportList.js';
 
+const MIN_WIDTH_WITH_ICON = 360;
+
 /** The Dashboard's link to the newest report. Renders nothing when the workspace has none. */
 export function LatestReportCard() {
   const navigation = useNavigation();
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
+  const hasIcon = useSafeAreaFrame().width >= MIN_WIDTH_WITH_ICON * fontScale;
   const { reports, isLoading } = useReportList('all');
   if (isLoading) return <Shimmer height={66} />;
   if (reports.length === 0) return null;
@@ -27,7 +31,7 @@ export function LatestReportCard() {
       style={styles.card}
       onPress={() => navigation.navigate('ReportDetail', { reportId: id })}
     >
-      <IconTile icon={Sparkles} />
+      {hasIcon && <IconTile icon={Sparkles} />}
       <View style={styles.content}>
         <View style={styles.texts}>
           <AppText variant="subheading">{headline}</AppText>

@@ -28,21 +28,8 @@ export const ReportListItem = memo(function ReportCard({ report, style, onOpen }
     period: formatPeriod(report.periodStart, report.periodEnd),
   });
   const dateTexts = [formatGenerationDate(report.createdAt), revisedAt && translate('reports.updated')].filter(Boolean);
-  const spokenParts = [
-    headline,
-    title,
-    translate('reports.importance', { level: translate(`common.importance.${importance}`) }),
-    isUnusual && translate('reports.unusual'),
-    ...dateTexts,
-    !isRead && translate('reports.unread'),
-  ];
   return (
-    <Card
-      variant={isRead ? 'default' : 'highlighted'}
-      aria-label={spokenParts.filter(Boolean).join('. ')}
-      style={[styles.card, style]}
-      onPress={() => onOpen(id)}
-    >
+    <Card variant={isRead ? 'default' : 'highlighted'} style={[styles.card, style]} onPress={() => onOpen(id)}>
       <View style={styles.labels}>
         <ImportanceBadge importance={importance} />
         {isUnusual && <Badge tone="ai" icon={Activity} label={translate('reports.unusual')} />}
@@ -52,7 +39,7 @@ export const ReportListItem = memo(function ReportCard({ report, style, onOpen }
       </View>
       <AppText variant="heading">{headline}</AppText>
       <AppText variant="caption">{title}</AppText>
-      {!isRead && <View style={styles.unreadDot} />}
+      {!isRead && <View role="img" aria-label={translate('reports.unread')} style={styles.unreadDot} />}
     </Card>
   );
 });

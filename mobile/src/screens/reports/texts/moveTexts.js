@@ -8,21 +8,15 @@ export function describeAmount(metric, amount, currency) {
   return { text, direction: amount > 0 ? 'up' : 'down' };
 }
 
-/** Returns the texts `{ prior, current }`. Values that abbreviate to the same text are written in full. */
-export function formatValuePair(metric, { priorValue, value }, currency) {
+/** Returns "$21.0K to $39.9K". Values that abbreviate to the same text are written in full. */
+export function formatMove(metric, { priorValue, value }, currency) {
   const formatPair = (style) => [priorValue, value].map((figure) => formatMetric(metric, figure, { currency, style }));
   const shortTexts = formatPair('short');
   const [prior, current] = shortTexts[0] === shortTexts[1] ? formatPair('full') : shortTexts;
-  return { prior, current };
+  return translate(prior === current ? 'drivers.row.noMove' : 'drivers.row.move', { prior, current });
 }
 
-/** Returns "$21.0K to $39.9K". */
-export function formatMove(metric, comparison, currency) {
-  const texts = formatValuePair(metric, comparison, currency);
-  return translate(texts.prior === texts.current ? 'drivers.row.noMove' : 'drivers.row.move', texts);
-}
-
-export const appendChange = (move, change) =>
+const appendChange = (move, change) =>
   change && change.direction !== 'flat' ? translate('drivers.row.moveWithChange', { move, change: change.text }) : move;
 
 /** Returns "$21.0K to $39.9K (+90%)". */
