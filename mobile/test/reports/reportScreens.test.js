@@ -1,8 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { renderApp } from '../renderApp.js';
 import { createTestDevice } from '../support/testDevice.js';
-import { holdReplies } from '../support/testStore.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -33,15 +32,15 @@ test('pull to refresh loads a new report, also under a filter', async () => {
 });
 
 test('a stored report opens without waiting, and states its age only after a failed refresh', async () => {
-  const { api, controls, report } = await openReports();
+  const { api, report } = await openReports();
   jest.setSystemTime(Date.now() + 2 * DAY_MS);
-  const releaseReplies = holdReplies(api, 'GET /reports/:id');
+  let failRequest;
+  api.overrides['GET /reports/:id'] = () => new Promise((_, reject) => (failRequest = reject));
 
   await openReport(report);
   expect(screen.queryByText('This data is more than 24 hours old')).toBeNull();
 
-  await act(releaseReplies);
-  act(() => controls.network.setOffline(true));
+  await waitFor(() => failRequest(new Error('Network request failed')));
   expect(await screen.findByText('This data is more than 24 hours old')).toBeOnTheScreen();
 });
 
