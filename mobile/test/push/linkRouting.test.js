@@ -120,3 +120,17 @@ test('a newer link wins over one whose lookup is still in flight', async () => {
   await screen.findByText(sameReport.summary);
   expect(otherReport.isRead).toBe(false);
 });
+
+test('a link whose lookup failed without a connectivity event is retried', async () => {
+  const device = await createUsedDevice();
+  const { api } = device;
+  const report = api.state.reports[REPORT_INDEXES.other];
+  await startApp(device);
+  api.overrides['GET /reports/:id'] = () => Promise.reject(new Error('Network request failed'));
+  act(() => openReport(device, report, { entry: 'link' }));
+  await screen.findByText('No connection');
+
+  delete api.overrides['GET /reports/:id'];
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+  expect(await screen.findByText(report.summary)).toBeOnTheScreen();
+});

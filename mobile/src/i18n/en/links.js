@@ -1,5 +1,6 @@
 export const links = {
   openFailed: 'No app on this phone can open that link',
+  pageTitle: 'Web page',
   pageNotAvailable: 'This page is not available to your account',
   pageFailed: {
     title: 'This page didn’t load',

@@ -16,7 +16,8 @@ export const pendingLinkSlice = createSlice({
   reducers: {
     linkReceived: (state, { payload: url }) => createState({ url }),
     linkResolved: (state, { payload: destination }) => createState({ destination }),
-    linkRetried: (state) => createState(state.link && { ...state.link }),
+    // A new `link` object makes the router run again. A lookup that is in progress or was refused needs no retry.
+    linkRetried: (state) => ([null, 'notFound'].includes(state.errorKind) ? state : createState({ ...state.link })),
     linkCleared: () => createState(null),
     linkFailed(state, { payload: errorKind }) {
       state.errorKind = errorKind;

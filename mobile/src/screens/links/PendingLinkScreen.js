@@ -8,6 +8,8 @@ import { linkResolved, linkRetried, selectLinkErrorKind } from '../../redux/link
 import { useServices } from '../../services/ServicesContext.js';
 import { ReportNotAvailable, ReportSkeleton } from '../reports/components/ReportPlaceholders.js';
 
+const RETRY_DELAY_MS = 15_000;
+
 /** Replaces the tabs and the picker while a link's report is looked up outside the current workspace, or is unavailable. */
 export function PendingLinkScreen() {
   const dispatch = useDispatch();
@@ -17,6 +19,12 @@ export function PendingLinkScreen() {
 
   useHardwareBack(showReportList);
   useEffect(() => network.subscribe((isConnected) => isConnected && dispatch(linkRetried())), [dispatch, network]);
+  // A request can also time out on a weak signal, whose end causes no connectivity event.
+  useEffect(() => {
+    if (errorKind !== 'offline') return undefined;
+    const timer = setTimeout(() => dispatch(linkRetried()), RETRY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, errorKind]);
 
   return (
     <Screen title={translate('reports.name.unknown')} onBack={showReportList} hasBottomInset>

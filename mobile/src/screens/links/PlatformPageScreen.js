@@ -5,15 +5,22 @@ import { EmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
 import { translate } from '../../i18n/index.js';
 import { selectPlatformUrls } from '../../redux/links/pendingLinkSlice.js';
+import { selectWorkspaces } from '../../redux/session/selectors.js';
 import { PlatformWebView } from './PlatformWebView.js';
 
 export function PlatformPageScreen({ navigation, route }) {
   const { url } = route.params;
   const platformUrls = useSelector(selectPlatformUrls);
-  const isAllowed = platformUrls.some((platformUrl) => hasSameOrigin(url, platformUrl));
+  const workspace = useSelector(selectWorkspaces).find(({ platformUrl }) => hasSameOrigin(url, platformUrl));
   return (
-    <Screen title={new URL(url).host} onBack={navigation.goBack} isScrollable={!isAllowed} hasBottomInset>
-      {isAllowed ? (
+    <Screen
+      title={workspace?.companyName ?? translate('links.pageTitle')}
+      subtitle={new URL(url).host}
+      onBack={navigation.goBack}
+      isScrollable={!workspace}
+      hasBottomInset
+    >
+      {workspace ? (
         <PlatformWebView key={url} pageUrl={url} platformUrls={platformUrls} onClose={navigation.goBack} />
       ) : (
         <EmptyState

@@ -1,9 +1,10 @@
 import Globe from 'lucide-react-native/icons/globe';
 import { useRef, useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState.js';
 import { useHardwareBack } from '../../components/useHardwareBack.js';
+import { useScrollProps } from '../../components/useScrollProps.js';
 import { useToast } from '../../components/useToast.js';
 import { translate } from '../../i18n/index.js';
 import { linkReceived } from '../../redux/links/pendingLinkSlice.js';
@@ -21,6 +22,7 @@ export function PlatformWebView({ pageUrl, platformUrls, onClose }) {
   const showToast = useToast();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const scrollProps = useScrollProps();
   const [page, setPage] = useState({ uri: pageUrl, loadCount: 0 });
   // Null, `pageFailed` or `pageOutside`.
   const [failureReason, setFailureReason] = useState(null);
@@ -58,12 +60,14 @@ export function PlatformWebView({ pageUrl, platformUrls, onClose }) {
 
   if (failureReason) {
     return (
-      <EmptyState
-        icon={Globe}
-        tone="warning"
-        {...translate(`links.${failureReason}`)}
-        onAction={() => setFailureReason(null)}
-      />
+      <ScrollView {...scrollProps}>
+        <EmptyState
+          icon={Globe}
+          tone="warning"
+          {...translate(`links.${failureReason}`)}
+          onAction={() => setFailureReason(null)}
+        />
+      </ScrollView>
     );
   }
   return (

@@ -11,7 +11,7 @@ main { max-width: 22rem; padding: 2rem 1.25rem; text-align: center }
 svg { width: 88px; border-radius: 24px; background: var(--tile); fill: var(--accent) }
 h1 { margin: 1rem 0 0.5rem; font-size: 1.625rem; font-weight: 800; line-height: 1.2; letter-spacing: -0.02em; text-wrap: balance }
 p { margin: 0 0 1.75rem; color: var(--secondary) }
-small { color: var(--secondary); font-size: 0.8125rem }
+small { display: block; color: var(--secondary); font-size: 0.8125rem; text-wrap: balance }
 a { display: block; margin-bottom: 1.75rem; padding: 1rem; border-radius: 22px; background: #17cbe8; color: #071016; font-weight: 700; text-decoration: none }
 a:active { opacity: 0.7 }
 a:focus-visible { outline: 2px solid var(--accent); outline-offset: 3px }`;
