@@ -7,10 +7,11 @@ import { AppText } from './AppText.js';
 import { Button } from './Button.js';
 import { useAnimatedProgress } from './useAnimatedProgress.js';
 
+const DURATION_MS = 4000;
 const TAB_BAR_CLEARANCE = 80;
 
 function Toast({ toast, onDismiss }) {
-  const { message, actionLabel, onAction, durationMs = 4000 } = toast;
+  const { message, actionLabel, onAction } = toast;
   const styles = useStyles(createStyles);
   const marginBottom = useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE;
   const translateY = useAnimatedProgress(0, 16);
@@ -18,9 +19,9 @@ function Toast({ toast, onDismiss }) {
   // `toast` is a dependency so that a repeat of the same message restarts the timer.
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(onDismiss, durationMs);
+    const timer = setTimeout(onDismiss, DURATION_MS);
     return () => clearTimeout(timer);
-  }, [toast, durationMs, onDismiss]);
+  }, [toast, onDismiss]);
 
   function handleAction() {
     onDismiss();

@@ -1,6 +1,5 @@
 export const common = {
   back: 'Back',
-  cancel: 'Cancel',
   close: 'Close',
   loading: 'Loading',
   refresh: 'Refresh',

@@ -35,7 +35,6 @@ export const reports = {
   },
   share: 'Share',
   shareFailed: 'Couldn’t open sharing. Please try again.',
-  comparedPeriods: '%{period} vs %{priorPeriod}',
   priorPartial: 'The comparison period is incomplete',
   priorPartialDetail: 'Your data starts after %{priorStart}, so the changes in this report are not like for like.',
   summary: {

@@ -11,7 +11,7 @@ import { NOTE_ICONS } from './noteIcons.js';
 
 /** What moved, and the `takeaways`: why, and whether it is unusual. */
 export function ReportHeadline({ report, takeaways }) {
-  const periods = translate('reports.comparedPeriods', {
+  const periods = translate('figures.comparedPeriods', {
     period: formatPeriod(report.periodStart, report.periodEnd),
     priorPeriod: formatDateRange(report.priorStart, report.priorEnd),
   });
