@@ -64,6 +64,10 @@ const contextSchema = z.object({
       earlierChangeCount: z.int(),
       largerChangeCount: z.int().describe('Earlier changes at least as large as this one'),
       largestEarlierChange: z.number().describe('Absolute; in points for marginPct, in percent otherwise'),
+      changes: z
+        .array(z.object({ periodEnd: z.iso.date(), change: z.number() }))
+        .optional()
+        .describe('Signed, in the same unit, oldest first; the last one is this period'),
     })
     .nullable(),
   salesSplit: z.object({ orderCountEffect: z.number(), orderSizeEffect: z.number() }).nullable(),

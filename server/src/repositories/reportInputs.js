@@ -1,6 +1,9 @@
 import { getPeriodRange } from '@daymark/common/periods';
 import { getHistoryStart } from '../reports/analysis/historyRange.js';
 
+// A dimension with thousands of values gives nearly one combination per order line. Batches bound the memory.
+const COMBINATION_BATCH_SIZE = 20_000;
+
 async function selectFirstDate(database, workspaceId) {
   const { rows } = await database.query('SELECT data_start_date FROM workspaces WHERE id = $1', [workspaceId]);
   return rows[0]?.data_start_date ?? null;
@@ -40,16 +43,46 @@ async function selectCombinationDays(database, { workspaceId, dates }) {
   return rows;
 }
 
-/** Returns `{ ids, valueIdLists }` as parallel arrays, for the combinations that occur in `combinationDays`. */
-async function selectCombinations(database, { workspaceId, combinationDays }) {
-  const ids = new Set();
-  for (const day of combinationDays) day.combinationIds.forEach((id) => ids.add(id));
-  const { rows } = await database.query(
-    `SELECT coalesce(json_agg(id), '[]') AS ids, coalesce(json_agg(value_ids), '[]') AS "valueIdLists"
-     FROM combinations WHERE workspace_id = $1 AND id = ANY ($2::integer[])`,
-    [workspaceId, [...ids]],
+/** Returns the `ids` of the combinations in `combinationDays` in ascending order, and each one's index by id. */
+function indexCombinations(combinationDays) {
+  const findMaxId = (maxId, { combinationIds }) => combinationIds.reduce((max, id) => Math.max(max, id), maxId);
+  const indexesById = new Int32Array(combinationDays.reduce(findMaxId, 0) + 1);
+  for (const { combinationIds } of combinationDays) {
+    for (const id of combinationIds) indexesById[id] = 1;
+  }
+  const ids = [];
+  for (let id = 0; id < indexesById.length; id++) {
+    if (indexesById[id] === 1) indexesById[id] = ids.push(id) - 1;
+  }
+  return { ids, indexesById };
+}
+
+/** Returns `[{ name, labels, valueIndexes }]`: the labels that the combinations `ids` have, and each one's label. */
+async function selectDimensionColumns(database, { workspaceId, dimensions, ids }) {
+  const columns = dimensions.map(({ name }) => ({ name, labels: [], valueIndexes: new Int32Array(ids.length) }));
+  const valuesById = new Map(
+    dimensions.flatMap(({ valueIds, labels }, position) =>
+      valueIds.map((id, index) => [id, { column: columns[position], label: labels[index], labelIndex: -1 }]),
+    ),
   );
-  return rows[0];
+  for (let start = 0; start < ids.length; start += COMBINATION_BATCH_SIZE) {
+    const batchIds = ids.slice(start, start + COMBINATION_BATCH_SIZE);
+    // Without the range condition, the planner scans the whole table for each batch.
+    const { rows } = await database.query(
+      `SELECT json_agg(value_ids ORDER BY id) AS "valueIdLists"
+       FROM combinations WHERE workspace_id = $1 AND id = ANY ($2::integer[]) AND id BETWEEN $3 AND $4`,
+      [workspaceId, `{${batchIds}}`, batchIds[0], batchIds.at(-1)],
+    );
+    rows[0].valueIdLists.forEach((valueIds, offset) => {
+      for (const valueId of valueIds) {
+        const value = valuesById.get(valueId);
+        if (!value) continue;
+        if (value.labelIndex === -1) value.labelIndex = value.column.labels.push(value.label) - 1;
+        value.column.valueIndexes[start + offset] = value.labelIndex;
+      }
+    });
+  }
+  return columns;
 }
 
 async function selectExtremeOrders(database, { workspaceId, startDate, endDate }) {
@@ -63,18 +96,6 @@ async function selectExtremeOrders(database, { workspaceId, startDate, endDate }
     [workspaceId, startDate, endDate],
   );
   return rows;
-}
-
-/** Returns the `labels` of `dimension` that occur in `valueIdLists`, and the index of each list's label. */
-function encodeDimension(dimension, valueIdLists) {
-  const labelsById = new Map(dimension.valueIds.map((id, index) => [id, dimension.labels[index]]));
-  const indexesById = new Map();
-  const valueIndexes = Int32Array.from(valueIdLists, (valueIds) => {
-    const valueId = valueIds.find((id) => labelsById.has(id));
-    if (!indexesById.has(valueId)) indexesById.set(valueId, indexesById.size);
-    return indexesById.get(valueId);
-  });
-  return { name: dimension.name, labels: Array.from(indexesById.keys(), (id) => labelsById.get(id)), valueIndexes };
 }
 
 /**
@@ -94,18 +115,16 @@ export async function loadReportInput(database, { workspaceId, period, periodEnd
     .filter(({ dimensionIds }) => dimensions.length > 0 && dimensions.every(({ id }) => dimensionIds.includes(id)))
     .map(({ date }) => date);
   const combinationDays = await selectCombinationDays(database, { workspaceId, dates });
-  const { ids, valueIdLists } = await selectCombinations(database, { workspaceId, combinationDays });
-  const indexesById = new Map();
-  ids.forEach((id, index) => indexesById.set(id, index));
+  const { ids, indexesById } = indexCombinations(combinationDays);
   return {
     period,
     periodEnd,
     firstDate: await selectFirstDate(database, workspaceId),
     points: points.map(({ dimensionIds, ...point }) => point),
-    dimensions: dimensions.map((dimension) => encodeDimension(dimension, valueIdLists)),
+    dimensions: await selectDimensionColumns(database, { workspaceId, dimensions, ids }),
     segmentDays: combinationDays.map(({ combinationIds, ...day }) => ({
       ...day,
-      combinationIndexes: combinationIds.map((id) => indexesById.get(id)),
+      combinationIndexes: combinationIds.map((id) => indexesById[id]),
     })),
     extremeOrders: await selectExtremeOrders(database, { workspaceId, startDate: priorStart, endDate: periodEnd }),
   };

@@ -9,32 +9,21 @@ import { buildDriverRows, getChangeAmount } from './driverRows.js';
 import { hasFractionalOrders } from './segmentTable.js';
 import { selectDrivers } from './selection/selectDrivers.js';
 import { WEIGHT_FIELDS } from './totals.js';
-import { getBreakdownVerdict, getDriverVerdict } from './verdict.js';
+import { getVerdict } from './verdict.js';
 
 /** Returns one list for each of `metrics` that has a driver. */
 function buildDriverLists(dataset, metrics) {
   if (!dataset.isComparable || dataset.segmentsByDimension.length === 0) return [];
-  const getChange = (metric) => getChangeAmount(dataset.kpis[metric]);
-  const definedMetrics = metrics.filter((metric) => getChange(metric) !== null);
-  return selectDrivers(dataset, definedMetrics).flatMap(({ metric, segments }) => {
-    if (segments.length === 0) return [];
-    const { rows, shareBasis } = buildDriverRows(dataset, { metric, kind: 'driver', segments });
-    return { metric, verdict: getDriverVerdict(rows, getChange(metric)), rows, shareBasis };
-  });
+  const definedMetrics = metrics.filter((metric) => getChangeAmount(dataset.kpis[metric]) !== null);
+  return selectDrivers(dataset, definedMetrics)
+    .filter(({ segments }) => segments.length > 0)
+    .map(({ metric, segments }) => ({ metric, ...buildDriverRows(dataset, { metric, kind: 'driver', segments }) }));
 }
 
-function buildBreakdownList(dataset, metric, context) {
-  const emptyList = { metric, rows: [], shareBasis: 'change' };
-  if (getChangeAmount(dataset.kpis[metric]) === null) return { ...emptyList, verdict: 'insufficientData' };
-  if (dataset.segmentsByDimension.length === 0) {
-    return { ...emptyList, verdict: dataset.isComparable ? 'noDimensions' : 'insufficientData' };
-  }
-  const { segments, breadth } = selectBreakdown(dataset, metric);
-  return {
-    metric,
-    verdict: getBreakdownVerdict(dataset, { metric, breadth, context }),
-    ...buildDriverRows(dataset, { metric, kind: 'breakdown', segments }),
-  };
+function buildBreakdownList(dataset, metric) {
+  const hasBreakdown = getChangeAmount(dataset.kpis[metric]) !== null && dataset.segmentsByDimension.length > 0;
+  const { segments, isBroadBased } = hasBreakdown ? selectBreakdown(dataset, metric) : { segments: [] };
+  return { metric, isBroadBased, ...buildDriverRows(dataset, { metric, kind: 'breakdown', segments }) };
 }
 
 /**
@@ -51,6 +40,7 @@ export function analyzeReport(input) {
   const { range, kpis, isPriorPartial, table } = dataset;
   const { importance, primaryMetric } = assessImportance(kpis);
   const lists = buildDriverLists(dataset, [...new Set([primaryMetric, 'sales', 'marginPct'])]);
+  if (lists[0]?.metric !== primaryMetric) lists.unshift(buildBreakdownList(dataset, primaryMetric));
   const context = {
     variation: assessVariation(dataset, primaryMetric),
     salesSplit: splitSalesChange(dataset),
@@ -59,7 +49,6 @@ export function analyzeReport(input) {
     outlier: findOutlier(dataset, primaryMetric),
     unusualPrior: findUnusualPrior(dataset, primaryMetric),
   };
-  if (lists[0]?.metric !== primaryMetric) lists.unshift(buildBreakdownList(dataset, primaryMetric, context));
   return {
     period: input.period,
     ...range,
@@ -67,12 +56,12 @@ export function analyzeReport(input) {
     kpis,
     importance,
     primaryMetric,
-    explanations: lists.map(({ metric, verdict, shareBasis, rows }) => ({
-      metric,
-      verdict,
-      changeAmount: getChangeAmount(kpis[metric]),
-      shareBasis,
-      hasSharedOrders: rows.length > 0 && WEIGHT_FIELDS[metric] === 'orders' && hasFractionalOrders(table),
+    explanations: lists.map((list) => ({
+      metric: list.metric,
+      verdict: getVerdict(dataset, list, context),
+      changeAmount: getChangeAmount(kpis[list.metric]),
+      shareBasis: list.shareBasis,
+      hasSharedOrders: list.rows.length > 0 && WEIGHT_FIELDS[list.metric] === 'orders' && hasFractionalOrders(table),
     })),
     drivers: lists.flatMap(({ rows }) => rows),
     context,

@@ -1,5 +1,5 @@
 import { toDayIndex } from '@daymark/common/calendar';
-import { PERIOD_DAY_COUNTS } from '@daymark/common/periods';
+import { getPeriodRange, PERIOD_DAY_COUNTS } from '@daymark/common/periods';
 import { clampValue } from './statistics.js';
 import { buildTotals, TOTAL_FIELDS } from './totals.js';
 
@@ -61,11 +61,11 @@ function buildCells(segmentDays, combinationRanks, periodEnd) {
 }
 
 /** Returns the `sums` of `field` at `2 * combination + periodIndex`, and the `scale` to which their sums round. */
-function buildPeriodColumn(cells, field, periodLength) {
+function buildPeriodColumn(cells, field, { periodLength, comparedCount }) {
   const { starts, dayOffsets, [field]: values } = cells;
-  const sums = new Float64Array(2 * (starts.length - 1));
+  const sums = new Float64Array(2 * comparedCount);
   let grossTotal = 0;
-  for (let combination = 0; combination < starts.length - 1; combination++) {
+  for (let combination = 0; combination < comparedCount; combination++) {
     for (let cell = starts[combination]; cell < starts[combination + 1]; cell++) {
       if (dayOffsets[cell] >= 2 * periodLength) break;
       sums[2 * combination + (dayOffsets[cell] < periodLength ? 0 : 1)] += values[cell];
@@ -79,23 +79,32 @@ function buildPeriodColumn(cells, field, periodLength) {
 /**
  * Returns the segment rows of a report input in columnar form. A "combination" is the index of one value of every
  * dimension, and a "cell" is one combination on one day. The cells of combination `c` are `cells.starts[c]` up to
- * `cells.starts[c + 1]`, newest first; day offset 0 is `periodEnd`. Combinations are ordered by their labels, so no
- * sum depends on the order in which rows were imported.
+ * `cells.starts[c + 1]`, newest first; day offset 0 is `periodEnd`. The first `comparedCount` combinations are those
+ * with a cell in the current or the prior period. Labels decide the rest of the order, so no sum depends on the order in
+ * which rows were imported.
  */
 export function buildSegmentTable({ period, periodEnd, dimensions: inputDimensions, segmentDays }) {
   const periodLength = PERIOD_DAY_COUNTS[period];
   const dimensions = inputDimensions.map(sortLabels);
   const combinations = listIndexes(dimensions[0]?.valueIndexes.length ?? 0);
-  const order = dimensions.reduceRight(
+  const labelOrder = dimensions.reduceRight(
     (indexes, { labels, valueIndexes }) => sortByKey(indexes, valueIndexes, labels.length).sorted,
     combinations,
   );
+  const { priorStart } = getPeriodRange(period, periodEnd);
+  const isEarlierOnly = new Int32Array(combinations.length).fill(1);
+  for (const day of segmentDays.filter(({ date }) => date >= priorStart)) {
+    for (const index of day.combinationIndexes) isEarlierOnly[index] = 0;
+  }
+  const { sorted: order, starts } = sortByKey(labelOrder, isEarlierOnly, 2);
+  const comparedCount = starts[1];
   const cells = buildCells(segmentDays, invertPermutation(order), periodEnd);
   return {
     periodLength,
     combinations,
+    comparedCount,
     cells,
-    periodColumns: buildTotals((field) => buildPeriodColumn(cells, field, periodLength)),
+    periodColumns: buildTotals((field) => buildPeriodColumn(cells, field, { periodLength, comparedCount })),
     dimensions: dimensions
       .filter(({ labels }) => labels.length > 1)
       .map((dimension) => ({ ...dimension, valueIndexes: order.map((index) => dimension.valueIndexes[index]) })),
@@ -116,32 +125,38 @@ export function splitByDimension(combinations, dimension) {
 }
 
 /** Returns those of `combinations` that have a cell in the current or the prior period. */
-export const filterCompared = ({ cells, periodLength }, combinations) =>
-  combinations.filter((combination) => cells.dayOffsets[cells.starts[combination]] < 2 * periodLength);
+export const filterCompared = ({ comparedCount }, combinations) =>
+  combinations.filter((combination) => combination < comparedCount);
 
-/** Returns those of `combinations` for which `marks[combination]` is 0. */
-export function filterUnmarked(combinations, marks) {
-  const unmarked = new Int32Array(combinations.length);
+/** Returns those of `combinations` for which `marks[combination]` is `mark`. */
+export function filterByMark(combinations, marks, mark) {
   let count = 0;
-  for (let index = 0; index < combinations.length; index++) {
-    if (marks[combinations[index]] === 0) unmarked[count++] = combinations[index];
+  for (let index = 0; index < combinations.length; index++) if (marks[combinations[index]] === mark) count++;
+  if (count === combinations.length) return combinations;
+  const matches = new Int32Array(count);
+  for (let index = 0, position = 0; position < count; index++) {
+    if (marks[combinations[index]] === mark) matches[position++] = combinations[index];
   }
-  return count === combinations.length ? combinations : unmarked.subarray(0, count);
+  return matches;
 }
 
 // Rounding makes amounts that cancel, such as a sale and its refund, sum to exactly 0.
 const roundSum = (sum, { scale }) => Math.round(sum * scale) / scale + 0;
 
-/** Returns the totals of `combinations` as `[current period, prior period]`. */
+function sumColumn(column, combinations) {
+  const { sums } = column;
+  let [sum, priorSum] = [0, 0];
+  for (let index = 0; index < combinations.length && 2 * combinations[index] < sums.length; index++) {
+    sum += sums[2 * combinations[index]];
+    priorSum += sums[2 * combinations[index] + 1];
+  }
+  return [roundSum(sum, column), roundSum(priorSum, column)];
+}
+
+/** Returns the totals of `combinations`, which are in ascending order, as `[current period, prior period]`. */
 export function sumPeriods({ periodColumns }, combinations) {
-  return [0, 1].map((periodIndex) =>
-    buildTotals((field) => {
-      const { sums } = periodColumns[field];
-      let sum = 0;
-      for (let index = 0; index < combinations.length; index++) sum += sums[2 * combinations[index] + periodIndex];
-      return roundSum(sum, periodColumns[field]);
-    }),
-  );
+  const sums = buildTotals((field) => sumColumn(periodColumns[field], combinations));
+  return [0, 1].map((periodIndex) => buildTotals((field) => sums[field][periodIndex]));
 }
 
 /** Returns the totals of `combinations` by day offset, for the current and the prior period. */

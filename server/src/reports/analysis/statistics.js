@@ -16,10 +16,8 @@ export function computeMedian(values) {
   return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
 }
 
-/** Returns whether `value` is outside the range of `sample` and over `minZ` robust deviations from its median. */
-export function isOutlier(value, sample, minZ) {
-  const median = computeMedian(sample);
-  const deviation = MAD_SCALE * computeMedian(sample.map((item) => Math.abs(item - median)));
-  const isOutsideRange = value > Math.max(...sample) || value < Math.min(...sample);
-  return isOutsideRange && Math.abs(value - median) > minZ * deviation;
+/** Returns an estimate of the standard deviation of `values` that a few outliers do not affect. */
+export function computeRobustDeviation(values) {
+  const median = computeMedian(values);
+  return MAD_SCALE * computeMedian(values.map((value) => Math.abs(value - median)));
 }

@@ -1,8 +1,8 @@
+import { NORMAL_IMPORTANCE_PCT } from '@daymark/common/importance';
 import { compareMetric, computeMetric, isNewValue } from '@daymark/common/metrics';
 import { getChangeAmount } from '../driverRows.js';
-import { computeMedian, isOutlier } from '../statistics.js';
+import { computeMedian, computeRobustDeviation } from '../statistics.js';
 
-const NORMAL_IMPORTANCE_PCT = 3;
 const MIN_SAMPLE_SIZE = 3;
 // Three times the median absolute change is about two standard deviations.
 const MAX_TYPICAL_CHANGE_MULTIPLE = 3;
@@ -16,15 +16,19 @@ const MAX_REMAINING_DEVIATION = 1 / 3;
 export const isSteady = (comparison) =>
   !isNewValue(comparison) && Math.abs(comparison.deltaPct ?? 0) < NORMAL_IMPORTANCE_PCT;
 
-/** Returns the absolute `change` of `metric` and its `earlierChanges`, or null when there are too few to compare. */
-function listChanges({ periodTotals }, metric) {
-  const [change = null, ...others] = periodTotals.slice(1).map((priorTotals, index) => {
+/**
+ * Returns the signed `history` of the changes of `metric`, oldest first, and as absolute values the current `change`
+ * and the `earlierChanges`. Returns null when there are too few to compare.
+ */
+function listChanges({ periodTotals, days, periodLength, range }, metric) {
+  const history = periodTotals.slice(1).flatMap((priorTotals, index) => {
     const comparison = compareMetric(metric, periodTotals[index], priorTotals);
-    return metric === 'marginPct' ? getChangeAmount(comparison) : comparison.deltaPct;
+    const change = metric === 'marginPct' ? getChangeAmount(comparison) : comparison.deltaPct;
+    return change === null ? [] : { periodEnd: days[index * periodLength].date, change };
   });
-  const earlierChanges = others.filter((value) => value !== null).map(Math.abs);
-  if (change === null || earlierChanges.length < MIN_SAMPLE_SIZE) return null;
-  return { change: Math.abs(change), earlierChanges };
+  if (history[0]?.periodEnd !== range.periodEnd || history.length <= MIN_SAMPLE_SIZE) return null;
+  const [change, ...earlierChanges] = history.map((item) => Math.abs(item.change));
+  return { change, earlierChanges, history: history.toReversed() };
 }
 
 const isWithinTypicalRange = ({ change, earlierChanges }) =>
@@ -52,6 +56,7 @@ export function assessVariation(dataset, metric) {
     earlierChangeCount: earlierChanges.length,
     largerChangeCount,
     largestEarlierChange: Math.max(...earlierChanges),
+    changes: changes.history,
   };
 }
 
@@ -66,7 +71,8 @@ export function findUnusualPrior({ kpis, periodTotals }, metric) {
   const typicalValue = computeMedian(earlierValues);
   const isBackToNormal =
     Math.abs(value - typicalValue) <= MAX_REMAINING_DEVIATION * Math.abs(priorValue - typicalValue);
-  return isBackToNormal && isOutlier(priorValue, earlierValues, MIN_UNUSUAL_PRIOR_Z)
-    ? { metric, priorValue, typicalValue }
-    : null;
+  const isExceptional =
+    (priorValue > Math.max(...earlierValues) || priorValue < Math.min(...earlierValues)) &&
+    Math.abs(priorValue - typicalValue) > MIN_UNUSUAL_PRIOR_Z * computeRobustDeviation(earlierValues);
+  return isBackToNormal && isExceptional ? { metric, priorValue, typicalValue } : null;
 }

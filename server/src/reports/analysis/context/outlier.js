@@ -1,17 +1,16 @@
 import { compareMetric, computeMetric } from '@daymark/common/metrics';
 import Big from 'big.js';
 import { getChangeAmount } from '../driverRows.js';
-import { computeMedian, findMaxBy, isOutlier } from '../statistics.js';
+import { computeMedian, computeRobustDeviation, findMaxBy } from '../statistics.js';
 import { buildTotals, hasActivity } from '../totals.js';
 import { isSteady } from './history.js';
-import { listSameWeekdays } from './tradingDays.js';
 
 const MIN_EXPLAINED_FRACTION = 0.5;
 // Among fewer orders, each one is a large part of its period.
 const MIN_PERIOD_ORDER_COUNT = 4;
 const MIN_ORDER_SIZE_MULTIPLE = 2;
 const MIN_WEEKDAY_SAMPLE_SIZE = 4;
-const MIN_DAY_Z = 3;
+const MIN_DAY_Z = 4;
 
 /** Returns the comparison of `metric` without `items`, which are `{ periodIndex, sales, cost, orders }`. */
 function compareWithout({ periodTotals }, metric, items) {
@@ -50,19 +49,20 @@ function getCounterpartOffset(dayOffset, periodLength) {
   return dayOffset - distance - (dayOffset - distance >= periodLength ? 7 : 0);
 }
 
-/** Returns how far `metric` on the day at `dayOffset` is from its usual level, or 0 when the day is not an outlier. */
-function measureDayDeviation(days, metric, dayOffset) {
-  const listValues = (list) =>
-    list
-      .filter(hasActivity)
-      .map((day) => computeMetric(metric, day))
-      .filter((value) => value !== null);
-  const weekdayValues = listValues(listSameWeekdays(days, dayOffset));
-  const sample =
-    weekdayValues.length >= MIN_WEEKDAY_SAMPLE_SIZE ? weekdayValues : listValues(days.toSpliced(dayOffset, 1));
-  const [value] = listValues([days[dayOffset]]);
-  const isExceptional = sample.length >= MIN_WEEKDAY_SAMPLE_SIZE && isOutlier(value, sample, MIN_DAY_Z);
-  return isExceptional ? Math.abs(value - computeMedian(sample)) : 0;
+/** Returns how far `metric` on each day is from the level of its weekday and its period, or null for an empty day. */
+function listDayResiduals({ days, periodLength }, metric) {
+  const listDefined = (list, isIncluded) => list.filter((value, offset) => value !== null && isIncluded(offset));
+  const subtractMedians = (list, getSample) =>
+    list.map((value, dayOffset) => (value === null ? null : value - computeMedian(getSample(dayOffset))));
+  const values = days.map((day) => (hasActivity(day) ? computeMetric(metric, day) : null));
+  const weekdayResiduals = subtractMedians(values, (dayOffset) => {
+    const sample = listDefined(values, (offset) => offset !== dayOffset && offset % 7 === dayOffset % 7);
+    return sample.length >= MIN_WEEKDAY_SAMPLE_SIZE ? sample : listDefined(values, () => true);
+  });
+  const getPeriodIndex = (dayOffset) => Math.floor(dayOffset / periodLength);
+  return subtractMedians(weekdayResiduals, (dayOffset) =>
+    listDefined(weekdayResiduals, (offset) => getPeriodIndex(offset) === getPeriodIndex(dayOffset)),
+  );
 }
 
 // A day is left out together with its counterpart, so that the periods keep equal lengths and weekdays.
@@ -76,10 +76,15 @@ function findOutlierDay(dataset, metric) {
       items: [dayOffset, getCounterpartOffset(dayOffset, periodLength)].map(getItem),
     }))
     .filter(({ items }) => items.every(hasActivity))
-    .filter(({ items }) => getExplainedFraction(dataset, metric, items) >= MIN_EXPLAINED_FRACTION)
-    .map(({ dayOffset, items }) => ({ kind: 'day', items, deviation: measureDayDeviation(days, metric, dayOffset) }))
-    .filter(({ deviation }) => deviation > 0);
-  return findMaxBy(candidates, ({ deviation }) => deviation);
+    .filter(({ items }) => getExplainedFraction(dataset, metric, items) >= MIN_EXPLAINED_FRACTION);
+  if (candidates.length === 0) return null;
+
+  // Some day halves any small change, so the day must also be exceptional by itself.
+  const residuals = listDayResiduals(dataset, metric);
+  const getSize = ({ dayOffset }) => Math.abs(residuals[dayOffset]);
+  const day = findMaxBy(candidates, getSize);
+  const deviation = computeRobustDeviation(residuals.filter((residual) => residual !== null));
+  return getSize(day) > MIN_DAY_Z * deviation ? { kind: 'day', items: day.items } : null;
 }
 
 /** Returns the `outlier` fact: one order, or else one day, without which the change of `metric` is at most half. */

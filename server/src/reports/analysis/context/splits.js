@@ -28,14 +28,14 @@ function sumDimensionEffects(segments, totalPair) {
 
 /**
  * Returns the `marginSplit` fact: the change of margin as mix and rate effects, over the dimension with the largest
- * mix effect. With `leadingDriver`, the first driver row for margin, only that row's dimensions are considered.
+ * mix effect. With `leadingRow`, the first row of the margin list, only that row's dimensions are considered.
  */
-export function splitMarginChange({ kpis, segmentsByDimension, totalPair, isPriorPartial }, leadingDriver) {
+export function splitMarginChange({ kpis, segmentsByDimension, totalPair, isPriorPartial }, leadingRow) {
   if (isPriorPartial || segmentsByDimension.length === 0 || getChangeAmount(kpis.marginPct) === null) return null;
   const splits = segmentsByDimension.map((segments) => sumDimensionEffects(segments, totalPair));
   const eligibleSplits = splits.filter((split) =>
-    leadingDriver
-      ? Object.hasOwn(leadingDriver.segment, split.dimension)
+    leadingRow
+      ? Object.hasOwn(leadingRow.segment, split.dimension)
       : split.continuingWeightPct >= MIN_CONTINUING_WEIGHT_PCT,
   );
   const { dimension, mixEffect, rateEffect } =

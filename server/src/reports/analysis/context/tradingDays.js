@@ -1,28 +1,81 @@
 import { compareMetric } from '@daymark/common/metrics';
-import { hasActivity } from '../totals.js';
+import { computeMedian, sumBy } from '../statistics.js';
 
-// A weekday normally has sales when at least this share of its other dates do.
-const MIN_TRADING_SHARE = 0.75;
+// A weekday is regular when at least this share of its other dates are trading days.
+const MIN_REGULAR_SHARE = 0.75;
+// Fractions of a typical day. The gap between them keeps a weekday that is always quiet in one class.
+const MIN_REGULAR_DAY_SIZE = 0.1;
+const MIN_EXTRA_DAY_SIZE = 0.4;
+// A run of empty days can be chance when fewer orders than this were expected in it, and daily orders are erratic.
+const MAX_CHANCE_ORDER_COUNT = 20;
+const MIN_STEADY_Z = 3.5;
+const MIN_STEADY_SHARE = 0.75;
 
-/** Returns the other loaded days that fall on the weekday of `days[dayOffset]`. */
-export const listSameWeekdays = (days, dayOffset) =>
-  days.filter((_, offset) => offset !== dayOffset && offset % 7 === dayOffset % 7);
+const hasSales = ({ sales, cost }) => Number(sales) !== 0 || Number(cost) !== 0;
 
-function isMissingDay(days, dayOffset) {
-  if (hasActivity(days[dayOffset])) return false;
-  const sameWeekdays = listSameWeekdays(days, dayOffset);
-  return sameWeekdays.filter(hasActivity).length >= MIN_TRADING_SHARE * sameWeekdays.length;
+/** Returns a function that gives a day's sales and its orders as multiples of their medians among `days` with sales. */
+function createSizeGetter(days) {
+  const listSizes = ({ sales, orders }) => [Math.abs(sales), orders];
+  const samples = days.filter(hasSales).map(listSizes);
+  const medians = [0, 1].map((index) => computeMedian(samples.map((sizes) => sizes[index])));
+  return (day) => listSizes(day).map((size, index) => (medians[index] > 0 ? size / medians[index] : 1));
 }
 
-/** Returns the `tradingDays` fact when the periods differ in their number of days with sales, or one lacks a day. */
+const isSubstantial = (day, getSizes) => hasSales(day) && Math.max(...getSizes(day)) >= MIN_REGULAR_DAY_SIZE;
+
+/** Returns the length of the longest run of empty days that chance explains, given the days of the open weekdays. */
+function getMaxChanceRunLength(openDays) {
+  const counts = openDays.filter(hasSales).map(({ orders }) => orders);
+  const mean = sumBy(counts, Number) / counts.length;
+  const deviation = Math.sqrt(sumBy(counts, (count) => (count - mean) ** 2) / counts.length);
+  const isErratic = mean < MIN_STEADY_Z * deviation || counts.length < MIN_STEADY_SHARE * openDays.length;
+  return isErratic ? Math.floor((MAX_CHANCE_ORDER_COUNT * openDays.length) / sumBy(counts, Number)) : 0;
+}
+
+function measureEmptyRun(days, dayOffset) {
+  const end = days.findIndex((day, offset) => offset >= dayOffset && hasSales(day));
+  const start = days.findLastIndex((day, offset) => offset <= dayOffset && hasSales(day));
+  return Math.max(0, (end === -1 ? days.length : end) - start - 1);
+}
+
+/**
+ * Returns `{ date, isTrading, isMissing }` for each of `days`. A stray sale on a closed day does not make a trading day,
+ * and a day that a small business happened to have no order on still is one.
+ */
+function classifyDays(days) {
+  const getSizes = createSizeGetter(days);
+  const weekdays = Array.from({ length: 7 }, (_, index) => {
+    const dates = days.filter((day, offset) => offset % 7 === index);
+    const substantialCount = dates.filter((day) => isSubstantial(day, getSizes)).length;
+    return {
+      isOpen: substantialCount > 0,
+      isRegular: substantialCount >= MIN_REGULAR_SHARE * (dates.length - 1),
+      getWeekdaySizes: createSizeGetter(dates),
+    };
+  });
+  const maxRunLength = getMaxChanceRunLength(days.filter((_, offset) => weekdays[offset % 7].isOpen));
+  return days.map((day, dayOffset) => {
+    const { date } = day;
+    const { isOpen, isRegular, getWeekdaySizes } = weekdays[dayOffset % 7];
+    if (maxRunLength > 0) {
+      const isMissing = isOpen && measureEmptyRun(days, dayOffset) > maxRunLength;
+      return { date, isTrading: isOpen && !isMissing, isMissing };
+    }
+    const isExtraDay = hasSales(day) && Math.min(...getSizes(day)) >= MIN_EXTRA_DAY_SIZE;
+    const isTrading = isRegular ? isSubstantial(day, getWeekdaySizes) : isExtraDay;
+    return { date, isTrading, isMissing: isRegular && !hasSales(day) };
+  });
+}
+
+/** Returns the `tradingDays` fact when the periods differ in their number of trading days, or one lacks a day. */
 export function compareTradingDays({ days, periodLength, periodTotals, isPriorPartial }) {
   if (isPriorPartial) return null;
+  const classifiedDays = classifyDays(days);
   const [current, prior] = [0, periodLength].map((startOffset) => {
-    const periodDays = days.slice(startOffset, startOffset + periodLength);
-    const missingDays = periodDays.filter((_, index) => isMissingDay(days, startOffset + index));
+    const periodDays = classifiedDays.slice(startOffset, startOffset + periodLength).reverse();
     return {
-      count: periodDays.filter(hasActivity).length,
-      missingDates: missingDays.map(({ date }) => date).reverse(),
+      count: periodDays.filter(({ isTrading }) => isTrading).length,
+      missingDates: periodDays.filter(({ isMissing }) => isMissing).map(({ date }) => date),
     };
   });
   if (current.count === prior.count && current.missingDates.length + prior.missingDates.length === 0) return null;

@@ -1,4 +1,4 @@
-import { splitByDimension, sumPeriods } from '../segmentTable.js';
+import { filterByMark, splitByDimension, sumPeriods } from '../segmentTable.js';
 import { sumBy } from '../statistics.js';
 import { buildTotals, TOTAL_FIELDS } from '../totals.js';
 
@@ -9,15 +9,17 @@ const MAX_PARENT_SHARE = 0.9;
 function listPairs(table, firstSingles, secondSingles) {
   const { dimension } = secondSingles[0].conditions[0];
   const getValueIndex = ({ combinations }) => dimension.valueIndexes[combinations[0]];
-  const singlesByValueIndex = new Array(dimension.labels.length).fill(null);
-  for (const single of secondSingles) singlesByValueIndex[getValueIndex(single)] = single;
-  const hasSecondSingle = (combination) => singlesByValueIndex[dimension.valueIndexes[combination]] !== null;
+  const singlesByValueIndex = new Map(secondSingles.map((single) => [getValueIndex(single), single]));
+  const hasSecondSingle = new Uint8Array(table.combinations.length);
+  for (const { combinations } of secondSingles) {
+    for (let index = 0; index < combinations.length; index++) hasSecondSingle[combinations[index]] = 1;
+  }
   return firstSingles.flatMap((single) =>
-    splitByDimension(single.combinations.filter(hasSecondSingle), dimension).map((segment) => ({
+    splitByDimension(filterByMark(single.combinations, hasSecondSingle, 1), dimension).map((segment) => ({
       conditions: [...single.conditions, ...segment.conditions],
       combinations: segment.combinations,
       pair: sumPeriods(table, segment.combinations),
-      parents: [single, singlesByValueIndex[getValueIndex(segment)]],
+      parents: [single, singlesByValueIndex.get(getValueIndex(segment))],
     })),
   );
 }

@@ -10,7 +10,7 @@ export const VOLUME_MEASURES = { sales: [ORDER_SHARE, LINE_SIZE, SALES_SHARE], o
 export const RATE_MEASURES = { marginPct: [LINE_MARGIN], aov: [LINE_SIZE] };
 
 const MATERIAL_LEVEL_FRACTION = 0.01;
-const MATERIAL_MARGIN_POINTS = 0.25;
+const MATERIAL_MARGIN_POINTS = 0.3;
 const MATERIAL_CHANGE_FRACTION = 0.25;
 
 /** Returns the smallest effect on `metric` that is worth naming, in the metric's unit. */

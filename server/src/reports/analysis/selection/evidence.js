@@ -8,6 +8,7 @@ import { countOrders } from './scope.js';
 const BASE_PENALTY = 5;
 // Slow drift makes small differences look significant in a large segment, so they need stronger evidence.
 const SMALL_SHIFT_PENALTY = 24;
+const MIN_SHIFT_SIZE = 0.1;
 // After a first finding, an opposite move in the same dimension is more likely, and an unrelated one less.
 const OFFSETTING_PENALTY = -3;
 const UNRELATED_PENALTY = 5;
@@ -51,19 +52,21 @@ function getSequencePenalty(candidate, direction, earlierFindings) {
 }
 
 function scoreMeasure(search, candidate, measure, earlierFindings) {
-  const zScore = candidate.getZScore(measure);
-  const direction = Math.sign(zScore);
   const contrast = candidate.getContrast();
   const [ownChange, restChange] = [contrast.segment, contrast.rest].map((series) =>
     measure.getChange(series, search.periodLength),
   );
+  const shiftSize = Math.abs(ownChange - restChange);
+  if (Number.isNaN(shiftSize) || shiftSize < MIN_SHIFT_SIZE) return [];
+  const zScore = candidate.getZScore(measure);
+  const direction = Math.sign(zScore);
   const penalty =
     BASE_PENALTY +
     candidate.penalty +
     measure.penalty +
-    SMALL_SHIFT_PENALTY * Math.max(0, 1 - Math.abs(ownChange - restChange)) +
+    SMALL_SHIFT_PENALTY * Math.max(0, 1 - shiftSize) +
     getSequencePenalty(candidate, direction, earlierFindings);
-  if (zScore === 0 || zScore ** 2 <= penalty || !isMover(candidate, ownChange, restChange)) return [];
+  if (zScore ** 2 <= penalty || !isMover(candidate, ownChange, restChange)) return [];
 
   const order = measure.dependsOnAmounts && findDominantOrder(search, candidate);
   const robustZScore = order ? candidate.testContrast(measure, omitDay(contrast, order.dayOffset)) : zScore;

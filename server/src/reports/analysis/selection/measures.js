@@ -27,7 +27,7 @@ export const computeShare = (amount, restAmount) => amount / (Math.abs(amount) +
 // The arcsine transform makes the variance of a share independent of its level.
 const stabilizeShare = (share) => 2 * Math.sign(share) * Math.asin(Math.sqrt(Math.abs(share)));
 
-function createShareMeasure(field, squaresField) {
+function createShareMeasure(field, squareSumIndex) {
   const sumSides = ({ segment, rest }, ...range) => [
     sumRange(segment[field], ...range),
     sumRange(rest[field], ...range),
@@ -46,7 +46,7 @@ function createShareMeasure(field, squaresField) {
     getSamplingVariance(contrast) {
       const [amount, restAmount] = sumSides(contrast).map(Math.abs);
       const share = computeShare(amount, restAmount);
-      const getWeightedSize = (series, sum) => (sum === 0 ? 0 : sumRange(series[squaresField]) / sum);
+      const getWeightedSize = (series, sum) => (sum === 0 ? 0 : series.squareSums[squareSumIndex] / sum);
       const weightedSize =
         (1 - share) * getWeightedSize(contrast.segment, amount) + share * getWeightedSize(contrast.rest, restAmount);
       return (weightedSize * countOrders(contrast)) / (amount + restAmount) || 1;
@@ -90,10 +90,10 @@ function createResidualMeasure(field, { typicalDeviation, clearChange }) {
   };
 }
 
-export const ORDER_SHARE = { ...createShareMeasure('orders', 'orderSquares'), penalty: 0, dependsOnAmounts: false };
+export const ORDER_SHARE = { ...createShareMeasure('orders', 1), penalty: 0, dependsOnAmounts: false };
 
 // Sums of order sizes have heavy tails, so their z scores overstate the evidence.
-export const SALES_SHARE = { ...createShareMeasure('sales', 'salesSquares'), penalty: 16, dependsOnAmounts: true };
+export const SALES_SHARE = { ...createShareMeasure('sales', 0), penalty: 16, dependsOnAmounts: true };
 
 export const LINE_SIZE = {
   ...createResidualMeasure('sizeResiduals', { typicalDeviation: 0.7, clearChange: CLEAR_LOG_CHANGE }),

@@ -16,27 +16,33 @@ const CHI_SQUARE_MEDIAN = 0.455;
 export const computeWeightedMean = (points) =>
   sumBy(points, ({ value, weight }) => value * weight) / sumBy(points, ({ weight }) => weight);
 
-/** Subtracts from each of `points` the mean of those with the same `getKey(point)`. Returns the number of keys. */
-function centerPoints(points, getKey) {
-  const [sums, weights] = [0, 1].map(() => new Float64Array(HISTORY_PERIOD_COUNT));
-  for (const point of points) {
-    sums[getKey(point)] += point.value * point.weight;
-    weights[getKey(point)] += point.weight;
+/** Subtracts from each of the daily `values` the weighted mean of its `getKey(dayOffset)`. Returns the key count. */
+function centerValues(values, weights, getKey) {
+  const [sums, weightSums] = [0, 1].map(() => new Array(HISTORY_PERIOD_COUNT).fill(0));
+  for (let dayOffset = 0; dayOffset < values.length; dayOffset++) {
+    const key = getKey(dayOffset);
+    sums[key] += values[dayOffset] * weights[dayOffset];
+    weightSums[key] += weights[dayOffset];
   }
-  for (const point of points) point.value -= sums[getKey(point)] / weights[getKey(point)];
-  return weights.filter((weight) => weight > 0).length;
+  const means = sums.map((sum, key) => (weightSums[key] > 0 ? sum / weightSums[key] : 0));
+  for (let dayOffset = 0; dayOffset < values.length; dayOffset++) values[dayOffset] -= means[getKey(dayOffset)];
+  return weightSums.filter((weight) => weight > 0).length;
 }
 
 /** Returns the sum of squares and the df of the daily values around their period's and their weekday's level. */
 function measureDayNoise(measure, contrast, { periodLength, referenceStart, dayCount }) {
-  const points = [];
+  const [values, weights] = [0, 1].map(() => new Array(dayCount).fill(0));
+  let pointCount = 0;
   for (let dayOffset = referenceStart; dayOffset < dayCount; dayOffset++) {
     const { value, weight } = measure.getPoint(contrast, dayOffset, dayOffset + 1);
-    if (weight > 0) points.push({ dayOffset, value, weight });
+    if (weight <= 0) continue;
+    values[dayOffset] = value;
+    weights[dayOffset] = weight;
+    pointCount += 1;
   }
-  let df = points.length - centerPoints(points, ({ dayOffset }) => Math.floor(dayOffset / periodLength));
-  if (points.length >= MIN_WEEKDAY_FIT_DAY_COUNT) df -= centerPoints(points, ({ dayOffset }) => dayOffset % 7) - 1;
-  return { daySquares: sumBy(points, ({ value, weight }) => weight * value ** 2), dayDf: df };
+  let dayDf = pointCount - centerValues(values, weights, (dayOffset) => Math.floor(dayOffset / periodLength));
+  if (pointCount >= MIN_WEEKDAY_FIT_DAY_COUNT) dayDf -= centerValues(values, weights, (dayOffset) => dayOffset % 7) - 1;
+  return { daySquares: sumBy(values, (value, dayOffset) => weights[dayOffset] * value * value), dayDf };
 }
 
 /** Returns the value of `measure` in each period, and its squared deviations between days and earlier periods. */

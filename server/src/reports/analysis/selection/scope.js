@@ -1,4 +1,4 @@
-import { filterUnmarked, sumPeriods } from '../segmentTable.js';
+import { filterByMark, sumPeriods } from '../segmentTable.js';
 import { clampValue, sumBy } from '../statistics.js';
 import { hasActivity, subtractPairs } from '../totals.js';
 import { listCandidateGroups } from './candidates.js';
@@ -26,14 +26,13 @@ export const countOrders = (pair) => pair[0].orders + pair[1].orders;
 
 const sumAbsoluteSales = (pair) => Math.abs(pair[0].sales) + Math.abs(pair[1].sales);
 
-function buildCandidate({ table, timeline, buildSeries, isRemoved, scopePair, getScopeSeries }, segment) {
-  const combinations = filterUnmarked(segment.combinations, isRemoved);
-  const pair = sumPeriods(table, combinations);
-  const restPair = subtractPairs(scopePair, pair);
-  const getContrast = memoize(() => {
-    const series = buildSeries(combinations);
-    return { segment: series, rest: subtractSeries(getScopeSeries(), series) };
-  });
+function buildCandidate({ timeline, table, getPair, getSeries }, segment) {
+  const pair = getPair(segment);
+  const restPair = subtractPairs(getPair(table), pair);
+  const getContrast = memoize(() => ({
+    segment: getSeries(segment),
+    rest: subtractSeries(getSeries(table), getSeries(segment)),
+  }));
   const getSummary = memoize((measure) => summarizeContrast(measure, getContrast(), timeline));
   function testContrast(measure, contrast, summary = summarizeContrast(measure, contrast, timeline)) {
     const peerSummaries = candidate.peers.map((peer) => peer.getSummary(measure));
@@ -41,7 +40,6 @@ function buildCandidate({ table, timeline, buildSeries, isRemoved, scopePair, ge
   }
   const candidate = {
     segment,
-    combinations,
     pair,
     restPair,
     share: sumBy([countOrders, sumAbsoluteSales], (getSize) => computeShare(getSize(pair), getSize(restPair))) / 2,
@@ -70,23 +68,28 @@ function buildGroup(state, segments, groupIndex) {
   });
 }
 
-function buildScope(source, isRemoved) {
+/** `removalRounds[combination]` is the `round` that removed the combination, or 0 while it is in the scope. */
+function buildScope(source, { round, removalRounds, getPreviousSeries }) {
   const { table, candidateGroups, buildSeries } = source;
-  const combinations = filterUnmarked(table.combinations, isRemoved);
-  const getScopeSeries = memoize(() => buildSeries(combinations));
-  const state = { ...source, isRemoved, scopePair: sumPeriods(table, combinations), getScopeSeries };
-  const markRemoved = memoize((candidate) => {
-    const marks = isRemoved.slice();
-    for (const combination of candidate.combinations) marks[combination] = 1;
+  const listRemaining = ({ combinations }) => filterByMark(combinations, removalRounds, 0);
+  const getPair = memoize((part) => sumPeriods(table, listRemaining(part)));
+  const getSeries = memoize((part) => {
+    const series = buildSeries(filterByMark(part.combinations, removalRounds, round));
+    return round === 0 ? series : subtractSeries(getPreviousSeries(part), series);
+  });
+  const markRemoved = memoize(({ segment }) => {
+    const marks = removalRounds.slice();
+    for (const combination of listRemaining(segment)) marks[combination] = round + 1;
     return marks;
   });
+  const state = { ...source, getPair, getSeries };
   return {
-    buildSeries,
     candidates: candidateGroups.flatMap((segments, groupIndex) => buildGroup(state, segments, groupIndex)),
-    removeCandidate: memoize((candidate) => buildScope(source, markRemoved(candidate))),
-    intersectCandidates(first, second) {
-      const marks = markRemoved(first);
-      return second.combinations.filter((combination) => marks[combination]);
+    removeCandidate: (candidate) =>
+      buildScope(source, { round: round + 1, removalRounds: markRemoved(candidate), getPreviousSeries: getSeries }),
+    buildSharedSeries(candidate, other) {
+      const shared = filterByMark(other.segment.combinations, markRemoved(candidate), round + 1);
+      return shared.length === 0 ? null : buildSeries(shared);
     },
   };
 }
@@ -107,5 +110,5 @@ export function createScope(dataset) {
     buildSeries: createSeriesBuilder(table),
     timeline: { periodLength, dayCount, referenceStart },
   };
-  return buildScope(source, new Uint8Array(table.combinations.length));
+  return buildScope(source, { round: 0, removalRounds: new Uint8Array(table.combinations.length) });
 }

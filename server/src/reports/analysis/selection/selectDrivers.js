@@ -1,7 +1,7 @@
 import { isRatioMetric } from '@daymark/common/metrics';
 import { computeContribution } from '../contributions.js';
 import { getChangeAmount } from '../driverRows.js';
-import { filterUnmarked, sumPeriods } from '../segmentTable.js';
+import { filterByMark, sumPeriods } from '../segmentTable.js';
 import { sumBy } from '../statistics.js';
 import { hasActivity } from '../totals.js';
 import { getMaterialAmount, getRateEffect, getVolumeEffect } from './effects.js';
@@ -11,24 +11,27 @@ import { findMarginShifts, findVolumeShifts, MAX_DRIVER_COUNT } from './shiftSea
 import { MIN_SUPPORTING_Z } from './shiftTest.js';
 
 // A segment that stood still while the rest moved has an effect, but no contribution to show.
-const MIN_CONTRIBUTION_FRACTION = 0.1;
+const MAX_CONTRIBUTION_MULTIPLE = 3;
+// For an effect opposite to the finding, such as more sales from fewer orders.
+const MIN_OPPOSING_Z = 4;
 const MIN_LEADER_FRACTION = 0.05;
 // Nearly any shift of volume has some effect on a ratio, so its drivers must account for this part of its change.
 const MIN_RATIO_CHANGE_FRACTION = 0.15;
 const MIN_OFFSET_FRACTION = 0.75;
 const MIN_COUNTERPART_CHANGE = 1 / 3;
 
-/** Returns the size of the largest effect on `metric` for which `candidate` has evidence, given its row's `pair`. */
-function getSupportedAmount(metric, candidate, { pair, totalPair }) {
+/** Returns the size of the largest effect on `metric` for which a finding has evidence, given its row's `pair`. */
+function getSupportedAmount(metric, { candidate, direction: shiftDirection }, { pair, totalPair }) {
+  const getMinZ = (direction) => (direction === shiftDirection ? MIN_SUPPORTING_Z : MIN_OPPOSING_Z);
   const contribution = computeContribution(metric, pair, totalPair);
   const amounts = (isRatioMetric(metric) ? [getVolumeEffect, getRateEffect] : [getVolumeEffect])
     .map((getEffect) => getEffect(metric, { pair, restPair: candidate.restPair, totalPair }))
-    .filter(({ amount }) => contribution / amount >= MIN_CONTRIBUTION_FRACTION)
+    .filter(({ amount }) => contribution * amount > 0)
     .filter(({ measures, direction }) =>
-      measures.some((measure) => direction * candidate.getZScore(measure) >= MIN_SUPPORTING_Z),
+      measures.some((measure) => direction * candidate.getZScore(measure) >= getMinZ(direction)),
     )
     .map(({ amount }) => Math.abs(amount));
-  return Math.max(0, ...amounts);
+  return Math.min(Math.max(0, ...amounts), MAX_CONTRIBUTION_MULTIPLE * Math.abs(contribution));
 }
 
 /** Returns `{ segment, pair, amount }` for each of `findings` that has a material effect on `metric`. */
@@ -37,12 +40,13 @@ function listMaterialDrivers(dataset, metric, findings) {
   const isListed = new Uint8Array(table.combinations.length);
   const drivers = [];
   let minAmount = getMaterialAmount(dataset, metric);
-  for (const { candidate } of findings) {
-    const combinations = filterUnmarked(candidate.segment.combinations, isListed);
+  for (const finding of findings) {
+    const { segment } = finding.candidate;
+    const combinations = filterByMark(segment.combinations, isListed, 0);
     const pair = sumPeriods(table, combinations);
-    const amount = getSupportedAmount(metric, candidate, { pair, totalPair });
+    const amount = getSupportedAmount(metric, finding, { pair, totalPair });
     if (amount <= minAmount) continue;
-    drivers.push({ segment: candidate.segment, pair, amount });
+    drivers.push({ segment, pair, amount });
     for (const combination of combinations) isListed[combination] = 1;
     minAmount = Math.max(minAmount, MIN_LEADER_FRACTION * amount);
   }
@@ -58,10 +62,11 @@ function findCounterpart(metric, drivers, remainingScope) {
   const candidate = remainingScope.candidates.find(({ restPair }) => !restPair.some(hasActivity));
   if (isRatioMetric(metric) || drivers.length === 0 || !candidate) return [];
   const { pair } = candidate;
-  const driverAmount = sumBy(drivers, (driver) => computeContribution(metric, driver.pair));
+  const amount = computeContribution(metric, pair);
+  const driverAmounts = drivers.map((driver) => computeContribution(metric, driver.pair));
+  if (countOrders(pair) < MIN_ORDER_COUNT || driverAmounts.some((other) => other * amount >= 0)) return [];
   const isSharp = Math.abs(computeRelativeChange(pair[0][metric], pair[1][metric])) >= MIN_COUNTERPART_CHANGE;
-  const isOffsetting = -computeContribution(metric, pair) / driverAmount > (isSharp ? 0 : MIN_OFFSET_FRACTION);
-  return isOffsetting && countOrders(pair) >= MIN_ORDER_COUNT ? [candidate] : [];
+  return isSharp || Math.abs(amount) >= MIN_OFFSET_FRACTION * sumBy(driverAmounts, Math.abs) ? [candidate] : [];
 }
 
 /**

@@ -6,9 +6,13 @@ import { MIN_SUPPORTING_Z } from './shiftTest.js';
 
 export const MAX_DRIVER_COUNT = 5;
 const MAX_RIVAL_COUNT = 6;
-// A segment with this share of the scope is tested even when its effect is immaterial. If it has shifted, it must
-// leave the scope, or the other segments would appear to have moved the opposite way.
+// Among the many pairs within a shifted segment, one will have moved most by chance.
+const NARROWING_PENALTY = 4;
+// A single value with this share of the scope is tested even when its effect is immaterial. If it has shifted, it
+// must leave the scope, or the other segments would appear to have moved the opposite way.
 const ALWAYS_TESTED_SHARE = 0.03;
+
+const isAlwaysTested = ({ segment, share }) => segment.parents.length === 0 && share >= ALWAYS_TESTED_SHARE;
 
 /** Returns the z score of `segment` against `rest` in the measure and the direction of `finding`, at least 0. */
 const testDifference = ({ candidate, measure, direction }, segment, rest) =>
@@ -25,16 +29,16 @@ function differsFromParents(scope, finding) {
 /** Of two overlapping findings, such as a category and its main vendor, the better one leaves less unexplained. */
 function isBetterFit(scope, rival, leader) {
   if (rival.direction !== leader.direction) return false;
-  const shared = scope.intersectCandidates(leader.candidate, rival.candidate);
-  if (shared.length === 0) return false;
-  const both = scope.buildSeries(shared);
+  const both = scope.buildSharedSeries(leader.candidate, rival.candidate);
+  if (both === null) return false;
   const [leaderOnly, rivalOnly] = [leader, rival].map(({ candidate }) =>
     subtractSeries(candidate.getContrast().segment, both),
   );
   const neither = subtractSeries(leader.candidate.getContrast().rest, rivalOnly);
   function getMisfit({ candidate }, ownPart, other, otherPart) {
     const testParts = (...parts) => testDifference({ ...other, measure: leader.measure }, ...parts);
-    return testParts(otherPart, neither) ** 2 + testParts(both, ownPart) ** 2 + candidate.penalty;
+    const penalty = candidate.penalty + (candidate.segment.parents.length > 0 ? NARROWING_PENALTY : 0);
+    return testParts(otherPart, neither) ** 2 + testParts(both, ownPart) ** 2 + penalty;
   }
   return getMisfit(rival, rivalOnly, leader, leaderOnly) < getMisfit(leader, leaderOnly, rival, rivalOnly);
 }
@@ -42,7 +46,7 @@ function isBetterFit(scope, rival, leader) {
 function findStrongestShift(search, scope, earlierFindings) {
   const findings = scope.candidates
     .filter(({ pair }) => countOrders(pair) >= MIN_ORDER_COUNT)
-    .filter((candidate) => candidate.share >= ALWAYS_TESTED_SHARE || search.isMaterial(candidate))
+    .filter((candidate) => isAlwaysTested(candidate) || search.isMaterial(candidate))
     .flatMap((candidate) => assessCandidate(search, candidate, earlierFindings) ?? [])
     .sort((first, second) => second.score - first.score);
   const rivals = [];
