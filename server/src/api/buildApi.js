@@ -16,6 +16,7 @@ import { registerScenarioRoutes } from './routes/scenarios.js';
 import { registerWorkspaceRoutes } from './routes/workspaces.js';
 
 const MAX_BODY_BYTES = 16_384;
+const REQUEST_TIMEOUT_MS = 30_000;
 
 function registerRoutes(api, context) {
   registerHealthRoutes(api, context);
@@ -45,7 +46,9 @@ export async function buildApi(context) {
     childLoggerFactory: (logger) => logger,
     trustProxy: context.config.trustProxy,
     bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: 30_000,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // With Node's defaults for these two, the request timeout takes effect only after 60 to 90 s.
+    http: { headersTimeout: REQUEST_TIMEOUT_MS, connectionsCheckingInterval: 1000 },
     // Fastify's own 503 has another body format, and the pool stays open until the last request ends.
     return503OnClosing: false,
     frameworkErrors: sendErrorReply,
