@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { translate } from '../../i18n/index.js';
 import { useTheme } from '../../theme/ThemeProvider.js';
 import { AppText } from '../AppText.js';
@@ -15,7 +15,7 @@ function SortButton({ column, title, sort, onSortChange }) {
   return (
     <Touchable
       aria-label={translate(`figures.table.${isActive ? direction : 'sortBy'}`, { column: title })}
-      style={[styles.button, isFigure && styles.figureButton]}
+      style={[styles.button, isFigure ? styles.figureButton : styles.labelButton]}
       onPress={() => onSortChange({ column, isDescending: isActive ? !sort.isDescending : isFigure })}
     >
       <AppText variant="overline" color={isActive ? 'accent' : 'textSecondary'} style={styles.title}>
@@ -27,18 +27,26 @@ function SortButton({ column, title, sort, onSortChange }) {
 }
 
 /** The column titles, each a button that sorts by its column. `sort` is `{ column, isDescending }`. */
-export function TableHeader({ labelTitle, metric, ...sortProps }) {
+export function TableHeader({ labelTitle, layout: { metric, hasChanges, arrangement }, ...sortProps }) {
+  const label = <SortButton column="label" title={labelTitle} {...sortProps} />;
+  const value = <SortButton column="value" title={translate(`metrics.shortName.${metric}`)} {...sortProps} />;
+  const change = hasChanges && <SortButton column="change" title={translate('figures.table.change')} {...sortProps} />;
+  if (arrangement === 'threeColumns') {
+    return <TableColumns arrangement={arrangement} label={label} value={value} change={change} />;
+  }
   return (
-    <TableColumns
-      label={<SortButton column="label" title={labelTitle} {...sortProps} />}
-      value={<SortButton column="value" title={translate(`metrics.shortName.${metric}`)} {...sortProps} />}
-      change={<SortButton column="change" title={translate('figures.table.change')} {...sortProps} />}
-    />
+    <View style={styles.buttonRow}>
+      {label}
+      {value}
+      {change}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  buttonRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 10 },
+  button: { alignItems: 'center', gap: 2, maxWidth: '100%' },
+  labelButton: { flexDirection: 'row', flexGrow: 1 },
   figureButton: { flexDirection: 'row-reverse' },
   title: { flexShrink: 1 },
 });

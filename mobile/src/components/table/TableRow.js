@@ -1,4 +1,3 @@
-import { formatMetric } from '@daymark/common/numberFormats';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeFigure } from '../../i18n/figureTexts.js';
@@ -6,13 +5,14 @@ import { AppText } from '../AppText.js';
 import { DeltaBadge } from '../DeltaBadge.js';
 import { TableColumns } from './TableColumns.js';
 
-export const TableRow = memo(function FigureRow({ row, metric, currency, isTotal = false }) {
-  const valueText = formatMetric(metric, row.value, { currency, style: 'full' });
+export const TableRow = memo(function FigureRow({ row, layout, isTotal = false }) {
+  const valueText = layout.formatValue(row.value);
   return (
     <TableColumns
       accessible
       role="group"
       aria-label={describeFigure(row.label, valueText, row)}
+      arrangement={layout.arrangement}
       style={styles.row}
       label={<AppText variant={isTotal ? 'subheading' : 'body'}>{row.label}</AppText>}
       value={
@@ -20,7 +20,7 @@ export const TableRow = memo(function FigureRow({ row, metric, currency, isTotal
           {valueText}
         </AppText>
       }
-      change={<DeltaBadge comparison={row} />}
+      change={layout.hasChanges && <DeltaBadge comparison={row} />}
     />
   );
 });

@@ -5,6 +5,7 @@ import { useScrollProps } from '../useScrollProps.js';
 import { TableHeader } from './TableHeader.js';
 import { TableRow } from './TableRow.js';
 import { sortRows } from './tableRows.js';
+import { useTableLayout } from './useTableLayout.js';
 
 /**
  * A sortable table of any length that fills a screen, below the scrolling `children`. A pull refreshes `query`, and a
@@ -23,6 +24,7 @@ export function VirtualizedTable({
 }) {
   const [sort, setSort] = useState(initialSort);
   const sortedRows = useMemo(() => sortRows(rows, sort), [rows, sort]);
+  const layout = useTableLayout(rows, metric, currency);
   const hasRows = rows.length > 0;
   return (
     <FlatList
@@ -38,7 +40,7 @@ export function VirtualizedTable({
           {children}
           {hasRows && (
             <CardSegment isFirst>
-              <TableHeader labelTitle={labelTitle} metric={metric} sort={sort} onSortChange={setSort} />
+              <TableHeader labelTitle={labelTitle} layout={layout} sort={sort} onSortChange={setSort} />
             </CardSegment>
           )}
         </>
@@ -46,7 +48,7 @@ export function VirtualizedTable({
       ListFooterComponent={hasRows ? footer : null}
       renderItem={({ item, index }) => (
         <CardSegment isLast={index === rows.length - 1}>
-          <TableRow row={item} metric={metric} currency={currency} />
+          <TableRow row={item} layout={layout} />
         </CardSegment>
       )}
     />

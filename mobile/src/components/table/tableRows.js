@@ -6,6 +6,8 @@ import { foldText } from '../../i18n/searchText.js';
 export const NEWEST_FIRST = { column: 'label', isDescending: true };
 export const LARGEST_FIRST = { column: 'value', isDescending: true };
 
+const DAYS_PER_WEEK = 7;
+
 const SORT_KEY_GETTERS = {
   // Padding makes "Store 9" sort before "Store 10".
   label: (row) => row.date ?? foldText(row.label).replace(/\d+/g, (digits) => digits.padStart(20, '0')),
@@ -33,18 +35,18 @@ const compareValues = (value, priorValue) =>
     : compareMetric('sales', { sales: value }, { sales: priorValue });
 
 /**
- * Returns a row per point of `series`, compared with the same position in `priorSeries`. In `12m` that is the same
- * month and day, so a leap day shifts nothing.
+ * Returns a row per point of `series`. A month is compared with the same month a year earlier, and a day with the same
+ * weekday about one period earlier, so that a Monday is never measured against a closed Saturday.
  */
 export function buildSeriesRows({ series, priorSeries }, { period, granularity }) {
-  const getPosition = (date, index) => (period === '12m' ? date.slice(5) : index);
-  const priorValues = new Map(priorSeries.map(({ date, value }, index) => [getPosition(date, index), value]));
   const isMonthly = granularity === 'month';
+  const lag = isMonthly ? priorSeries.length : priorSeries.length - (priorSeries.length % DAYS_PER_WEEK);
+  const earlierPoints = [...priorSeries.slice(-lag), ...series];
   const hasYear = (date) => isMonthly || (period === '12m' && isOutsideCurrentYear(date));
   return series.map(({ date, value }, index) => ({
     key: date,
     date,
     label: formatDate(date, { style: isMonthly ? 'month' : 'weekday', hasYear: hasYear(date) }),
-    ...compareValues(value, priorValues.get(getPosition(date, index)) ?? null),
+    ...compareValues(value, earlierPoints[index].value),
   }));
 }

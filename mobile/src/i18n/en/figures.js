@@ -17,5 +17,10 @@ export const figures = {
     sortBy: 'Sort by %{column}',
     ascending: 'Sort by %{column}, now ascending',
     descending: 'Sort by %{column}, now descending',
+    dailyComparison: {
+      '7d': 'Each day is compared with the same weekday a week earlier.',
+      '30d': 'Each day is compared with the same weekday four weeks earlier.',
+      '12m': 'Each day is compared with the same weekday a year earlier.',
+    },
   },
 };

@@ -53,7 +53,7 @@ export function KpiDetailScreen({ navigation, route }) {
         metric={metric}
         currency={currency}
         initialSort={NEWEST_FIRST}
-        footer={<Note text={translate(`dashboard.tableNote.${period}`)} style={styles.note} />}
+        footer={<Note text={translate(`figures.table.dailyComparison.${period}`)} style={styles.note} />}
       >
         <QueryBanner query={query} style={styles.section} />
         {!data && <QueryPlaceholder query={query} skeleton={SKELETON} />}

@@ -41,7 +41,7 @@ export function ScenarioTableScreen({ navigation, route }) {
     if (!scenario) return <ScenarioPlaceholder query={query} />;
     if (!widget?.data) return <UnavailableWidget missingDimension={widget?.dimension} />;
     if (rows.length === 0) return <EmptyState icon={SearchX} title={translate('scenarios.widget.noRowMatches')} />;
-    return <WidgetNotes widget={widget} style={styles.notes} />;
+    return <WidgetNotes widget={widget} period={period} style={styles.notes} />;
   }
 
   const toolbar = (

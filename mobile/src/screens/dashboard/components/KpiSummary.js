@@ -24,6 +24,7 @@ export function KpiSummary({ data, metric, currency, style }) {
   const valueText = formatValue(kpi.value);
   const fitsWidth = (variant) => estimateFigureWidth([valueText], variant, fontScale) <= (width || Infinity);
   const hasPointChange = metric === 'marginPct' && kpi.value !== null && kpi.priorValue !== null;
+  const hasPriorData = kpi.priorValue !== null && kpi.priorSeries.some(({ value }) => value !== null);
   return (
     <Card style={style}>
       <View style={styles.headline} onLayout={handleLayout}>
@@ -34,7 +35,7 @@ export function KpiSummary({ data, metric, currency, style }) {
         {hasPointChange && <Badge label={formatMetricChange(metric, kpi.value - kpi.priorValue)} />}
       </View>
       <AppText variant="caption">
-        {translate(kpi.priorValue === null ? 'dashboard.noPriorValue' : 'dashboard.priorValue', {
+        {translate(hasPriorData ? 'dashboard.priorValue' : 'dashboard.noPriorValue', {
           value: formatValue(kpi.priorValue),
           period: translate(`periods.${data.period}`),
         })}

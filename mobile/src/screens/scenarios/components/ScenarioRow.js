@@ -18,6 +18,7 @@ export const ScenarioRow = memo(function ScenarioListRow({ scenario, isFirst, is
         icon={widgets.map(({ type }) => WIDGET_ICONS[type]).find(Boolean) ?? Gauge}
         title={name}
         subtitle={group.name}
+        subtitleLineCount={1}
         aria-label={`${name}, ${group.name}`}
         onPress={() => onOpen(scenario)}
         trailing={<FavoriteButton scenarioId={id} name={name} isFavorite={isFavorite} style={styles.star} />}

@@ -91,7 +91,7 @@ export function BarList({ widget, period, currency, title }) {
   );
 }
 
-const createStyles = ({ colors, fontScale }) => ({
+const createStyles = ({ colors, fontScale, isLargeText }) => ({
   breakMark: {
     position: 'absolute',
     top: -1,
@@ -109,6 +109,7 @@ const createStyles = ({ colors, fontScale }) => ({
   labelColumn: { maxWidth: '50%' },
   barColumn: { flex: 1 },
   valueColumn: { alignItems: 'flex-end' },
-  stackedTexts: { flexDirection: 'row', alignItems: 'baseline', gap: 12, marginBottom: 4 },
-  stackedLabel: { flex: 1 },
+  stackedTexts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 12, marginBottom: 4 },
+  // With large text, a long label takes the whole width and its value moves below it.
+  stackedLabel: isLargeText ? { flexGrow: 1, flexShrink: 1 } : { flex: 1 },
 });

@@ -2,11 +2,12 @@ import { formatMetric } from '@daymark/common/numberFormats';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { DeltaBadge } from '../../../components/DeltaBadge.js';
+import { TableRow } from '../../../components/table/TableRow.js';
+import { useTableLayout } from '../../../components/table/useTableLayout.js';
 import { describeFigure } from '../../../i18n/figureTexts.js';
 import { estimateFigureWidth } from '../../../theme/figureWidth.js';
 import { useStyles, useTheme } from '../../../theme/ThemeProvider.js';
-import { TotalRow } from './TotalRow.js';
-import { buildWidgetRows } from './widgetContent.js';
+import { buildTotalRow, buildWidgetRows } from './widgetContent.js';
 
 const TILE_INSETS = 26;
 const MIN_VALUE_WIDTH = 88;
@@ -16,6 +17,8 @@ export function FigureTiles({ widget, period, currency }) {
   const { fontScale } = useTheme();
   const styles = useStyles(createStyles);
   const rows = buildWidgetRows(widget, period);
+  const totalRow = buildTotalRow(widget);
+  const totalLayout = useTableLayout([totalRow], widget.metric, currency);
   const valueTexts = rows.map(({ value }) => formatMetric(widget.metric, value, { currency }));
   // With one width for every value, the badges of equally wide tiles wrap alike.
   const valueWidth = Math.max(MIN_VALUE_WIDTH * fontScale, estimateFigureWidth(valueTexts, 'heading', fontScale));
@@ -42,7 +45,7 @@ export function FigureTiles({ widget, period, currency }) {
           </View>
         ))}
       </View>
-      <TotalRow widget={widget} currency={currency} />
+      <TableRow isTotal row={totalRow} layout={totalLayout} />
     </View>
   );
 }

@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
   card: { gap: 2, paddingVertical: 13 },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 12 },
   name: { flexShrink: 1 },
-  sparkline: { flexShrink: 1, width: '50%' },
+  sparkline: { flex: 1, maxWidth: '50%' },
 });

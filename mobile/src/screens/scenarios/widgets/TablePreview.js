@@ -5,9 +5,9 @@ import { Divider } from '../../../components/Divider.js';
 import { TableHeader } from '../../../components/table/TableHeader.js';
 import { TableRow } from '../../../components/table/TableRow.js';
 import { LARGEST_FIRST, NEWEST_FIRST, sortRows } from '../../../components/table/tableRows.js';
+import { useTableLayout } from '../../../components/table/useTableLayout.js';
 import { translate } from '../../../i18n/index.js';
-import { TotalRow } from './TotalRow.js';
-import { buildWidgetRows, formatCount, getRowsTitle } from './widgetContent.js';
+import { buildTotalRow, buildWidgetRows, formatCount, getRowsTitle } from './widgetContent.js';
 
 const MAX_COMPLETE_ROW_COUNT = 12;
 const PREVIEW_ROW_COUNT = 10;
@@ -18,13 +18,16 @@ export function TablePreview({ widget, period, currency, onOpenTable }) {
   const [sort, setSort] = useState(dimension ? LARGEST_FIRST : NEWEST_FIRST);
   const rows = useMemo(() => sortRows(buildWidgetRows(widget, period), sort), [widget, period, sort]);
   const isComplete = rows.length <= MAX_COMPLETE_ROW_COUNT;
+  const visibleRows = isComplete ? rows : rows.slice(0, PREVIEW_ROW_COUNT);
+  const totalRow = buildTotalRow(widget);
+  const layout = useTableLayout([...visibleRows, totalRow], metric, currency);
   return (
     <View style={styles.table}>
-      <TableHeader labelTitle={getRowsTitle(widget, period)} metric={metric} sort={sort} onSortChange={setSort} />
+      <TableHeader labelTitle={getRowsTitle(widget, period)} layout={layout} sort={sort} onSortChange={setSort} />
       <Divider />
-      {(isComplete ? rows : rows.slice(0, PREVIEW_ROW_COUNT)).map((row) => (
+      {visibleRows.map((row) => (
         <Fragment key={row.key}>
-          <TableRow row={row} metric={metric} currency={currency} />
+          <TableRow row={row} layout={layout} />
           <Divider />
         </Fragment>
       ))}
@@ -38,7 +41,7 @@ export function TablePreview({ widget, period, currency, onOpenTable }) {
           <Divider />
         </>
       )}
-      <TotalRow widget={widget} currency={currency} />
+      <TableRow isTotal row={totalRow} layout={layout} />
     </View>
   );
 }

@@ -28,7 +28,7 @@ function WidgetCard(props) {
   return (
     <Card role="figure" aria-label={title} title={title} style={isTable && styles.tableCard}>
       <Body {...props} title={title} />
-      <WidgetNotes widget={widget} style={isTable ? styles.tableNotes : styles.notes} />
+      <WidgetNotes widget={widget} period={period} style={isTable ? styles.tableNotes : styles.notes} />
     </Card>
   );
 }

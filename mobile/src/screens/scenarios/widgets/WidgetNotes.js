@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { Note } from '../../../components/Note.js';
 import { listWidgetNotes } from './widgetContent.js';
 
-export function WidgetNotes({ widget, style }) {
-  const notes = listWidgetNotes(widget);
+export function WidgetNotes({ widget, period, style }) {
+  const notes = listWidgetNotes(widget, period);
   if (notes.length === 0) return null;
   return (
     <View style={[styles.notes, style]}>

@@ -1,5 +1,6 @@
 import { getGranularity } from '@daymark/common/granularity';
 import { toInlineName } from '@daymark/common/inlineName';
+import { isRatioMetric } from '@daymark/common/metrics';
 import { formatMetric } from '@daymark/common/numberFormats';
 import { buildSeriesRows } from '../../../components/table/tableRows.js';
 import { translate } from '../../../i18n/index.js';
@@ -28,9 +29,17 @@ export function buildWidgetRows({ dimension, data }, period) {
   }));
 }
 
-/** Returns the texts that explain why the rows of `widget` are incomplete or do not add up. */
-export function listWidgetNotes({ metric, dimension, data }) {
-  if (!dimension) return [];
+export function buildTotalRow({ metric, dimension, data }) {
+  const label = translate(isRatioMetric(metric) ? 'figures.table.overall' : 'figures.table.total');
+  return { ...(dimension ? data.total : data), label };
+}
+
+/** Returns the texts that say what the rows of `widget` are compared with, or why they do not add up. */
+export function listWidgetNotes({ type, metric, dimension, data }, period) {
+  if (!dimension) {
+    const isDailyTable = type === 'table' && getGranularity(period) === 'day';
+    return isDailyTable ? [translate(`figures.table.dailyComparison.${period}`)] : [];
+  }
   const { rows, total, omittedCount, hasSharedOrders, isDimensionPartial } = data;
   const ranking = translate(`metrics.inSentence.${metric === 'orders' ? 'orders' : 'sales'}`);
   const notes = [];
