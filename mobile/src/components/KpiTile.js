@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { translate } from '../i18n/index.js';
 import { AppText } from './AppText.js';
 import { Card } from './Card.js';
@@ -9,14 +9,13 @@ export function KpiTile({ metric, valueText, change, isNarrow, children, ...card
   const name = translate(`metrics.shortName.${metric}`);
   return (
     <Card aria-label={[name, valueText, change?.text].filter(Boolean).join(', ')} style={styles.tile} {...cardProps}>
-      <View style={styles.header}>
-        <AppText variant="caption">{name}</AppText>
-        {!isNarrow && <DeltaBadge change={change} />}
-      </View>
+      <AppText variant="caption" style={styles.name}>
+        {name}
+      </AppText>
       <AppText variant="figure" isNumeric>
         {valueText}
       </AppText>
-      {isNarrow && <DeltaBadge change={change} style={styles.stackedBadge} />}
+      <DeltaBadge change={change} style={isNarrow ? styles.stackedBadge : styles.cornerBadge} />
       {children}
     </Card>
   );
@@ -24,14 +23,7 @@ export function KpiTile({ metric, valueText, change, isNarrow, children, ...card
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: 3, paddingHorizontal: 14, paddingTop: 12, paddingBottom: 10 },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'space-between',
-    minHeight: 22,
-    marginRight: -3,
-  },
+  name: { marginVertical: 2 },
+  cornerBadge: { position: 'absolute', top: 12, right: 11 },
   stackedBadge: { alignSelf: 'flex-start' },
 });
