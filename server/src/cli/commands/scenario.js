@@ -9,8 +9,8 @@ import {
   resolveScenarios,
   revokeScenarios,
 } from '../../services/scenarios.js';
-import { resolveWorkspace } from '../../services/workspaces.js';
-import { defineCommand, EMAIL_OPTION, resolveCallerPath, WORKSPACE_OPTION } from '../defineCommand.js';
+import { EMAIL_OPTION, resolveCallerPath } from '../defineCommand.js';
+import { defineWorkspaceCommand } from '../defineWorkspaceCommand.js';
 import { formatTable } from '../formatTable.js';
 import { confirmDeletion, YES_OPTION } from '../prompts.js';
 
@@ -41,14 +41,6 @@ const addSelectionOptions = (command) =>
     .option('--scenario <name>', 'one scenario')
     .option('--group <name>', 'every scenario that is now in this group')
     .option('--all', 'every scenario that is now in the workspace');
-
-/** Like `defineCommand`, with a required `--workspace` that `run` receives resolved as `options.workspace`. */
-const defineWorkspaceCommand = (command, { run, format }) =>
-  defineCommand(command.requiredOption(...WORKSPACE_OPTION), {
-    run: async (context, options, ...args) =>
-      run(context, { ...options, workspace: await resolveWorkspace(context, options.workspace) }, ...args),
-    format,
-  });
 
 async function runDelete(context, options) {
   const scenarios = await resolveScenarios(context, options);
