@@ -43,10 +43,11 @@ test('every bar stays inside its track and points in the direction of its amount
 });
 
 test('"Why it changed" is never empty, and every note has an icon', () => {
-  for (const { takeaways, sections, notes } of descriptions) {
+  for (const { takeaways, sections, variation, tradingDays } of descriptions) {
     const [{ notes: causes, list, split }] = sections;
     expect(causes[0] ?? list ?? split).toBeTruthy();
-    for (const { kind } of [...takeaways, ...causes, ...notes]) expect(Object.keys(NOTE_ICONS)).toContain(kind);
+    const notes = [...takeaways, ...causes, variation, tradingDays].filter(Boolean);
+    for (const { kind } of notes) expect(Object.keys(NOTE_ICONS)).toContain(kind);
   }
 });
 

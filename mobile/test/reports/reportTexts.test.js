@@ -149,7 +149,7 @@ describe('context', () => {
 
   test('a holiday is the main reason, and no verdict contradicts it', () => {
     const isOpen = (date) => ![0, 6].includes(getWeekday(date)) && date !== '2026-03-12';
-    const { takeaways, sections, notes } = describeWeeks((_, date) =>
+    const { takeaways, sections, tradingDays } = describeWeeks((_, date) =>
       isOpen(date) ? ['East', 'West'].map((Region) => buildLine({ Region }, 1000)) : [],
     );
 
@@ -157,7 +157,7 @@ describe('context', () => {
     expect(sections[0].notes.map(({ message }) => message)).toEqual([
       '4 against 5 the week before. Sales per trading day did not move. No sales on Thu, Mar 12: a holiday or missing data.',
     ]);
-    expect(listTitles(notes)).not.toContain('1 fewer trading day');
+    expect(tradingDays).toBeNull();
   });
 
   test.each([
@@ -184,6 +184,17 @@ describe('context', () => {
     const { takeaways } = describeWeeks((_, date) => [buildLine(undefined, date === outlierDate ? sales : 1000)]);
 
     expect(takeaways[0].title).toBe(title);
+  });
+
+  test('the size of the move is drawn beside the earlier ones', () => {
+    const { variation } = describeWeeks((weekIndex) => [buildLine(undefined, [1800, 2000, 2000][weekIndex] ?? 1000)]);
+
+    expect(variation).toMatchObject({
+      title: 'Not unusual',
+      message: 'Sales moved at least this much in 1 of the 8 weeks before.',
+      chartLabel: 'Size of each weekly move since Jan 18: 0%, 0%, 0%, 0%, 0%, 0%, +100%, 0%, −10%',
+    });
+    expect(variation.bars.map(({ size }) => size)).toEqual([0, 0, 0, 0, 0, 0, 1, 0, 0.1]);
   });
 
   test('a return to normal replaces the claim that the move is unusual', () => {

@@ -26,7 +26,7 @@ export const drivers = {
     },
     insufficientData: {
       title: 'Too little data to name a driver',
-      message: 'There aren’t enough orders or history to tell whether any segment drove the change.',
+      message: 'With these orders and this history, no segment’s move can be told apart from chance.',
     },
     noDimensions: {
       title: 'No segments to compare',

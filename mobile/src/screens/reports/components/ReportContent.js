@@ -15,10 +15,11 @@ import { NoteRow } from './NoteRow.js';
 import { ReportHeadline } from './ReportHeadline.js';
 import { SplitTiles } from './SplitTiles.js';
 import { SummaryCard } from './SummaryCard.js';
+import { VariationCard } from './VariationCard.js';
 
 export function ReportContent({ report }) {
   const { currency, companyName } = useSelector(selectCurrentWorkspace);
-  const { takeaways, sections, splits, notes } = describeReport(report, currency);
+  const { takeaways, sections, variation, splits, tradingDays } = describeReport(report, currency);
   return (
     <>
       <ReportHeadline report={report} takeaways={takeaways} />
@@ -37,16 +38,17 @@ export function ReportContent({ report }) {
       {sections.map((section) => (
         <DriverSection key={section.title} section={section} currency={currency} />
       ))}
+      {variation && <VariationCard variation={variation} />}
       {splits.map(({ title, subtitle, parts }) => (
         <Card key={title} title={title} subtitle={subtitle}>
           <SplitTiles parts={parts} />
         </Card>
       ))}
-      {notes.map((note) => (
-        <Card key={note.kind}>
-          <NoteRow note={note} />
+      {tradingDays && (
+        <Card>
+          <NoteRow note={tradingDays} />
         </Card>
-      ))}
+      )}
       <View style={styles.footer}>
         <AppText variant="footnote" style={styles.footerText}>
           {translate('reports.generated', { company: companyName, time: formatTimestamp(report.createdAt) })}

@@ -10,11 +10,24 @@ const MAX_LISTED_DATE_COUNT = 3;
 const translateNote = (key, values) => translate(`reportContext.${key}`, values);
 const formatDay = (date) => formatDate(date, { style: 'weekday' });
 
-/** Formats the unsigned size of a change, which is in points for margin and in percent otherwise. */
-const formatChangeSize = (metric, size) =>
-  metric === 'marginPct'
-    ? formatMetricChange(metric, Math.abs(size), { isSigned: false })
-    : formatDeltaPct(Math.abs(size), { isSigned: false });
+/** Formats a change, which is in points for margin and in percent otherwise. */
+const formatChange = (metric, change, options) =>
+  metric === 'marginPct' ? formatMetricChange(metric, change, options) : formatDeltaPct(change, options);
+
+const formatChangeSize = (metric, change) => formatChange(metric, Math.abs(change), { isSigned: false });
+
+/** Returns the labels and the `bars` of the chart of `changes`. A bar's `size` is a fraction of the largest one. */
+function describeChangeHistory({ metric, changes }, period) {
+  const maxSize = Math.max(...changes.map(({ change }) => Math.abs(change))) || 1;
+  const texts = changes.map(({ change }) => formatChange(metric, change));
+  const earlierLabel = translateNote(`variation.history.${period}`, { date: formatDate(changes[0].periodEnd) });
+  return {
+    bars: changes.map(({ periodEnd, change }) => ({ periodEnd, size: Math.abs(change) / maxSize })),
+    earlierLabel,
+    currentLabel: texts.at(-1),
+    chartLabel: `${earlierLabel}: ${texts.join(', ')}`,
+  };
+}
 
 export function describeVariation({ period, context: { variation } }) {
   if (!variation) return null;
@@ -33,7 +46,7 @@ export function describeVariation({ period, context: { variation } }) {
           largest: formatChangeSize(metric, largestEarlierChange),
         });
   const kind = isUnusual ? 'unusual' : 'usual';
-  return { kind, title: translateNote(`variation.${kind}Title`), message };
+  return { kind, title: translateNote(`variation.${kind}Title`), message, ...describeChangeHistory(variation, period) };
 }
 
 export function describeUnusualPrior({ period, context: { unusualPrior } }, currency) {

@@ -15,7 +15,7 @@ function describeVerdict({ verdict }) {
  * - `takeaways`: the main reason for the move, and whether it is unusual, as `{ kind, title }`;
  * - `sections`: one `{ title, notes, list, split }` per explanation. The first one has the context notes that explain
  *   the primary change;
- * - `splits` and `notes`: the remaining context.
+ * - `variation`, `splits` and `tradingDays`: the remaining context.
  */
 export function describeReport(report, currency) {
   const [explanation, ...secondaryExplanations] = report.explanations;
@@ -48,7 +48,8 @@ export function describeReport(report, currency) {
       unusualPrior ?? (report.importance !== 'low' && variation),
     ].filter(Boolean),
     sections: [primarySection, ...secondarySections],
+    variation,
     splits: report.primaryMetric === 'marginPct' ? splits.reverse() : splits,
-    notes: [variation, !causes.includes(tradingDays) && tradingDays].filter(Boolean),
+    tradingDays: causes.includes(tradingDays) ? null : tradingDays,
   };
 }
