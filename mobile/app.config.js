@@ -1,5 +1,4 @@
 import { getLinkConfig } from './linkConfig.js';
-import { assertValidApiUrl } from './native/apiUrl.js';
 import { BLOCKED_PERMISSIONS } from './native/blockedPermissions.js';
 import {
   withoutBackgroundFetch,
@@ -9,9 +8,7 @@ import {
 import { BRAND_COLORS } from './src/theme/brandMark.js';
 import { PALETTES } from './src/theme/palettes.js';
 
-const { APP_ID = 'com.example.daymark', EXPO_PUBLIC_API_URL, NODE_ENV, PLATFORM_URLS } = process.env;
-
-assertValidApiUrl(EXPO_PUBLIC_API_URL, { isRelease: NODE_ENV === 'production' });
+const { APP_ID = 'com.example.daymark', PLATFORM_URLS } = process.env;
 const { associatedDomains, intentFilters } = getLinkConfig(PLATFORM_URLS);
 const faceIDPermission = 'Daymark uses Face ID to sign you in without your password.';
 

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { CREDENTIAL } from '@daymark/dev/fakeApiData.js';
 import { LOGINS } from '@daymark/dev/seed/logins.js';
 import { runExpo } from '@daymark/dev/server/expoCli.js';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { BUILD_ENVIRONMENT, createTemporaryDirectory, MOBILE_DIRECTORY } from './mobileProject.js';
 
 const MAX_BUNDLE_BYTES = 5_000_000;
@@ -55,8 +55,15 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
   });
 });
 
+test("Metro's cache is keyed by the API address", async () => {
+  vi.stubEnv('EXPO_PUBLIC_API_URL', 'https://other.example.org');
+  const { default: metroConfig } = await import('../../mobile/metro.config.cjs');
+
+  expect(metroConfig.cacheVersion).toBe('https://other.example.org');
+});
+
 test.each(['http://api.example.org', ''])('a release build refuses EXPO_PUBLIC_API_URL=%j', async (apiUrl) => {
-  await expect(exportBundles({ EXPO_PUBLIC_API_URL: apiUrl, NODE_ENV: undefined })).rejects.toThrow(
+  await expect(exportBundles({ EXPO_PUBLIC_API_URL: apiUrl })).rejects.toThrow(
     'EXPO_PUBLIC_API_URL must be an https URL',
   );
 });

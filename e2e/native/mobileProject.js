@@ -9,7 +9,8 @@ export const BUILD_ENVIRONMENT = {
   APP_ID: 'org.example.reports',
   EXPO_PUBLIC_API_URL: 'https://api.example.org',
   PLATFORM_URLS: 'https://bi.example.org,https://example.net/insights',
-  NODE_ENV: 'production',
+  // Unsets Vitest's value, so that the Expo CLI chooses the mode as it does in a shell.
+  NODE_ENV: undefined,
 };
 
 export const createTemporaryDirectory = () => mkdtemp(path.join(tmpdir(), 'daymark-native-'));
