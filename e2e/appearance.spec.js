@@ -1,5 +1,6 @@
 import { expectAccessible } from './support/accessibility.js';
 import { getButton, openTab, signIn } from './support/appActions.js';
+import { setVisibility } from './support/figureActions.js';
 import { expect } from './support/fixtures.js';
 import { getHeading } from './support/pushActions.js';
 import { getSalesCard, test } from './support/sessionFixtures.js';
@@ -22,13 +23,6 @@ async function expectOnlyDarkBackgrounds(page) {
   expect(backgroundColors).toContain(BACKGROUND_COLORS.dark);
   expect(backgroundColors).not.toContain(BACKGROUND_COLORS.light);
 }
-
-// React Native for Web derives AppState from the page's visibility.
-const setVisibility = (page, visibilityState) =>
-  page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, visibilityState);
 
 test('acceptance check 12: Dark applies to every screen at once, and to the first frame of a relaunch', async ({
   page,

@@ -1,8 +1,9 @@
 import { importSalesChange } from '@daymark/server/test/support/salesChange';
+import { createGrantedScenarios } from '@daymark/server/test/support/scenarios';
 import { getButton, openTab, setAirplaneMode, signIn } from './support/appActions.js';
 import { expect } from './support/fixtures.js';
 import { getHeading, publishReport } from './support/pushActions.js';
-import { createGrantedScenario, getSalesCard, test } from './support/sessionFixtures.js';
+import { getSalesCard, test } from './support/sessionFixtures.js';
 
 const HOUR_MS = 3_600_000;
 
@@ -35,7 +36,7 @@ test('scenarios, the report list and an opened report show offline a day later, 
   workspace,
 }) => {
   const report = await publishReport(server, workspace);
-  await createGrantedScenario(server, { workspace, user, name: 'Total sales' });
+  await createGrantedScenarios(server, { workspace, user }, { Overview: ['Total sales'] });
 
   async function visitScreens() {
     await openTab(page, 'Scenarios');

@@ -44,6 +44,8 @@ test('a sign-out revokes the session and leaves no figure, report or token', asy
 }) => {
   const report = await publishReport(server, workspace);
   await signIn(page, user);
+  await expect(page.getByRole('tab', { name: 'Reports, 1 unread' })).toBeVisible();
+  await expectAccessible(page);
   await page.getByRole('button', { name: report.headline }).click();
   await expect(getHeading(page, report.headline)).toBeVisible();
   const storedTexts = ['marginPct', report.headline, report.id, workspace.name, user.email];

@@ -1,10 +1,11 @@
 import { removeMember } from '@daymark/server/services/members';
 import { createTestUser } from '@daymark/server/test/support/fixtures';
+import { createGrantedScenarios } from '@daymark/server/test/support/scenarios';
 import { expectAccessible } from './support/accessibility.js';
 import { getButton, openTab, signIn } from './support/appActions.js';
 import { expect } from './support/fixtures.js';
 import { createChangedWorkspace, getHeading } from './support/pushActions.js';
-import { createGrantedScenario, getSalesCard, readDeviceStorage, test as baseTest } from './support/sessionFixtures.js';
+import { getSalesCard, readDeviceStorage, test as baseTest } from './support/sessionFixtures.js';
 
 const test = baseTest.extend({
   secondWorkspace: async ({ server }, use) => use(await createChangedWorkspace(server, -50, { currency: 'EUR' })),
@@ -21,8 +22,8 @@ test("acceptance check 3: after a change of workspace, only the second workspace
   workspace,
   secondWorkspace,
 }) => {
-  await createGrantedScenario(server, { workspace, user, name: 'First scenario' });
-  await createGrantedScenario(server, { workspace: secondWorkspace, user, name: 'Second scenario' });
+  await createGrantedScenarios(server, { workspace, user }, { Overview: ['First scenario'] });
+  await createGrantedScenarios(server, { workspace: secondWorkspace, user }, { Overview: ['Second scenario'] });
   await signIn(page, user);
   await getWorkspaceRow(page, workspace).click();
   await expect(getSalesCard(page)).toBeVisible();

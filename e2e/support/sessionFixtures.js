@@ -1,4 +1,3 @@
-import { applyScenarios, grantScenarios } from '@daymark/server/services/scenarios';
 import { createTestUser } from '@daymark/server/test/support/fixtures';
 import { test as baseTest } from './fixtures.js';
 import { createChangedWorkspace } from './pushActions.js';
@@ -21,9 +20,3 @@ export const listKeychainKeys = (page) =>
 
 /** Returns all of localStorage, which backs both AsyncStorage and the stand-ins, as one string. */
 export const readDeviceStorage = (page) => page.evaluate(() => JSON.stringify(localStorage));
-
-export async function createGrantedScenario(server, { workspace, user, name }) {
-  const scenarios = [{ name, widgets: [{ type: 'kpi', metric: 'sales' }] }];
-  await applyScenarios(server, { workspace, definition: { groups: [{ name: 'Overview', scenarios }] } });
-  await grantScenarios(server, { workspace, email: user.email, all: true });
-}

@@ -37,19 +37,17 @@ function TabButton({ routeName, isSelected, unreadCount, onPress }) {
       style={styles.tab}
       onPress={onPress}
     >
-      <View style={styles.icon}>
-        <Icon size={24} color={colors[color]} />
-        {unreadCount > 0 && (
-          <View aria-hidden style={styles.badge}>
-            <AppText variant="axis" color="onAccentFill" isNumeric style={styles.badgeText}>
-              {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
-            </AppText>
-          </View>
-        )}
-      </View>
+      <Icon size={24} color={colors[color]} />
       <AppText variant="axis" color={color} style={isSelected && styles.selectedLabel}>
         {label}
       </AppText>
+      {unreadCount > 0 && (
+        <View aria-hidden style={styles.badge}>
+          <AppText variant="axis" color="onAccentFill" isNumeric style={styles.badgeText}>
+            {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
+          </AppText>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -89,11 +87,10 @@ const createStyles = ({ colors, fonts, radii }) => ({
     boxShadow: `0 -1px 0 ${colors.border}`,
   },
   tab: { flex: 1, maxWidth: MAX_CONTENT_WIDTH / 4, alignItems: 'center', gap: 4, paddingTop: 12, paddingBottom: 2 },
-  icon: { alignSelf: 'stretch', alignItems: 'center' },
   selectedLabel: { fontFamily: fonts.semibold },
   badge: {
     position: 'absolute',
-    top: -6,
+    top: 6,
     left: '50%',
     alignItems: 'center',
     minWidth: 18,
