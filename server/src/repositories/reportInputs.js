@@ -1,5 +1,6 @@
 import { getPeriodRange } from '@daymark/common/periods';
 import { getHistoryStart } from '../reports/analysis/historyRange.js';
+import { sumBy } from '../reports/analysis/statistics.js';
 
 // A dimension with thousands of values gives nearly one combination per order line. Batches bound the memory.
 const COMBINATION_BATCH_SIZE = 20_000;
@@ -98,6 +99,21 @@ async function selectExtremeOrders(database, { workspaceId, startDate, endDate }
   return rows;
 }
 
+// An order counts once for each value that it has a line with, so only shared orders make a dimension exceed the total.
+async function selectHasSharedOrders(database, { workspaceId, dimensions, points }) {
+  const { rowCount } = await database.query(
+    `SELECT FROM dimension_points WHERE workspace_id = $1 AND dimension_id = ANY ($2) AND date = ANY ($3)
+     GROUP BY dimension_id HAVING sum(orders) > $4`,
+    [
+      workspaceId,
+      dimensions.map(({ id }) => id),
+      points.map(({ date }) => date),
+      sumBy(points, ({ orders }) => orders),
+    ],
+  );
+  return rowCount > 0;
+}
+
 /**
  * Returns the input of `analyzeReport`. It has the dimensions that every date of both periods was loaded with, and
  * segment rows for the dates that have all of those. `database` must be a client in a REPEATABLE READ transaction
@@ -127,5 +143,6 @@ export async function loadReportInput(database, { workspaceId, period, periodEnd
       combinationIndexes: combinationIds.map((id) => indexesById[id]),
     })),
     extremeOrders: await selectExtremeOrders(database, { workspaceId, startDate: priorStart, endDate: periodEnd }),
+    hasSharedOrders: await selectHasSharedOrders(database, { workspaceId, dimensions, points: comparedPoints }),
   };
 }

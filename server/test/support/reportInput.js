@@ -87,8 +87,9 @@ export function buildReportInput(lines, { period = '7d', ...options } = {}) {
     cost: sumAmounts(dayLines, 'cost'),
     orders: sumBy(orders, ([line]) => line.orders ?? 1),
   }));
-  const extremeOrders = days
-    .filter(({ date }) => date >= priorStart)
-    .flatMap(({ orders }) => listExtremeOrders(orders));
-  return { period, periodEnd, firstDate, points, dimensions, segmentDays, extremeOrders };
+  const comparedDays = days.filter(({ date }) => date >= priorStart);
+  const extremeOrders = comparedDays.flatMap(({ orders }) => listExtremeOrders(orders));
+  const isShared = (orderLines) => orderLines.length > 1 && new Set(orderLines.map(getCombinationIndex)).size > 1;
+  const hasSharedOrders = comparedDays.some(({ orders }) => orders.some(isShared));
+  return { period, periodEnd, firstDate, points, dimensions, segmentDays, extremeOrders, hasSharedOrders };
 }

@@ -6,7 +6,6 @@ import { splitMarginChange, splitSalesChange } from './context/splits.js';
 import { compareTradingDays } from './context/tradingDays.js';
 import { buildDataset } from './dataset.js';
 import { buildDriverRows, getChangeAmount } from './driverRows.js';
-import { hasFractionalOrders } from './segmentTable.js';
 import { selectDrivers } from './selection/selectDrivers.js';
 import { WEIGHT_FIELDS } from './totals.js';
 import { getVerdict } from './verdict.js';
@@ -33,11 +32,12 @@ function buildBreakdownList(dataset, metric) {
  * - `points`: `[{ date, sales, cost, orders }]`, the exact daily totals;
  * - `dimensions`: `[{ name, labels, valueIndexes }]`, where combination `c` has the value `labels[valueIndexes[c]]`;
  * - `segmentDays`: `[{ date, combinationIndexes, sales, cost, orders }]`, as parallel arrays of numbers;
- * - `extremeOrders`: `[{ date, sales, cost, segment }]`, for the current and the prior period only.
+ * - `extremeOrders`: `[{ date, sales, cost, segment }]`, for the current and the prior period only;
+ * - `hasSharedOrders`: whether an order of those two periods has lines in several combinations.
  */
 export function analyzeReport(input) {
   const dataset = buildDataset(input);
-  const { range, kpis, isPriorPartial, table } = dataset;
+  const { range, kpis, isPriorPartial } = dataset;
   const { importance, primaryMetric } = assessImportance(kpis);
   const lists = buildDriverLists(dataset, [...new Set([primaryMetric, 'sales', 'marginPct'])]);
   if (lists[0]?.metric !== primaryMetric) lists.unshift(buildBreakdownList(dataset, primaryMetric));
@@ -61,7 +61,7 @@ export function analyzeReport(input) {
       verdict: getVerdict(dataset, list, context),
       changeAmount: getChangeAmount(kpis[list.metric]),
       shareBasis: list.shareBasis,
-      hasSharedOrders: list.rows.length > 0 && WEIGHT_FIELDS[list.metric] === 'orders' && hasFractionalOrders(table),
+      hasSharedOrders: list.rows.length > 0 && WEIGHT_FIELDS[list.metric] === 'orders' && input.hasSharedOrders,
     })),
     drivers: lists.flatMap(({ rows }) => rows),
     context,

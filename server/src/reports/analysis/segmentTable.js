@@ -175,9 +175,3 @@ export function sumDays({ cells, periodColumns, periodLength }, combinations) {
     buildTotals((field) => roundSum(sums[field][dayOffset], periodColumns[field])),
   );
 }
-
-/** Returns whether an order of the current or the prior period has lines in several combinations. */
-export const hasFractionalOrders = ({ cells, periodLength }) =>
-  cells.orders.some(
-    (orders, cell) => cells.dayOffsets[cell] < 2 * periodLength && Math.abs(orders - Math.round(orders)) > 1e-6,
-  );

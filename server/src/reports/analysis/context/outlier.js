@@ -9,7 +9,7 @@ const MIN_EXPLAINED_FRACTION = 0.5;
 // Among fewer orders, each one is a large part of its period.
 const MIN_PERIOD_ORDER_COUNT = 4;
 const MIN_ORDER_SIZE_MULTIPLE = 2;
-const MIN_WEEKDAY_SAMPLE_SIZE = 4;
+const MIN_PEER_DAY_COUNT = 3;
 const MIN_DAY_Z = 4;
 
 /** Returns the comparison of `metric` without `items`, which are `{ periodIndex, sales, cost, orders }`. */
@@ -51,18 +51,17 @@ function getCounterpartOffset(dayOffset, periodLength) {
 
 /** Returns how far `metric` on each day is from the level of its weekday and its period, or null for an empty day. */
 function listDayResiduals({ days, periodLength }, metric) {
-  const listDefined = (list, isIncluded) => list.filter((value, offset) => value !== null && isIncluded(offset));
-  const subtractMedians = (list, getSample) =>
-    list.map((value, dayOffset) => (value === null ? null : value - computeMedian(getSample(dayOffset))));
-  const values = days.map((day) => (hasActivity(day) ? computeMetric(metric, day) : null));
-  const weekdayResiduals = subtractMedians(values, (dayOffset) => {
-    const sample = listDefined(values, (offset) => offset !== dayOffset && offset % 7 === dayOffset % 7);
-    return sample.length >= MIN_WEEKDAY_SAMPLE_SIZE ? sample : listDefined(values, () => true);
-  });
-  const getPeriodIndex = (dayOffset) => Math.floor(dayOffset / periodLength);
-  return subtractMedians(weekdayResiduals, (dayOffset) =>
-    listDefined(weekdayResiduals, (offset) => getPeriodIndex(offset) === getPeriodIndex(dayOffset)),
-  );
+  function subtractMedians(values, getKey) {
+    const allValues = values.filter((value) => value !== null);
+    return values.map((value, dayOffset) => {
+      const isPeer = (other, offset) => other !== null && offset !== dayOffset && getKey(offset) === getKey(dayOffset);
+      const peers = values.filter(isPeer);
+      return value === null ? null : value - computeMedian(peers.length >= MIN_PEER_DAY_COUNT ? peers : allValues);
+    });
+  }
+  const dayValues = days.map((day) => (hasActivity(day) ? computeMetric(metric, day) : null));
+  const weekdayResiduals = subtractMedians(dayValues, (dayOffset) => dayOffset % 7);
+  return subtractMedians(weekdayResiduals, (dayOffset) => Math.floor(dayOffset / periodLength));
 }
 
 // A day is left out together with its counterpart, so that the periods keep equal lengths and weekdays.

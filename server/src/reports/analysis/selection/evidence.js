@@ -31,16 +31,23 @@ function isMover(candidate, ownChange, restChange) {
 const canContainOrder = ({ conditions }, { segment }) =>
   conditions.every(({ dimension: { name }, label }) => !Object.hasOwn(segment, name) || segment[name] === label);
 
-/** Returns the order, if any, whose replacement by an average one removes most of the effect of `candidate`. */
+/** Returns `pair` with `order` replaced by an average one. */
+function replaceOrder(pair, order) {
+  const totals = pair[order.periodIndex];
+  const scale = totals.orders / Math.max(1, totals.orders - 1);
+  const adjusted = buildTotals((field) => (totals[field] - order[field]) * scale);
+  return pair.with(order.periodIndex, adjusted);
+}
+
+/** Returns the order, in the candidate or in the rest, that makes most of the difference between them, if any does. */
 function findDominantOrder({ extremeOrders, getAmount }, { segment, pair, restPair }) {
   function getFractionWithout(order) {
-    const totals = pair[order.periodIndex];
-    const scale = totals.orders / Math.max(1, totals.orders - 1);
-    const adjusted = buildTotals((field) => (totals[field] - order[field]) * scale);
-    return getAmount({ pair: pair.with(order.periodIndex, adjusted), restPair }) / getAmount({ pair, restPair });
+    const adjusted = canContainOrder(segment, order)
+      ? { pair: replaceOrder(pair, order), restPair }
+      : { pair, restPair: replaceOrder(restPair, order) };
+    return getAmount(adjusted) / getAmount({ pair, restPair });
   }
-  const orders = extremeOrders.filter((order) => canContainOrder(segment, order));
-  const dominantOrders = orders.filter((order) => getFractionWithout(order) < MIN_FRACTION_WITHOUT_ORDER);
+  const dominantOrders = extremeOrders.filter((order) => getFractionWithout(order) < MIN_FRACTION_WITHOUT_ORDER);
   return findMaxBy(dominantOrders, (order) => -getFractionWithout(order));
 }
 

@@ -1,11 +1,11 @@
 import { isRatioMetric } from '@daymark/common/metrics';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { reportInputArbitrary, salesCaseArbitrary } from '../../../test/support/reportArbitraries.js';
-import { buildReportInput } from '../../../test/support/reportInput.js';
-import { analysisSchema } from '../analysisSchema.js';
-import { analyzeReport } from './analyzeReport.js';
-import { sumBy } from './statistics.js';
+import { reportInputArbitrary, salesCaseArbitrary } from '../support/reportArbitraries.js';
+import { buildReportInput } from '../support/reportInput.js';
+import { analysisSchema } from '../../src/reports/analysisSchema.js';
+import { analyzeReport } from '../../src/reports/analysis/analyzeReport.js';
+import { sumBy } from '../../src/reports/analysis/statistics.js';
 
 const SEED = 20_260_315;
 const analyses = fc.sample(reportInputArbitrary, { seed: SEED, numRuns: 400 }).map(analyzeReport);
@@ -28,6 +28,20 @@ describe('analyzeReport for any data', () => {
     for (const analysis of analyses) {
       expect(analysisSchema.safeParse(analysis).error).toBeUndefined();
       expect(JSON.parse(JSON.stringify(analysis))).toEqual(analysis);
+    }
+  });
+
+  it('is tested on cases that reach every verdict', () => {
+    const { options } = analysisSchema.shape.explanations.element.shape.verdict;
+    expect(new Set(lists.map(({ verdict }) => verdict))).toEqual(new Set(options));
+  });
+
+  it('lists the primary metric first, another metric only with a driver, and at most five drivers', () => {
+    for (const { metric, rows, analysis } of lists) {
+      const driverCount = rows.filter(({ kind }) => kind === 'driver').length;
+      expect(analysis.explanations[0].metric).toBe(analysis.primaryMetric);
+      expect(driverCount).toBeGreaterThanOrEqual(metric === analysis.primaryMetric ? 0 : 1);
+      expect(driverCount).toBeLessThanOrEqual(5);
     }
   });
 
