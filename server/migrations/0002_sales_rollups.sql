@@ -50,7 +50,7 @@ CREATE TABLE dimension_values (
 
 -- One row per date and dimension value. `orders` counts the distinct orders that have a line with the value.
 CREATE TABLE dimension_points (
-  workspace_id uuid NOT NULL REFERENCES workspaces ON DELETE CASCADE,
+  workspace_id uuid NOT NULL,
   dimension_id integer NOT NULL,
   date date NOT NULL,
   value_id integer NOT NULL,
@@ -71,7 +71,7 @@ CREATE TABLE combinations (
 
 -- One row per date and combination. An order is shared evenly among its lines, so `orders` can be fractional.
 CREATE TABLE combination_points (
-  workspace_id uuid NOT NULL REFERENCES workspaces ON DELETE CASCADE,
+  workspace_id uuid NOT NULL,
   date date NOT NULL,
   combination_id integer NOT NULL,
   sales numeric NOT NULL,
@@ -79,6 +79,17 @@ CREATE TABLE combination_points (
   orders double precision NOT NULL,
   PRIMARY KEY (workspace_id, date, combination_id)
 );
+
+-- These two tables have no foreign key, since its check would double the time that an import takes to fill them.
+CREATE FUNCTION delete_workspace_points() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM dimension_points WHERE workspace_id = OLD.id;
+  DELETE FROM combination_points WHERE workspace_id = OLD.id;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER delete_workspace_points AFTER DELETE ON workspaces
+FOR EACH ROW EXECUTE FUNCTION delete_workspace_points();
 
 -- The amounts of each date's order with the largest sale, profit and loss. `value_ids` is the order's segment: the
 -- dimension values that all its lines share, in ascending order of dimension id.

@@ -1,7 +1,9 @@
 const MEGABYTE = 1024 * 1024;
 
 export const MAX_FILE_BYTES = 10_240 * MEGABYTE;
-export const MAX_UNPACKED_BYTES = 400 * MEGABYTE;
+export const MAX_UNPACKED_BYTES = 250 * MEGABYTE;
+// The workbook library slows down with the square of the row count, and overflows its stack near a million rows.
+export const MAX_SHEET_ROWS = 500_000;
 export const MAX_WORKBOOK_CELLS = 30_000_000;
 export const MAX_LINE_BYTES = MEGABYTE;
 export const MAX_ROWS_ABOVE_HEADER = 100;

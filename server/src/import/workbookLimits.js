@@ -1,12 +1,13 @@
 import { createReadStream } from 'node:fs';
 import { Unzip, UnzipInflate } from 'fflate';
 import { createImportError } from './importError.js';
-import { formatCount, formatMegabytes, MAX_UNPACKED_BYTES, MAX_WORKBOOK_CELLS } from './limits.js';
+import { formatCount, formatMegabytes, MAX_SHEET_ROWS, MAX_UNPACKED_BYTES, MAX_WORKBOOK_CELLS } from './limits.js';
 
 // Matches the start tag of a row or of a cell with content.
 const ADDRESS_PATTERN = /<(?:\w+:)?(?:row\s(?:[^<>]*\s)?r=["'](\d+)|c\s(?:[^<>]*\s)?r=["']([A-Z]+)(\d+)[^<>/]*>)/g;
 const CHUNK_OVERLAP_LENGTH = 200;
-const MAX_SHEET_ROWS = 1_048_576;
+// Formatted rows without content can reach down to this row.
+const LAST_XLSX_ROW = 1_048_576;
 
 const createLimitError = (limit) => createImportError(`The workbook is over ${limit}. Save the sheet as CSV.`);
 
@@ -20,8 +21,9 @@ function createRangeMeter() {
     const text = previousText + Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).toString('latin1');
     previousText = text.slice(-CHUNK_OVERLAP_LENGTH);
     for (const [, rowNumber, column, cellRowNumber] of text.matchAll(ADDRESS_PATTERN)) {
-      if (Number(rowNumber) > MAX_SHEET_ROWS)
-        throw createLimitError(`the limit of ${formatCount(MAX_SHEET_ROWS)} rows`);
+      if (rowNumber > LAST_XLSX_ROW || cellRowNumber > MAX_SHEET_ROWS) {
+        throw createLimitError(`the limit of ${formatCount(MAX_SHEET_ROWS)} rows per sheet`);
+      }
       if (!column) continue;
       extent.rowCount = Math.max(extent.rowCount, Number(cellRowNumber));
       const lengthDifference = column.length - extent.lastColumn.length;

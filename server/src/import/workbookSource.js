@@ -32,10 +32,11 @@ async function readSheets(filePath) {
     return await readWorkbook(filePath);
   } catch (error) {
     if (error instanceof OperationError) throw error;
-    throw createImportError(
-      'The file is a damaged workbook or another kind of archive. Save it as XLSX or CSV.',
-      error,
-    );
+    const message =
+      error instanceof RangeError
+        ? 'The workbook is too large to read. Save the sheet as CSV.'
+        : 'The file is a damaged workbook or another kind of archive. Save it as XLSX or CSV.';
+    throw createImportError(message, error);
   }
 }
 

@@ -117,6 +117,7 @@ export function importSales({ pool, clock }, { workspace: { id }, filePath, onPr
     if (!workspace) throw createNotFoundError(`Workspace ${id} was deleted.`);
     const today = getDateInZone(clock.now(), workspace.timeZone);
     validateImportOptions(options, today);
+    onProgress?.(0);
     const file = await stageFile(client, { workspace, filePath, options, today, onProgress });
     const plan = await planImport(client, { workspace, file, options, today });
     if (!options.dryRun) {

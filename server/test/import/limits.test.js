@@ -37,8 +37,9 @@ test("a workbook's unpacked size, whatever the archive declares", async () => {
 });
 
 test.each([
-  ['cells', '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>', 'cells in its used ranges'],
-  ['rows', '<row r="900000000"/>', 'the limit of 1,048,576 rows'],
+  ['cells', '<row r="400000"><c r="XFD400000"><v>1</v></c></row>', 'cells in its used ranges'],
+  ['rows', '<row r="500001"><c r="A500001"><v>1</v></c></row>', 'limit of 500,000 rows per sheet'],
+  ['empty rows', '<row r="900000000"/>', 'limit of 500,000 rows per sheet'],
 ])("a workbook's %s", async (_, rowXml, message) => {
   const entries = unzipSync(await buildWorkbook({ Sales: [LINE_HEADER.split(',')] }));
   const sheetPath = 'xl/worksheets/sheet1.xml';

@@ -70,6 +70,18 @@ test("keeps each day's largest sale, profit and loss, also across --append", asy
   ).toEqual(['loss 5 30 North', 'profit 100 20 West', 'sale 110 100 mixed']);
 });
 
+test("deleting a workspace deletes its rollups, and no other workspace's", async () => {
+  const otherWorkspace = target.workspace;
+  await target.importLines('2025-06-01,A1,West,10,5');
+  const otherRows = await target.dumpWorkspace();
+  target.workspace = await createTestWorkspace(target.context);
+  await target.importLines('2025-06-01,A1,East,20,5', { replace: true });
+  await target.selectRows('DELETE FROM workspaces WHERE id = $1');
+  expect(await target.dumpWorkspace()).toEqual([]);
+  target.workspace = otherWorkspace;
+  expect(await target.dumpWorkspace()).toEqual(otherRows);
+});
+
 /** Sums `lines` by the key that `getKey` returns, in the format of `selectRows`. */
 function sumLines(lines, getKey, countOrders = (group) => new Set(group.map(({ orderId }) => orderId)).size) {
   return [...new Set(lines.map(getKey))].map((key) => {

@@ -3,8 +3,8 @@ import cliProgress from 'cli-progress';
 import { quoteCell, quoteCells } from '../../import/importError.js';
 import { formatCount, formatQuantity } from '../../import/limits.js';
 import { importSales } from '../../services/salesImport.js';
-import { resolveWorkspace } from '../../services/workspaces.js';
-import { defineCommand, resolveCallerPath, WORKSPACE_OPTION } from '../defineCommand.js';
+import { resolveCallerPath } from '../defineCommand.js';
+import { defineWorkspaceCommand } from '../defineWorkspaceCommand.js';
 
 const splitList = (text) =>
   text
@@ -13,7 +13,6 @@ const splitList = (text) =>
     .filter(Boolean);
 
 async function runImport(context, options, file) {
-  const workspace = await resolveWorkspace(context, options.workspace);
   // The bar draws on stderr, and only if that is a terminal.
   const progressBar = new cliProgress.SingleBar(
     { format: '{bar} {percentage}% {phase}', clearOnComplete: true, linewrap: true },
@@ -22,7 +21,7 @@ async function runImport(context, options, file) {
   const onProgress = (fraction) => progressBar.update(fraction, { phase: fraction < 1 ? 'read' : 'read, adding up' });
   progressBar.start(1, 0, { phase: 'waiting for the workspace' });
   try {
-    return await importSales(context, { ...options, workspace, filePath: resolveCallerPath(file), onProgress });
+    return await importSales(context, { ...options, filePath: resolveCallerPath(file), onProgress });
   } finally {
     progressBar.stop();
   }
@@ -70,7 +69,6 @@ export function registerImportCommands(program) {
     .command('import')
     .description('load a CSV, TSV or XLSX file of order lines or daily totals')
     .argument('<file>')
-    .requiredOption(...WORKSPACE_OPTION)
     .option('--replace', 'replace the dates that are in the file')
     .option('--append', 'add to dates that already have data')
     .option('--end-date <date>', 'the date up to which the file is complete, as YYYY-MM-DD')
@@ -96,6 +94,7 @@ export function registerImportCommands(program) {
     .option('--blank-as-zero', 'read a blank amount as 0')
     .option('--keep-total-rows', 'read every row that has a date as a sale')
     .option('--keep-repeated-totals', 'count each line, although all lines of an order have the same amount')
-    .option('--ignore-currency', "read every amount as in the workspace's currency");
-  defineCommand(command, { run: runImport, format: formatResult });
+    .option('--ignore-currency', "read every amount as in the workspace's currency")
+    .optionsGroup('Options:');
+  defineWorkspaceCommand(command, { run: runImport, format: formatResult });
 }
