@@ -49,7 +49,7 @@ test('a report says what moved, why, and whether it is unusual', async ({ page, 
   await expect(getHeading(page, 'More orders or larger orders?')).toBeVisible();
   await expect(page.getByText('1,400 to 1,680')).toBeVisible();
   await expect(page.getByText(/^In the 8 weeks before, sales/)).toBeVisible();
-  await expect(page.getByRole('img', { name: /^Size of each weekly move.*0%, \+20%$/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Size of each move.*0%, \+20%$/ })).toBeVisible();
   await expect(page.getByText('Updated')).toHaveCount(0);
 });
 

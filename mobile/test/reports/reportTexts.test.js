@@ -53,8 +53,10 @@ describe('driver lists', () => {
   });
 
   test('a vanished segment reads −100%, with a bar to the left', () => {
-    const [row] = describeRegions({ West: 0 }).sections[0].list.rows;
+    const { takeaways, sections } = describeRegions({ West: 0 });
+    const [row] = sections[0].list.rows;
 
+    expect(takeaways[0].title).toBe('West fell to zero');
     expect(row).toMatchObject({ share: '100%', shareSuffix: 'of the fall', details: ['$7.0K to $0 (−100%)'] });
     expect(row.bar).toEqual({ zero: 1, length: -1 });
   });
@@ -192,14 +194,27 @@ describe('context', () => {
     expect(variation).toMatchObject({
       title: 'Not unusual',
       message: 'Sales moved at least this much in 1 of the 8 weeks before.',
-      chartLabel: 'Size of each weekly move since Jan 18: 0%, 0%, 0%, 0%, 0%, 0%, +100%, 0%, −10%',
+      chartLabel: 'Size of each move since Jan 18: 0%, 0%, 0%, 0%, 0%, 0%, +100%, 0%, −10%',
     });
     expect(variation.bars.map(({ size }) => size)).toEqual([0, 0, 0, 0, 0, 0, 1, 0, 0.1]);
   });
 
-  test('a return to normal replaces the claim that the move is unusual', () => {
-    const { takeaways, sections } = describeWeeks((weekIndex) => [buildLine(undefined, weekIndex === 1 ? 2000 : 1000)]);
+  test('beside a driver, only the total is called usual', () => {
+    const { takeaways } = describeWeeks((weekIndex) =>
+      ['North', 'South', 'East', 'West'].map((Region) =>
+        buildLine({ Region }, weekIndex === 5 || (weekIndex === 0 && Region === 'West') ? 2000 : 1000),
+      ),
+    );
 
+    expect(listTitles(takeaways)).toEqual(['Led by West', 'Not unusual overall']);
+  });
+
+  test('a return to normal replaces the claim that the move is unusual', () => {
+    const { takeaways, sections, variation } = describeWeeks((weekIndex) => [
+      buildLine(undefined, weekIndex === 1 ? 2000 : 1000),
+    ]);
+
+    expect(variation).toBeNull();
     expect(takeaways.at(-1).title).toBe('A return to normal');
     expect(sections[0].notes[0].message).toBe(
       'The week before had unusually high sales: $14.0K, against a typical $7.0K.',

@@ -35,6 +35,7 @@ export const drivers = {
   },
   reason: {
     mainDriver: 'Led by %{name}',
+    vanished: '%{name} fell to zero',
     minorDriver: '%{name} stood out',
     againstTrend: '%{name} went against the trend',
     offset: 'Rises and falls offset each other',

@@ -4,7 +4,8 @@ export const reportContext = {
   variation: {
     unusualTitle: 'Larger than usual',
     usualTitle: 'Not unusual',
-    history: { '7d': 'Size of each weekly move since %{date}', '30d': 'Size of each monthly move since %{date}' },
+    usualTotalTitle: 'Not unusual overall',
+    history: 'Size of each move since %{date}',
     largest: 'In the %{earlierCount} %{periods} before, %{metric} moved by %{largest} at most.',
     allLarger: '%{metric} moved at least this much in each of the %{earlierCount} %{periods} before.',
     larger: '%{metric} moved at least this much in %{largerCount} of the %{earlierCount} %{periods} before.',

@@ -17,10 +17,10 @@ const formatChange = (metric, change, options) =>
 const formatChangeSize = (metric, change) => formatChange(metric, Math.abs(change), { isSigned: false });
 
 /** Returns the labels and the `bars` of the chart of `changes`. A bar's `size` is a fraction of the largest one. */
-function describeChangeHistory({ metric, changes }, period) {
+function describeChangeHistory({ metric, changes }) {
   const maxSize = Math.max(...changes.map(({ change }) => Math.abs(change))) || 1;
   const texts = changes.map(({ change }) => formatChange(metric, change));
-  const earlierLabel = translateNote(`variation.history.${period}`, { date: formatDate(changes[0].periodEnd) });
+  const earlierLabel = translateNote('variation.history', { date: formatDate(changes[0].periodEnd) });
   return {
     bars: changes.map(({ periodEnd, change }) => ({ periodEnd, size: Math.abs(change) / maxSize })),
     earlierLabel,
@@ -29,7 +29,7 @@ function describeChangeHistory({ metric, changes }, period) {
   };
 }
 
-export function describeVariation({ period, context: { variation } }) {
+export function describeVariation({ period, explanations: [{ verdict }], context: { variation } }) {
   if (!variation) return null;
   const { metric, isUnusual, earlierChangeCount, largerChangeCount, largestEarlierChange } = variation;
   const values = { earlierCount: earlierChangeCount, periods: translateNote(`periodsNoun.${period}`) };
@@ -46,7 +46,9 @@ export function describeVariation({ period, context: { variation } }) {
           largest: formatChangeSize(metric, largestEarlierChange),
         });
   const kind = isUnusual ? 'unusual' : 'usual';
-  return { kind, title: translateNote(`variation.${kind}Title`), message, ...describeChangeHistory(variation, period) };
+  // A driver is an unusual move of its segment, even when the total stays in its usual range.
+  const titleKey = !isUnusual && verdict === 'drivers' ? 'usualTotal' : kind;
+  return { kind, title: translateNote(`variation.${titleKey}Title`), message, ...describeChangeHistory(variation) };
 }
 
 export function describeUnusualPrior({ period, context: { unusualPrior } }, currency) {

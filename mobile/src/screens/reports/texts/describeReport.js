@@ -23,7 +23,8 @@ export function describeReport(report, currency) {
   const verdict = describeVerdict(explanation);
   const tradingDays = describeTradingDays(report, currency);
   const unusualPrior = describeUnusualPrior(report, currency);
-  const variation = describeVariation(report);
+  // The size of a return to normal only mirrors the prior period's move.
+  const variation = unusualPrior ? null : describeVariation(report);
   const salesSplit = describeSalesSplit(report, currency);
   const causes = [isExplainedByTradingDays(report) && tradingDays, describeOutlier(report, currency)].filter(Boolean);
   const split = explanation.verdict === 'noDimensions' && report.primaryMetric === 'sales' ? salesSplit : null;

@@ -43,7 +43,8 @@ function listDetails(row, currency) {
   if (!ratioSplit) return [formatMoveWithChange(metric, { priorValue, value, deltaPct }, currency)];
   const { rateEffect, mixEffect, priorWeightPct, weightPct } = ratioSplit;
   const ownRatio = describeOwnRatio(row, currency);
-  if (Math.abs(mixEffect) <= MIN_MIX_TO_RATE_RATIO * Math.abs(rateEffect)) return [ownRatio];
+  const isMixVisible = describeAmount(metric, mixEffect, currency).direction !== 'flat';
+  if (!isMixVisible || Math.abs(mixEffect) < MIN_MIX_TO_RATE_RATIO * Math.abs(rateEffect)) return [ownRatio];
   // A weight is a percentage, so it is formatted as a margin is.
   const move = formatMove('marginPct', { priorValue: priorWeightPct, value: weightPct });
   return [ownRatio, translate(`drivers.row.weight.${metric}`, { move })];

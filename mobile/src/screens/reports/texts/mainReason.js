@@ -27,11 +27,13 @@ export function isExplainedByTradingDays({ primaryMetric, kpis, context: { tradi
 function describeLargestDriver({ verdict, shareBasis }, list) {
   const drivers = list?.rows.filter(({ kind }) => kind === 'driver') ?? [];
   if (drivers.length === 0) return null;
-  const getReason = (kind, name) => ({ kind, title: translate(`drivers.reason.${kind}`, { name }) });
+  const getReason = (kind, name, key = kind) => ({ kind, title: translate(`drivers.reason.${key}`, { name }) });
   if (verdict === 'againstTrend') return getReason('againstTrend', drivers[0].name);
   if (shareBasis === 'movement') return getReason('offset');
   const largest = drivers.reduce((best, row) => (row.contributionPct > best.contributionPct ? row : best));
-  return getReason(largest.contributionPct >= 100 * MAIN_REASON_SHARE ? 'mainDriver' : 'minorDriver', largest.name);
+  const kind = largest.contributionPct >= 100 * MAIN_REASON_SHARE ? 'mainDriver' : 'minorDriver';
+  const hasVanished = !largest.ratioSplit && largest.deltaPct === -100;
+  return getReason(kind, largest.name, hasVanished ? 'vanished' : kind);
 }
 
 function describeMainEffect({ primaryMetric, explanations: [{ changeAmount }], context: { salesSplit } }) {
