@@ -5,6 +5,7 @@ import { reportPageSchema, reportSchema } from '../../src/reports/reportSchema.j
 import { generateDueReports } from '../../src/services/dueReports.js';
 import { listReports } from '../../src/services/reportAdministration.js';
 import { generateReport } from '../../src/services/reportGeneration.js';
+import { deleteWorkspace } from '../../src/services/workspaces.js';
 import { startServer } from '../../src/startServer.js';
 import { createTaskList } from '../../src/workers/tasks.js';
 import { importRows } from '../support/importRows.js';
@@ -92,5 +93,17 @@ describe.each(VERSIONS)('the database of release %s, after migration,', (version
       segment: drivers[0].segment,
       contributionAmount: drivers[0].contributionAmount,
     });
+  });
+
+  test('keeps no row of a deleted workspace', async () => {
+    const { workspaceId } = snapshot.loadedFile;
+    await deleteWorkspace(context, workspaceId);
+    const { rows: tables } = await context.pool.query(
+      "SELECT table_name AS name FROM information_schema.columns WHERE column_name = 'workspace_id'",
+    );
+    for (const { name } of tables) {
+      const { rowCount } = await context.pool.query(`SELECT FROM ${name} WHERE workspace_id = $1`, [workspaceId]);
+      expect(rowCount, name).toBe(0);
+    }
   });
 });
