@@ -125,6 +125,20 @@ describe('the driver list', () => {
     expect(listDriverValues(analysis, metric)).toEqual(['West']);
   });
 
+  it('takes no moderate move for a driver without history, when every segment moved somewhat', () => {
+    const factors = { West: 1.1, East: 1.02, North: 0.97, South: 0.93, Online: 1.05, Retail: 1, Wholesale: 0.96 };
+    const getFigures = ({ Region, Channel, periodIndex }) =>
+      periodIndex === 0 && { orderSize: 100 * factors[Region] * factors[Channel] };
+    expect(listDriverValues(analyzeSales(getFigures, { periodCount: 2 }))).toEqual([]);
+  });
+
+  it('names a moderate move when the other segments stood still', () => {
+    const analysis = analyzeSales(changePeriod(0, [WEST, { orderSize: 110 }], [EAST, { orderSize: 90 }]), {
+      periodCount: 2,
+    });
+    expect(listDriverValues(analysis).sort()).toEqual(['East', 'West']);
+  });
+
   it('has no margin list for an effect of 0.2 points', () => {
     const analysis = analyzeSales(changePeriod(0, [WEST, { orders: 20 }], [EAST, { costRatio: 0.61 }]));
     expect(analysis.explanations.map(({ metric }) => metric)).toEqual(['sales']);

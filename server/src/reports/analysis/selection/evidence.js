@@ -59,10 +59,7 @@ function getSequencePenalty(candidate, direction, earlierFindings) {
 }
 
 function scoreMeasure(search, candidate, measure, earlierFindings) {
-  const contrast = candidate.getContrast();
-  const [ownChange, restChange] = [contrast.segment, contrast.rest].map((series) =>
-    measure.getChange(series, search.periodLength),
-  );
+  const [ownChange, restChange] = candidate.getChanges(measure);
   const shiftSize = Math.abs(ownChange - restChange);
   if (Number.isNaN(shiftSize) || shiftSize < MIN_SHIFT_SIZE) return [];
   const zScore = candidate.getZScore(measure);
@@ -76,13 +73,15 @@ function scoreMeasure(search, candidate, measure, earlierFindings) {
   if (zScore ** 2 <= penalty || !isMover(candidate, ownChange, restChange)) return [];
 
   const order = measure.dependsOnAmounts && findDominantOrder(search, candidate);
-  const robustZScore = order ? candidate.testContrast(measure, omitDay(contrast, order.dayOffset)) : zScore;
+  const robustZScore = order
+    ? candidate.testContrast(measure, omitDay(candidate.getContrast(), order.dayOffset))
+    : zScore;
   const score = Math.min(zScore ** 2, Math.max(0, direction * robustZScore) ** 2) - penalty;
-  return score > 0 ? { candidate, measure, direction, score } : [];
+  return score > 0 ? { candidate, measure, direction, shiftSize, score } : [];
 }
 
 /**
- * Returns `{ candidate, measure, direction, score }` for the one of `search.measures` in which `candidate` shifted most
+ * Returns `{ candidate, measure, direction, shiftSize, score }` for the one of `search.measures` in which `candidate` shifted most
  * significantly, or undefined. One order is not a shift: where it dominates, its day does not count as evidence.
  */
 export function assessCandidate(search, candidate, earlierFindings) {

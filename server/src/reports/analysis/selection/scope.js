@@ -10,8 +10,7 @@ import { testShift } from './shiftTest.js';
 /** The orders that a driver needs over the current and the prior period. */
 export const MIN_ORDER_COUNT = 10;
 const PEER_COUNT = 9;
-// With fewer periods, the prior period is needed to estimate the noise between days.
-const MIN_PERIOD_COUNT_WITHOUT_PRIOR = 5;
+const MIN_HISTORY_PERIOD_COUNT = 5;
 const PAIR_PENALTY = 3;
 
 function memoize(computeValue) {
@@ -46,6 +45,9 @@ function buildCandidate({ timeline, table, getPair, getSeries }, segment) {
     getContrast,
     getSummary,
     testContrast,
+    getChanges: memoize((measure) =>
+      [getContrast().segment, getContrast().rest].map((series) => measure.getChange(series, timeline.periodLength)),
+    ),
     getZScore: memoize((measure) => testContrast(measure, getContrast(), getSummary(measure))),
   };
   return candidate;
@@ -84,6 +86,7 @@ function buildScope(source, { round, removalRounds, getPreviousSeries }) {
   });
   const state = { ...source, getPair, getSeries };
   return {
+    hasShortHistory: source.timeline.hasShortHistory,
     candidates: candidateGroups.flatMap((segments, groupIndex) => buildGroup(state, segments, groupIndex)),
     removeCandidate: (candidate) =>
       buildScope(source, { round: round + 1, removalRounds: markRemoved(candidate), getPreviousSeries: getSeries }),
@@ -103,12 +106,14 @@ function buildScope(source, { round, removalRounds, getPreviousSeries }) {
 export function createScope(dataset) {
   const { table, periodLength } = dataset;
   const dayCount = table.cells.dayOffsets.reduce((max, dayOffset) => Math.max(max, dayOffset), 0) + 1;
-  const referenceStart = (dayCount >= MIN_PERIOD_COUNT_WITHOUT_PRIOR * periodLength ? 2 : 1) * periodLength;
+  const hasShortHistory = dayCount < MIN_HISTORY_PERIOD_COUNT * periodLength;
+  // With a short history, the prior period is needed to estimate the noise between days.
+  const referenceStart = (hasShortHistory ? 1 : 2) * periodLength;
   const source = {
     table,
     candidateGroups: listCandidateGroups(dataset),
     buildSeries: createSeriesBuilder(table),
-    timeline: { periodLength, dayCount, referenceStart },
+    timeline: { periodLength, dayCount, referenceStart, hasShortHistory },
   };
   return buildScope(source, { round: 0, removalRounds: new Uint8Array(table.combinations.length) });
 }

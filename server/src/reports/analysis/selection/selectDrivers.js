@@ -17,7 +17,7 @@ const MIN_OPPOSING_Z = 4;
 const MIN_LEADER_FRACTION = 0.05;
 // Nearly any shift of volume has some effect on a ratio, so its drivers must account for this part of its change.
 const MIN_RATIO_CHANGE_FRACTION = 0.15;
-const MIN_OFFSET_FRACTION = 0.75;
+const MAX_OFFSET_IMBALANCE = 0.15;
 const MIN_COUNTERPART_CHANGE = 1 / 3;
 
 /** Returns the size of the largest effect on `metric` for which a finding has evidence, given its row's `pair`. */
@@ -56,7 +56,7 @@ function listMaterialDrivers(dataset, metric, findings) {
 
 /**
  * When all that the `drivers` leave is one segment, such as the second of two regions, it has no rest to differ from.
- * It is a driver too if it moved the other way, either sharply or by enough to offset them.
+ * It is a driver too if it moved the other way, either sharply or by about the same amount.
  */
 function findCounterpart(metric, drivers, remainingScope) {
   const candidate = remainingScope.candidates.find(({ restPair }) => !restPair.some(hasActivity));
@@ -66,7 +66,8 @@ function findCounterpart(metric, drivers, remainingScope) {
   const driverAmounts = drivers.map((driver) => computeContribution(metric, driver.pair));
   if (countOrders(pair) < MIN_ORDER_COUNT || driverAmounts.some((other) => other * amount >= 0)) return [];
   const isSharp = Math.abs(computeRelativeChange(pair[0][metric], pair[1][metric])) >= MIN_COUNTERPART_CHANGE;
-  return isSharp || Math.abs(amount) >= MIN_OFFSET_FRACTION * sumBy(driverAmounts, Math.abs) ? [candidate] : [];
+  const imbalance = Math.abs(1 + amount / sumBy(driverAmounts, Number));
+  return isSharp || imbalance <= MAX_OFFSET_IMBALANCE ? [candidate] : [];
 }
 
 /**

@@ -1,3 +1,4 @@
+import { computeMedian } from '../statistics.js';
 import { subtractSeries } from './dailySeries.js';
 import { getMaterialAmount, getRateEffect, getVolumeEffect, RATE_MEASURES, VOLUME_MEASURES } from './effects.js';
 import { assessCandidate } from './evidence.js';
@@ -7,10 +8,14 @@ import { MIN_SUPPORTING_Z } from './shiftTest.js';
 export const MAX_DRIVER_COUNT = 5;
 const MAX_RIVAL_COUNT = 6;
 // Among the many pairs within a shifted segment, one will have moved most by chance.
-const NARROWING_PENALTY = 4;
+const NARROWING_PENALTY = 2;
 // A single value with this share of the scope is tested even when its effect is immaterial. If it has shifted, it
 // must leave the scope, or the other segments would appear to have moved the opposite way.
 const ALWAYS_TESTED_SHARE = 0.03;
+// Seven median deviations are about four standard deviations.
+const MIN_SPREAD_MULTIPLE = 7;
+const MIN_SPREAD_SAMPLE_SIZE = 4;
+const MAX_ROUTINE_SHIFT_SIZE = 0.7;
 
 const isAlwaysTested = ({ segment, share }) => segment.parents.length === 0 && share >= ALWAYS_TESTED_SHARE;
 
@@ -24,6 +29,21 @@ function differsFromParents(scope, finding) {
     .filter((other) => finding.candidate.segment.parents.includes(other.segment))
     .map((parent) => subtractSeries(parent.getContrast().segment, segment))
     .every((restOfParent) => testDifference(finding, segment, restOfParent) >= MIN_SUPPORTING_Z);
+}
+
+/**
+ * A short history cannot show how much segments drift from one period to the next. The spread among the other segments
+ * stands in for it, and a moderate shift must stand out from that spread.
+ */
+function exceedsSpread(scope, { candidate, measure, shiftSize }) {
+  if (!scope.hasShortHistory || shiftSize > MAX_ROUTINE_SHIFT_SIZE) return true;
+  const others = scope.candidates.filter((other) => other !== candidate && isAlwaysTested(other));
+  const deviations = [...new Set(others.map(({ group }) => group))].flatMap((group) => {
+    const siblings = others.filter((other) => other.group === group);
+    const changes = siblings.map((other) => other.getChanges(measure)[0]).filter(Number.isFinite);
+    return changes.length < 2 ? [] : changes.map((change) => Math.abs(change - computeMedian(changes)));
+  });
+  return deviations.length < MIN_SPREAD_SAMPLE_SIZE || shiftSize >= MIN_SPREAD_MULTIPLE * computeMedian(deviations);
 }
 
 /** Of two overlapping findings, such as a category and its main vendor, the better one leaves less unexplained. */
@@ -48,6 +68,7 @@ function findStrongestShift(search, scope, earlierFindings) {
     .filter(({ pair }) => countOrders(pair) >= MIN_ORDER_COUNT)
     .filter((candidate) => isAlwaysTested(candidate) || search.isMaterial(candidate))
     .flatMap((candidate) => assessCandidate(search, candidate, earlierFindings) ?? [])
+    .filter((finding) => exceedsSpread(scope, finding))
     .sort((first, second) => second.score - first.score);
   const rivals = [];
   for (const finding of findings) {
