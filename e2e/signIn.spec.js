@@ -32,6 +32,7 @@ test('Sign-in explains a wrong password, an account without a workspace and a mi
 
   await setAirplaneMode(page, false);
   await page.getByLabel('Email', { exact: true }).press('Enter');
+  await expect(page.getByLabel('Password', { exact: true })).toBeFocused();
   await page.keyboard.press('Enter');
   await expect(getSalesCard(page)).toBeVisible();
 });
