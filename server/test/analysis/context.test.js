@@ -18,9 +18,13 @@ describe('splits', () => {
       ],
     };
     const options = { dimensions: { Product: ['A', 'B'] }, periodCount: 2 };
-    const { kpis, context } = analyzeSales(({ Product, periodIndex }) => figures[Product][periodIndex], options);
+    const { kpis, context, drivers } = analyzeSales(
+      ({ Product, periodIndex }) => figures[Product][periodIndex],
+      options,
+    );
     expect(kpis.marginPct).toMatchObject({ priorValue: 42, value: 20 });
     expect(context.marginSplit).toEqual({ dimension: 'Product', mixEffect: -24, rateEffect: 2 });
+    expect(listDriverValues({ drivers }, 'marginPct').sort()).toEqual(['A', 'B']);
   });
 
   it('splits +320 into +210 from orders and +110 from order size, also without dimensions', () => {
@@ -112,6 +116,17 @@ describe('trading days', () => {
       priorCount: 5,
       priorMissingDates: [],
     });
+  });
+
+  it('names a holiday soon after a long closure', () => {
+    const getFigures = ({ date, periodIndex }) =>
+      (date === '2024-03-13' || (periodIndex > 2 && periodIndex < 9)) && { orders: 0 };
+    expect(analyzeSales(getFigures).context.tradingDays.missingDates).toEqual(['2024-03-13']);
+  });
+
+  it.each([3, 1000])('makes no claim about monthly totals of %i orders a segment', (orders) => {
+    const getFigures = ({ date }) => ({ orders: date.endsWith('-01') ? orders : 0 });
+    expect(analyzeSales(getFigures, { period: '30d' }).context.tradingDays).toBeNull();
   });
 
   it('takes an empty day of an erratic small business for chance, but not an empty week', () => {

@@ -10,6 +10,10 @@ const MIN_EXTRA_DAY_SIZE = 0.4;
 const MAX_CHANCE_ORDER_COUNT = 20;
 const MIN_STEADY_Z = 3.5;
 const MIN_STEADY_SHARE = 0.75;
+// With sales on fewer of its open days, as in a file of monthly totals, a business has no trading calendar.
+const MIN_CALENDAR_SHARE = 0.5;
+const MIN_CLOSURE_DAY_COUNT = 7;
+const MIN_SEASON_SHARE = 0.25;
 
 const hasSales = ({ sales, cost }) => Number(sales) !== 0 || Number(cost) !== 0;
 
@@ -38,22 +42,32 @@ function measureEmptyRun(days, dayOffset) {
   return Math.max(0, (end === -1 ? days.length : end) - start - 1);
 }
 
+/** Returns the days that show the weekly pattern, with their `weekdayIndex`: where possible, not a long closure. */
+function listReferenceDays(days) {
+  const allDays = days.map((day, dayOffset) => ({ ...day, weekdayIndex: dayOffset % 7 }));
+  const seasonDays = allDays.filter((_, dayOffset) => measureEmptyRun(days, dayOffset) < MIN_CLOSURE_DAY_COUNT);
+  return seasonDays.length >= MIN_SEASON_SHARE * days.length ? seasonDays : allDays;
+}
+
 /**
  * Returns `{ date, isTrading, isMissing }` for each of `days`. A stray sale on a closed day does not make a trading day,
- * and a day that a small business happened to have no order on still is one.
+ * and a day that a small business happened to have no order on still is one. Returns no days without a calendar.
  */
 function classifyDays(days) {
   const getSizes = createSizeGetter(days);
+  const referenceDays = listReferenceDays(days);
   const weekdays = Array.from({ length: 7 }, (_, index) => {
-    const dates = days.filter((day, offset) => offset % 7 === index);
+    const dates = referenceDays.filter(({ weekdayIndex }) => weekdayIndex === index);
     const substantialCount = dates.filter((day) => isSubstantial(day, getSizes)).length;
     return {
       isOpen: substantialCount > 0,
-      isRegular: substantialCount >= MIN_REGULAR_SHARE * (dates.length - 1),
+      isRegular: substantialCount >= Math.max(1, MIN_REGULAR_SHARE * (dates.length - 1)),
       getWeekdaySizes: createSizeGetter(dates),
     };
   });
-  const maxRunLength = getMaxChanceRunLength(days.filter((_, offset) => weekdays[offset % 7].isOpen));
+  const openDays = referenceDays.filter(({ weekdayIndex }) => weekdays[weekdayIndex].isOpen);
+  if (openDays.filter(hasSales).length < MIN_CALENDAR_SHARE * openDays.length) return [];
+  const maxRunLength = getMaxChanceRunLength(openDays);
   return days.map((day, dayOffset) => {
     const { date } = day;
     const { isOpen, isRegular, getWeekdaySizes } = weekdays[dayOffset % 7];

@@ -3,7 +3,7 @@ import { computeContribution } from '../contributions.js';
 import { getChangeAmount } from '../driverRows.js';
 import { filterByMark, sumPeriods } from '../segmentTable.js';
 import { sumBy } from '../statistics.js';
-import { hasActivity } from '../totals.js';
+import { hasActivity, WEIGHT_FIELDS } from '../totals.js';
 import { getMaterialAmount, getRateEffect, getVolumeEffect } from './effects.js';
 import { computeRelativeChange } from './measures.js';
 import { countOrders, createScope, MIN_ORDER_COUNT } from './scope.js';
@@ -58,16 +58,19 @@ function listMaterialDrivers(dataset, metric, findings) {
  * When all that the `drivers` leave is one segment, such as the second of two regions, it has no rest to differ from.
  * It is a driver too if it moved the other way, either sharply or by about the same amount.
  */
-function findCounterpart(metric, drivers, remainingScope) {
+function findCounterpart(dataset, metric, drivers, remainingScope) {
   const candidate = remainingScope.candidates.find(({ restPair }) => !restPair.some(hasActivity));
-  if (isRatioMetric(metric) || drivers.length === 0 || !candidate) return [];
-  const { pair } = candidate;
-  const amount = computeContribution(metric, pair);
-  const driverAmounts = drivers.map((driver) => computeContribution(metric, driver.pair));
-  if (countOrders(pair) < MIN_ORDER_COUNT || driverAmounts.some((other) => other * amount >= 0)) return [];
-  const isSharp = Math.abs(computeRelativeChange(pair[0][metric], pair[1][metric])) >= MIN_COUNTERPART_CHANGE;
-  const imbalance = Math.abs(1 + amount / sumBy(driverAmounts, Number));
-  return isSharp || imbalance <= MAX_OFFSET_IMBALANCE ? [candidate] : [];
+  if (drivers.length === 0 || !candidate || countOrders(candidate.pair) < MIN_ORDER_COUNT) return [];
+  const field = WEIGHT_FIELDS[metric];
+  const [volume, priorVolume] = candidate.pair.map((totals) => totals[field]);
+  const change = volume - priorVolume;
+  const driverChanges = drivers.map(({ pair }) => computeContribution(field, pair));
+  const isOpposite = driverChanges.every((driverChange) => driverChange * change < 0);
+  const isSharp = Math.abs(computeRelativeChange(volume, priorVolume)) >= MIN_COUNTERPART_CHANGE;
+  const isOffsetting = Math.abs(1 + change / sumBy(driverChanges, Number)) <= MAX_OFFSET_IMBALANCE;
+  const contribution = computeContribution(metric, candidate.pair, dataset.totalPair);
+  const isMaterial = Math.abs(contribution) > getMaterialAmount(dataset, metric);
+  return isOpposite && isMaterial && (isSharp || isOffsetting) ? [candidate] : [];
 }
 
 /**
@@ -80,7 +83,9 @@ export function selectDrivers(dataset, metrics) {
   return metrics.map((metric) => {
     const rateFindings = metric === 'marginPct' ? findMarginShifts(dataset, scope).findings : [];
     const drivers = listMaterialDrivers(dataset, metric, [...rateFindings, ...findings]);
-    const segments = [...drivers, ...findCounterpart(metric, drivers, remainingScope)].map(({ segment }) => segment);
+    const segments = [...drivers, ...findCounterpart(dataset, metric, drivers, remainingScope)].map(
+      ({ segment }) => segment,
+    );
     return { metric, segments: segments.slice(0, MAX_DRIVER_COUNT) };
   });
 }
