@@ -10,12 +10,15 @@ const ANTONYM_PAIRS = [
   ['rose', 'fell'],
   ['rise', 'drop'],
   ['risen', 'fallen'],
+  ['climbing', 'falling'],
+  ['higher', 'thinner'],
+  ['never', 'always'],
   ['up', 'down'],
   ['lifted', 'lowered'],
   ['added', 'took away'],
   ['more', 'fewer'],
   ['larger', 'smaller'],
-  ['higher', 'lower'],
+
   ['high', 'low'],
   ['loss', 'profit'],
   ['slipped', 'climbed'],
@@ -23,7 +26,7 @@ const ANTONYM_PAIRS = [
   ['flat', 'down'],
   ['did not move', 'grew'],
   ['unusual', 'normal'],
-  ['largest', 'smallest'],
+
   ['at least', 'at most'],
   ['outside', 'including'],
   ['within normal', 'beyond normal'],
@@ -51,7 +54,7 @@ const QUALIFIERS = [
   'share of ',
   'the rest of ',
   'on the other days, ',
-  'the largest of ',
+  'never ',
   '71% of ',
   '23% of ',
 ];
@@ -142,7 +145,7 @@ const CORRUPTERS = {
     ...swapEach(text, FIGURE),
     ...swapEach(
       text,
-      /(?:more|fewer|larger|smaller) (?:orders|ones)|a shift in the \w+ mix|\w+ margins within segments/gi,
+      /(?:more|fewer|larger|smaller) (?:orders|ones|of them)|a shift in the \w+ mix|\w+ margins within segments/gi,
     ),
     ...replaceEach(text, /\b(?:to|from|by)(?= −?\$?\d)/g, () => ['to', 'from', ...(ZERO.test(text) ? [] : ['by'])]),
   ],

@@ -75,6 +75,7 @@ describe('validateReply', () => {
 
   it.each([
     ['plain JSON', content],
+    ['sentences without a final period', content.replaceAll('."', '"')],
     ['a code fence', `\`\`\`json\n${content}\n\`\`\``],
     ['a think block', `<think>Use {"paragraphs": []}.</think>\n\n${content}`],
   ])('accepts %s', (_, reply) => {
@@ -98,6 +99,7 @@ describe('validateReply', () => {
   it.each([
     ['growth', 'sales'],
     ['tradingDays', 'trading-days'],
+    ['holiday', 'missing-dates'],
     ['partialPrior', 'partial-prior'],
     ['againstTrend', 'sales-balance'],
     ['vanished', 'sales-balance'],

@@ -75,7 +75,7 @@ function buildMissingDateFact(analysis) {
   return createFact({
     id: 'missing-dates',
     metric: 'sales',
-    priority: missingDates.length > 0 || isExplainedByTradingDays(analysis) ? PRIORITIES.essential : PRIORITIES.medium,
+    priority: missingDates.length > 0 || isExplainedByTradingDays(analysis) ? PRIORITIES.required : PRIORITIES.medium,
     text: capitalizeText(`${time}no sales were recorded on ${days}, which points to ${cause}.`),
     implications: ['because'],
   });

@@ -38,7 +38,8 @@ function buildVerdictFact(analysis, { metric, verdict, changeAmount }) {
     return buildFact(PRIORITIES.essential, writeText);
   }
   const implications = verdict === 'normalVariation' ? ['It is within normal variation.'] : [];
-  return buildFact(PRIORITIES.medium, (inMetric) => `No single segment drove the ${noun}${inMetric}.`, implications);
+  const writeText = (inMetric) => `No single segment ${inMetric ? `drove the ${noun}${inMetric}` : 'stood out'}.`;
+  return buildFact(PRIORITIES.medium, writeText, implications);
 }
 
 /** Returns whether the total moved clearly enough for a driver to be with it or against it. */
@@ -89,17 +90,15 @@ export function buildExplanationFacts(analysis, explanation, currency) {
     (first, second) => Math.abs(second.contributionAmount) - Math.abs(first.contributionAmount),
   );
   const namedRows = rankedRows.slice(0, isPrimary || shareBasis === 'movement' ? 2 : 1);
-  const priorities = isPrimary ? [PRIORITIES.essential, PRIORITIES.high] : [];
+  const hasExcess = (rowCount) =>
+    sumContributions(rankedRows.slice(0, rowCount)) / changeAmount > 1 + MAX_UNEXPLAINED_EXCESS;
+  const priorities = isPrimary ? [PRIORITIES.essential, hasExcess(1) ? PRIORITIES.essential : PRIORITIES.high] : [];
   const buildFact = (row, rank) => {
     const priority = priorities[rank] ?? PRIORITIES.medium;
     return buildDriverFact({ rows, row, rank, explanation, hasTrend, currency, priority });
   };
   const balance = describeBalance(explanation, { namedRows, hasTrend, currency });
-  if (!balance) {
-    const topRows = rankedRows.slice(0, 3);
-    const hasExcess = sumContributions(topRows) / changeAmount > 1 + MAX_UNEXPLAINED_EXCESS;
-    return (isPrimary && !hasExcess ? topRows : namedRows).map(buildFact);
-  }
+  if (!balance) return (isPrimary && !hasExcess(3) ? rankedRows.slice(0, 3) : namedRows).map(buildFact);
 
   // The balance is true only of exactly these drivers, so a summary has all of these facts or none.
   const driverFacts = namedRows.map(buildFact);

@@ -4,7 +4,13 @@ import { validateSentence } from './validateSentence.js';
 
 const sentenceSchema = z.object({
   factId: z.string().max(100),
-  text: z.string().transform((text) => text.replace(/[^\S\u00a0]+/g, ' ').trim()),
+  // Models often leave out the final period of a JSON string.
+  text: z.string().transform((text) =>
+    text
+      .replace(/[^\S\u00a0]+/g, ' ')
+      .trim()
+      .replace(/(?<=[\p{L}\p{N}%)])$/u, '.'),
+  ),
 });
 const replySchema = z.object({ paragraphs: z.array(z.array(sentenceSchema).min(1).max(30)).min(1).max(2) });
 
