@@ -100,8 +100,9 @@ test("another workspace's report shows although the connection fails right after
   const { api } = device;
   const report = api.state.reports[REPORT_INDEXES.other];
   await startApp(device);
-  api.overrides['GET /reports/:id'] = (request, getResponse) =>
-    api.countRequests(request.route) === 1 ? getResponse() : Promise.reject(new Error('Network request failed'));
+  api.overrides['GET /reports/:id'] = jest
+    .fn(() => Promise.reject(new Error('Network request failed')))
+    .mockImplementationOnce((request, getResponse) => getResponse());
   act(() => openReport(device, report, { entry: 'tap' }));
   expect(await screen.findByText(report.summary)).toBeOnTheScreen();
 });
