@@ -9,7 +9,7 @@ function getNumerator(metric, totals) {
 /** Returns the value of a ratio `metric` in floating point. It is not finite when the denominator is 0. */
 export const computeRatio = (metric, totals) => getNumerator(metric, totals) / totals[WEIGHT_FIELDS[metric]];
 
-export const computeMeanRatio = (metric, pair) => (computeRatio(metric, pair[0]) + computeRatio(metric, pair[1])) / 2;
+const computeMeanRatio = (metric, pair) => (computeRatio(metric, pair[0]) + computeRatio(metric, pair[1])) / 2;
 
 /**
  * Returns the part of the change of `metric` in `totalPair` that is due to the segment with the totals `pair`.

@@ -80,8 +80,8 @@ function buildPeriodColumn(cells, field, { periodLength, comparedCount }) {
  * Returns the segment rows of a report input in columnar form. A "combination" is the index of one value of every
  * dimension, and a "cell" is one combination on one day. The cells of combination `c` are `cells.starts[c]` up to
  * `cells.starts[c + 1]`, newest first; day offset 0 is `periodEnd`. The first `comparedCount` combinations are those
- * with a cell in the current or the prior period. Labels decide the rest of the order, so no sum depends on the order in
- * which rows were imported.
+ * with a cell in the current or the prior period. Labels decide the rest of the order, so no sum depends on the order
+ * in which rows were imported.
  */
 export function buildSegmentTable({ period, periodEnd, dimensions: inputDimensions, segmentDays }) {
   const periodLength = PERIOD_DAY_COUNTS[period];

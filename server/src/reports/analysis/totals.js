@@ -10,7 +10,7 @@ export const buildTotals = (getValue) => ({
   orders: getValue('orders'),
 });
 
-export const subtractTotals = (totals, other) => buildTotals((field) => totals[field] - other[field]);
+const subtractTotals = (totals, other) => buildTotals((field) => totals[field] - other[field]);
 
 export const subtractPairs = (pair, otherPair) => pair.map((totals, index) => subtractTotals(totals, otherPair[index]));
 

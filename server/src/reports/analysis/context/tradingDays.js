@@ -50,8 +50,8 @@ function listReferenceDays(days) {
 }
 
 /**
- * Returns `{ date, isTrading, isMissing }` for each of `days`. A stray sale on a closed day does not make a trading day,
- * and a day that a small business happened to have no order on still is one. Returns no days without a calendar.
+ * Returns `{ date, isTrading, isMissing }` for each of `days`, or no days without a calendar. A stray sale on a closed
+ * day does not make a trading day, and a day that a small business happened to have no order on still is one.
  */
 function classifyDays(days) {
   const getSizes = createSizeGetter(days);

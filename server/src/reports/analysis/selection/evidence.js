@@ -81,8 +81,8 @@ function scoreMeasure(search, candidate, measure, earlierFindings) {
 }
 
 /**
- * Returns `{ candidate, measure, direction, shiftSize, score }` for the one of `search.measures` in which `candidate` shifted most
- * significantly, or undefined. One order is not a shift: where it dominates, its day does not count as evidence.
+ * Returns `{ candidate, measure, direction, shiftSize, score }` for the one of `search.measures` in which `candidate`
+ * shifted most significantly, or undefined. Where one order dominates, its day does not count as evidence.
  */
 export function assessCandidate(search, candidate, earlierFindings) {
   const findings = search.measures.flatMap((measure) => scoreMeasure(search, candidate, measure, earlierFindings));

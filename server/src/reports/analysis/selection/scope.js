@@ -75,6 +75,7 @@ function buildScope(source, { round, removalRounds, getPreviousSeries }) {
   const { table, candidateGroups, buildSeries } = source;
   const listRemaining = ({ combinations }) => filterByMark(combinations, removalRounds, 0);
   const getPair = memoize((part) => sumPeriods(table, listRemaining(part)));
+  // A part is a segment or the whole table. Round 0 sums all its rows; a later one subtracts those that it removed.
   const getSeries = memoize((part) => {
     const series = buildSeries(filterByMark(part.combinations, removalRounds, round));
     return round === 0 ? series : subtractSeries(getPreviousSeries(part), series);

@@ -8,7 +8,7 @@ import { MIN_SUPPORTING_Z } from './shiftTest.js';
 export const MAX_DRIVER_COUNT = 5;
 const MAX_RIVAL_COUNT = 6;
 // Among the many pairs within a shifted segment, one will have moved most by chance.
-const NARROWING_PENALTY = 2;
+const NARROWING_PENALTY = 3;
 // A single value with this share of the scope is tested even when its effect is immaterial. If it has shifted, it
 // must leave the scope, or the other segments would appear to have moved the opposite way.
 const ALWAYS_TESTED_SHARE = 0.03;
@@ -79,13 +79,13 @@ function findStrongestShift(search, scope, earlierFindings) {
 
 /** Accepts the strongest shift, removes its rows and repeats. Returns the `findings` and the `remainingScope`. */
 function findShifts(dataset, scope, { measures, metrics, getEffect }) {
-  const { extremeOrders, periodLength, totalPair } = dataset;
+  const { extremeOrders, totalPair } = dataset;
   const getAmount = ({ pair, restPair }, metric = metrics[0]) =>
     getEffect(metric, { pair, restPair, totalPair }).amount;
   const minAmounts = metrics.map((metric) => getMaterialAmount(dataset, metric));
   const isMaterial = (candidate) =>
     metrics.some((metric, index) => Math.abs(getAmount(candidate, metric)) >= minAmounts[index]);
-  const search = { measures, extremeOrders, periodLength, getAmount, isMaterial };
+  const search = { measures, extremeOrders, getAmount, isMaterial };
   const findings = [];
   let remainingScope = scope;
   while (findings.length < MAX_DRIVER_COUNT) {
