@@ -1,7 +1,7 @@
 import { METRICS } from '@daymark/common/metrics';
 import { formatMetric } from '@daymark/common/numberFormats';
 import { PERIOD_WORDS } from '../wording.js';
-import { buildPartialPriorFact, buildTradingDayFacts, isExplainedByTradingDays } from './calendarFacts.js';
+import { buildPartialPriorFact, buildTradingDayFacts } from './calendarFacts.js';
 import { buildExplanationFacts } from './explanationFacts.js';
 import { buildHistoryFact, isOrdinaryChange } from './historyFact.js';
 import { buildKpiFacts } from './kpiFacts.js';
@@ -37,7 +37,7 @@ export function buildFacts(analysis, currency) {
     kpiFacts[primaryMetric],
     buildPartialPriorFact(analysis),
     isOrdinaryChange(analysis) && historyFact,
-    ...(isExplainedByTradingDays(analysis) ? tradingDayFacts : []),
+    ...tradingDayFacts.filter(({ isCause }) => isCause),
     ...listCauses(primaryMetric),
   ];
   const metricFacts = METRICS.flatMap((metric) => [

@@ -30,7 +30,7 @@ export function buildPartialPriorFact(analysis) {
     metric: analysis.primaryMetric,
     priority: PRIORITIES.required,
     text,
-    implications: ['because'],
+    implications: ['because', 'available'],
   });
 }
 
@@ -42,28 +42,33 @@ function describeSalesPerDay(salesPerDay, currency) {
   return `, and sales per trading day ${getDirectionWords(salesPerDay.deltaPct).verb} ${size} to ${valueText}`;
 }
 
-function buildDayCountFact({ period, context: { tradingDays } }, currency) {
-  const { count, priorCount, salesPerDay } = tradingDays;
+function buildDayCountFact(analysis, currency) {
+  const { count, priorCount, salesPerDay } = analysis.context.tradingDays;
   if (count === priorCount) return null;
-  const { current, inPrior } = PERIOD_WORDS[period];
-  const counts = `${count} trading ${count === 1 ? 'day' : 'days'}, against ${priorCount} ${inPrior}`;
-  const difference = `Trading days ${getDirectionWords(count - priorCount).verb} by ${Math.abs(count - priorCount)}.`;
+  const { current, inPrior } = PERIOD_WORDS[analysis.period];
+  const days = `${count} trading ${count === 1 ? 'day' : 'days'}`;
+  const writeText = (comparison) =>
+    `${capitalizeText(current)} had ${days}, ${comparison}${describeSalesPerDay(salesPerDay, currency)}.`;
+  const { verb, adverb } = getDirectionWords(count - priorCount);
+  const difference = `Trading days ${verb} by ${Math.abs(count - priorCount)}.`;
   return createFact({
     id: 'trading-days',
     metric: 'sales',
     priority: PRIORITIES.required,
-    text: `${capitalizeText(current)} had ${counts}${describeSalesPerDay(salesPerDay, currency)}.`,
+    isCause: isExplainedByTradingDays(analysis),
+    text: writeText(`against ${priorCount} ${inPrior}`),
+    shortText: writeText(`${adverb} from ${priorCount}`),
     implications: [
       difference,
       'despite',
-      ...(count < priorCount ? [`Only ${counts}.`] : []),
+      ...(count < priorCount ? [`Only ${days}.`] : []),
       ...listDegreeWords(salesPerDay.deltaPct),
     ],
   });
 }
 
 function buildMissingDateFact(analysis) {
-  const { missingDates, priorMissingDates } = analysis.context.tradingDays;
+  const { count, priorCount, missingDates, priorMissingDates } = analysis.context.tradingDays;
   const dates = [...priorMissingDates, ...missingDates].map(formatWeekdayDate);
   if (dates.length === 0) return null;
   const days =
@@ -72,15 +77,20 @@ function buildMissingDateFact(analysis) {
       : `${dates.length} days between ${dates[0]} and ${dates.at(-1)}`;
   const time = missingDates.length === 0 ? `${PERIOD_WORDS[analysis.period].inPrior}, ` : '';
   const cause = `${dates.length === 1 ? 'a holiday' : 'holidays'} or missing data`;
+  const isCause =
+    isExplainedByTradingDays(analysis) && (count < priorCount ? missingDates : priorMissingDates).length > 0;
   return createFact({
     id: 'missing-dates',
     metric: 'sales',
-    priority: missingDates.length > 0 || isExplainedByTradingDays(analysis) ? PRIORITIES.required : PRIORITIES.medium,
+    isCause,
+    priority: missingDates.length > 0 || isCause ? PRIORITIES.required : PRIORITIES.medium,
     text: capitalizeText(`${time}no sales were recorded on ${days}, which points to ${cause}.`),
     implications: ['because'],
   });
 }
 
-/** Returns the facts about unequal trading day counts, and about dates without sales in either period. */
+/** Returns the facts about dates without sales and unequal day counts. `isCause` marks those that explain the change. */
 export const buildTradingDayFacts = (analysis, currency) =>
-  analysis.context.tradingDays ? [buildMissingDateFact(analysis), buildDayCountFact(analysis, currency)] : [];
+  analysis.context.tradingDays
+    ? [buildMissingDateFact(analysis), buildDayCountFact(analysis, currency)].filter(Boolean)
+    : [];

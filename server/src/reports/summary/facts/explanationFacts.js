@@ -30,15 +30,15 @@ function buildVerdictFact(analysis, { metric, verdict, changeAmount }) {
     return buildFact(PRIORITIES.essential, writeText, ['as']);
   }
   if (verdict === 'insufficientData') {
-    const writeText = (inMetric) => `There is too little data to tell whether any segment drove the change${inMetric}.`;
-    return buildFact(PRIORITIES.essential, writeText);
+    const writeText = (inMetric) => `There is too little data per segment to name a driver of the change${inMetric}.`;
+    return buildFact(PRIORITIES.essential, writeText, ['available']);
   }
   if (isOrdinaryChange(analysis) && !hasVariationFact(analysis)) {
     const writeText = (inMetric) => `No segment stood out, and the change${inMetric} is within normal variation.`;
     return buildFact(PRIORITIES.essential, writeText);
   }
   const implications = verdict === 'normalVariation' ? ['It is within normal variation.'] : [];
-  const writeText = (inMetric) => `No single segment ${inMetric ? `drove the ${noun}${inMetric}` : 'stood out'}.`;
+  const writeText = (inMetric) => `No segment was a clear driver${inMetric && ` of the ${noun}${inMetric}`}.`;
   return buildFact(PRIORITIES.medium, writeText, implications);
 }
 
@@ -77,19 +77,21 @@ function describeBalance({ metric, shareBasis, changeAmount }, { namedRows, hasT
 
 /** Returns the facts that say which segments moved the metric of `explanation`, or why none is named. */
 export function buildExplanationFacts(analysis, explanation, currency) {
-  const { metric, verdict, shareBasis, changeAmount } = explanation;
+  const { metric, shareBasis, changeAmount } = explanation;
   const isPrimary = metric === analysis.primaryMetric;
   if (changeAmount === null || (!isPrimary && isSteady(analysis.kpis[metric]))) return [];
   const rows = analysis.drivers.filter((row) => row.metric === metric && row.kind === 'driver');
   if (rows.length === 0) return isPrimary ? [buildVerdictFact(analysis, explanation)] : [];
-  // "The rest of the business made the change" would contradict the outlier, which is the more exact cause.
-  if (isPrimary && verdict === 'againstTrend' && analysis.context.outlier) return [];
 
   const hasTrend = hasClearTrend(explanation, analysis);
   const rankedRows = rows.toSorted(
     (first, second) => Math.abs(second.contributionAmount) - Math.abs(first.contributionAmount),
   );
   const namedRows = rankedRows.slice(0, isPrimary || shareBasis === 'movement' ? 2 : 1);
+  // "The rest of the business made the change" would contradict the outlier, which is the more exact cause.
+  const isAgainstTrend = namedRows.every((row) => row.contributionAmount * changeAmount < 0);
+  if (isPrimary && isAgainstTrend && analysis.context.outlier) return [];
+
   const hasExcess = (rowCount) =>
     sumContributions(rankedRows.slice(0, rowCount)) / changeAmount > 1 + MAX_UNEXPLAINED_EXCESS;
   const priorities = isPrimary ? [PRIORITIES.essential, hasExcess(1) ? PRIORITIES.essential : PRIORITIES.high] : [];

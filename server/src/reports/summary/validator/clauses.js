@@ -53,7 +53,12 @@ export function buildClauses(tokens) {
   const isIntroductory =
     first && (hasTag(first.opener, 'boundary:with') || !first.tokens.some((token) => isMetric(token) && !token.isOwn));
   let inherited = {
-    scope: (isIntroductory && scopes.find((scope) => scope === 'segment')) || 'total',
+    scope:
+      (isIntroductory &&
+        scopes.find(
+          (scope, index) => scope === 'segment' && !hasTag(clauses[index].opener, 'boundary:reason', 'cause'),
+        )) ||
+      'total',
     metric: tokens.find((token) => isMetric(token) && !token.isFactor)?.value,
   };
   return clauses.map((clause, index) => {

@@ -17,12 +17,19 @@ function readExplicitRole(tokens, index) {
   if (!figure.unit && (hasTag(previous, 'history') || (hasTag(cue, 'figure') && hasTag(previous, 'preposition:of'))))
     return 'historyCount';
   if (hasTag(cue, 'qualifier:usual') || hasTag(next, 'qualifier:usual')) return 'typical';
+  // "71% of the $26K rise"
+  if (hasTag(previous, 'preposition:of') && next?.form === 'noun') return 'overallChange';
+  // "Worth $88 more", "$5K of growth"
+  const complement = figure.unit === 'money' && ['of', 'in'].includes(next?.text) ? tokens[index + 2] : next;
+  if (['adjective', 'noun'].includes(complement?.form) && !complement.followsFiller) return 'change';
   if (isBaselineCue(cue)) return 'prior';
-  // "The rise in sales was $5K" and "came to $5K" give the size of the rise.
+  // "The rise in sales was $5K" and "reached $5K" give the size of the rise.
   const subject = tokens.slice(0, index).findLast((token) => hasTag(token, 'figure', 'direction', 'move'));
   if (
     (subject?.form === 'noun' || hasTag(subject, 'move')) &&
-    (figure.followsFiller || cue.followsFiller) &&
+    (figure.followsFiller ||
+      cue.followsFiller ||
+      (hasTag(cue, 'preposition:to', 'preposition:at') && !/^(?:to|at)\b/.test(cue.text))) &&
     !hasTag(next, 'preposition:of')
   )
     return 'change';
@@ -38,11 +45,7 @@ export function isBaselinePeriod(tokens, index) {
     (token, other) => other < index && !hasTag(token, 'preposition:in', 'preposition:of', 'metric'),
   );
   const cue = tokens[cueIndex];
-  return (
-    isBaselineCue(cue) ||
-    cue?.text.endsWith('same as') ||
-    (hasTag(cue, 'figure') && readExplicitRole(tokens, cueIndex) === 'prior')
-  );
+  return isBaselineCue(cue) || (hasTag(cue, 'figure') && readExplicitRole(tokens, cueIndex) === 'prior');
 }
 
 function readRole({ tokens, isEffect }, index, fact) {

@@ -6,7 +6,7 @@ import { hasTag, tokenizeText } from './tokenize.js';
 const MAX_EXTRA_LENGTH = 100;
 const INCOMPLETE_SENTENCE_PATTERN = /^[\p{Ll},;:.]|[^.]$|\bthan\.$|\.\.$/u;
 const FINITE_VERB_PATTERN =
-  /\b(?:\w+ed|is|are|was|were|ha[sd]|have|did|can|rose|fell|grew|slid|sank|shrank|leapt|shot|swung|held|stood|drove|came|made|took|went|lost|cost|cut|hit|saw|sold|brought|offset|(?:account|explain|cover|show|stand|fall|remain|come|make|point|suggest|reflect|cancel)s?)(?:n't|not)?\b/;
+  /\b(?:\w+ed|is|are|was|were|ha[sd]|have|did|can|rose|fell|grew|slid|sank|shrank|leapt|shot|swung|held|stood|drove|came|made|took|went|lost|cost|cut|hit|saw|sold|brought|offset|(?:account|appear|explain|cover|show|stand|fall|remain|come|make|point|suggest|reflect|cancel)s?)(?:n't|not)?\b/;
 // The claims without which a sentence says more than its fact, or something else.
 const QUALIFIER_KEY_PATTERN = /^(?:qualifier|name|excluded|date|factor|scope rest|topic data|metric order)\b/;
 
@@ -46,6 +46,7 @@ function listRequiredKeys(factKeys, { claims, fact, previousFact }) {
     if (key.endsWith('share of change'))
       return hasClaim(/^cause|^direction \w+ total:/) && !claims.has('qualifier most');
     if (/ (?:share|maximum|historyCount) /.test(key)) return hasClaim(/ historyCount |^qualifier exceeding|^maximum/);
+    if (key.endsWith('money loss')) return claims.has('metric loss');
     if (key === 'scope remaining') return hasClaim(/ remaining:/);
     if (key === 'time prior') return !factKeys.some(isDateKey);
     if (fact.priority === PRIORITIES.required && /^metric |^direction .*salesPerDay$/.test(key)) return true;

@@ -1,7 +1,7 @@
 import { hasTag } from './tokenize.js';
 
 const IMPERATIVE_PATTERN =
-  /^(?:add|be|boost|cancel|change|compare|cover|cut|decrease|do|drive|drop|explain|gain|grow|have|hit|increase|lift|move|offset|put|reach|return|see|shift|show)\b/;
+  /^(?:add|be|boost|cancel|change|compare|cover|cut|decrease|do|drive|drop|explain|gain|grow|had|have|hit|increase|lift|move|offset|put|reach|return|see|shift|show)\b/;
 
 const isMove = (token) => hasTag(token, 'direction', 'move');
 
@@ -22,8 +22,17 @@ const INVALID_SEQUENCES = [
     /^to\b/.test(token.text) && /^(?:ha(?:s|ve|d)|is|are|was|were|going|yet)$/.test(previous?.text),
   // A bound in place of a value: "over $187K", "between 14%"
   ([token, next]) => ['over', 'between', 'within'].includes(token.text) && hasTag(next, 'figure'),
-  // A comparison of two changes: "fell less than the week before"
-  ([token], previous) => token.text === 'less than' && isMove(previous),
+  // "Up to 14% higher"
+  ([token, figure, ...following]) =>
+    token.text === 'to' &&
+    hasTag(figure, 'figure') &&
+    following.find((other) => !hasTag(other, 'unit'))?.form === 'adjective',
+  // A comparison of two changes: "fell less than the week before", "rose 14% more than the week before"
+  ([token, ...following]) =>
+    hasTag(token, 'direction') &&
+    /^(?:more|less) than$/.test(following.find((other) => !hasTag(other, 'figure', 'unit', 'preposition:by'))?.text),
+  // A transfer: "moved from North"
+  ([token, next], previous) => hasTag(previous, 'move') && token.text === 'from' && hasTag(next, 'name'),
   // A judgment of a level, where the fact has only the size of a move: "a solid $52K", "small orders"
   ([token, ...following], previous) =>
     hasTag(token, 'topic:large', 'topic:small') &&

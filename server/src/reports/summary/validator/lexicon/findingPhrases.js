@@ -2,11 +2,11 @@ const USUAL = '{normal|usual|typical|ordinary}';
 
 /** Causes, scopes and assessments. A `qualifier` is a topic that a rewording must also keep. */
 export const FINDING_PHRASES = {
-  'cause:forward': `{account|accounts|accounted|accounting} for, explain, explains, explained, explaining, drove, drive, drives, driving, caused, causing, led to,
+  'cause:forward': `{account|accounts|accounted|accounting} for, explain, explains, explained, explaining, {clearly|} drove, drive, drives, driving, caused, causing, led to,
     {made|makes|making} up, responsible for, responsible, behind, represented, represents, representing, supplied, provided, produced`,
   'cause:backward': `because, because of, {due|owing|thanks|attributable} to, {is|was|comes|came} down to, through, on the back of, as a result of, {the|a} result of, reflecting, reflects, reflected,
     {driven|caused|explained|led|fueled|fuelled|powered|accounted for|delivered|generated|produced} by, {came|comes|coming|come|stemmed|stems|resulted} from, {can be|} {traced|attributed} to, traces {back|} to`,
-  'cause:noun': 'driver, drivers, cause, reason, factor, source, contributor, driven, why',
+  'cause:noun': '{clear|} {driver|drivers}, cause, reason, factor, source, contributor, driven, why',
   'scope:rest':
     '{the|} {rest|remainder} of the {business|company}, the rest, everything else, elsewhere {|in the business}, {other|remaining} segments, other parts of the business',
   'scope:remaining': `{without|excluding|apart from|aside from|but for|except for|minus|absent} {it|which|{that|this|the} {one|single|} {order|day|sale}}, otherwise,
@@ -16,12 +16,12 @@ export const FINDING_PHRASES = {
   exclusion:
     'outside, outside of, excluding, except, except for, other than, apart from, aside from, not counting, leaving out',
   'topic:segment':
-    '{single|one|individual|particular|specific|} {segment|area|part of the business}, segments, areas, parts of the business',
+    '{single|one|individual|particular|specific|} {segment|area|part of the business}, per segment, segments, areas, parts of the business',
   'topic:single': 'single',
   standout:
     '{stood|stand|stands|standing} {out|apart} {|from the rest|from the others}, standout, dominating, dominated, dominant, concentrated, {confined|limited} to, leading',
   'topic:broad':
-    'broad, broad based, broadly {|based|spread}, widespread, {spread|} widely {|spread}, {spread|} across {|the board|the business|the company}',
+    'broad, broad based, on a broad basis, broadly {|based|spread}, widespread, {spread|} widely {|spread}, {spread|} across {|the board|the business|the company}',
   'qualifier:most':
     'most, mostly, mainly, main, largely, primarily, primary, chiefly, chief, principally, predominantly, bulk, majority, for the most part, in large part, more or less',
   'qualifier:most cause:backward': '{mostly|mainly|largely|chiefly|primarily} down to',
@@ -52,7 +52,7 @@ export const FINDING_PHRASES = {
     'comparison, comparisons, compared, comparable, compare {|it|this} {|with|to|against}, comparison can {|yet} be made',
   'qualifier:insufficient': 'too {little|thin|sparse|limited|scarce}, so little, insufficient',
   'topic:sufficient': 'enough, sufficient',
-  question: `whether, if, what, which {segment|segments}, unclear, {hard to|impossible to|not possible to|to|cannot|can't} {tell|say|know|determine|identify|attribute|pin|judge|establish}`,
+  question: `whether, if, what, which {segment|segments}, unclear, {hard to|impossible to|not possible to|to|cannot|can't} {tell|say|name|know|determine|identify|attribute|pin|judge|establish}`,
   'qualifier:holiday': '{either|} {a|} {holiday|holidays} or, or {a|} {holiday|holidays}',
   'qualifier:missing': 'missing, gap, gaps',
   'qualifier:noSales': 'zero sales',

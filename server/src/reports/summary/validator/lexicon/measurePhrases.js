@@ -42,9 +42,9 @@ export const MEASURE_PHRASES = {
     'lifted, lifting, raised, raising, boosted, boosting, add, adds, added, adding, contributed, contributing, {added|adding|gave|won|clawed|put} back, recovered',
   'direction:down:effect': `lowered, lowering, reduced, reducing, cut, cutting, trimmed, trimming, shaved, shaving, cost, costing, subtracted,
     subtracting, removed, erased, {weighed|weighing} on`,
-  'direction:flat': `flat, unchanged, steady, stable, constant, held, holding, stayed, stays, staying, remained, remains, remaining, same, {the|} same as, {was|were|stayed|remained|held|been} level, static`,
+  'direction:flat': `flat, unchanged, steady, stable, constant, held, holding, stayed, stays, staying, remained, remains, remaining, same, {was|were|stayed|remained|held|been} level, static`,
   'direction:flat preposition:baseline':
-    '{was|were|stayed|remained|held|} level with, in line with, on {a|} par with, matching, matched',
+    '{was|were|stayed|remained|held|} level with, {the|} same as, in line with, on {a|} par with, matching, matched',
   'direction:flat preposition:at': '{stayed|remained|stays|remains|staying|remaining} at',
   transitive:
     'took, taking, pushed, pushing, pulled, pulling, dragged, dragging, knocked, knocking, wiped, wiping, brought, bringing',
