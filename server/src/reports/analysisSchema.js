@@ -66,7 +66,6 @@ const contextSchema = z.object({
       largestEarlierChange: z.number().describe('Absolute; in points for marginPct, in percent otherwise'),
       changes: z
         .array(z.object({ periodEnd: z.iso.date(), change: z.number() }))
-        .optional()
         .describe('Signed, in the same unit, oldest first; the last one is this period'),
     })
     .nullable(),
