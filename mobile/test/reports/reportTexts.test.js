@@ -246,7 +246,9 @@ describe('KPI tiles', () => {
 });
 
 test('a summary emphasizes its figures, and not the numbers in dates or names', () => {
-  const parts = splitAtFigures('On Nov 25, orders in 3M and Fall 2026 rose 4.5% to 2,652, for −$1.2K and 2 points.');
+  const parts = splitAtFigures(
+    'On Nov 25, in 4 days, down from 5, orders in 3M and Fall 2026 rose 4.5% to 2,652, for −$1.2K and 2 points.',
+  );
 
   expect(parts.filter((_, index) => index % 2 === 1)).toEqual(['4.5%', '2,652', '−\u2060$1.2K', '2\u00A0points']);
 });
