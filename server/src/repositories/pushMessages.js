@@ -33,7 +33,8 @@ export async function withdrawReportMessages(client, { workspaceId, reportId }) 
  */
 export async function pollDeviceMessages(database, { tokenHashes }) {
   const { rows } = await database.query({
-    name: 'pollDeviceMessages',
+    // A plan cached while the outbox was empty scans all of it for each device, so a batch is planned on every call.
+    name: tokenHashes.length === 1 ? 'pollDeviceMessages' : undefined,
     text: `
       WITH devices AS (
         SELECT tokens.ordinality::integer - 1 AS index, device_id, registrations.user_id, session_id, enabled
