@@ -9,8 +9,8 @@ import { LEXICON } from '../../src/reports/summary/validator/lexicon/lexicon.js'
 import { validateReply } from '../../src/reports/summary/validator/validateReply.js';
 import { validateSentence } from '../../src/reports/summary/validator/validateSentence.js';
 import { reportInputArbitrary } from '../support/reportArbitraries.js';
-import { FACT_ENTRIES } from './fixtures/analyses.js';
 import { buildAnalysis } from './fixtures/analysisBuilders.js';
+import { FACT_ENTRIES } from './validatorScores.js';
 
 const RUN_OPTIONS = { seed: 20_260_315, numRuns: 100 };
 const currencyArbitrary = fc.constantFrom('USD', 'EUR', 'JPY', 'CHF', 'CAD', 'KWD', 'XOF');

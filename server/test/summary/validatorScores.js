@@ -1,7 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { buildFacts } from '../../src/reports/summary/facts/buildFacts.js';
 import { validateSentence } from '../../src/reports/summary/validator/validateSentence.js';
 import { listCorruptions } from './corruptions.js';
-import { FACT_ENTRIES } from './fixtures/analyses.js';
+import { ANALYSES } from './fixtures/analyses.js';
+
+/** `{ key, fact, facts }` for every fact of ANALYSES. `key` is `<analysis name>/<fact id>`. */
+export const FACT_ENTRIES = Object.entries(ANALYSES).flatMap(([name, analysis]) =>
+  buildFacts(analysis, 'USD').map((fact, _, facts) => ({ key: `${name}/${fact.id}`, fact, facts })),
+);
 
 const FIXTURE_DIRECTORY = new URL('./fixtures/', import.meta.url);
 

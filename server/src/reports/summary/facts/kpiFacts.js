@@ -55,12 +55,12 @@ function describeKpi(analysis, metric, currency) {
     const move = [subject, verb, size].filter(Boolean).join(' ');
     return { text: `${move} to ${valueText}, from ${priorText} ${periodWords.inPrior}.`, implications };
   }
-  const shortText = formatValue(kpi.value);
+  const shortValueText = formatValue(kpi.value);
   const texts = {
-    sales: `Sales came to ${shortText}, ${adverb} ${size}.`,
-    marginPct: `Margin ${implications.includes('slightly') ? slightVerb : verb} ${size} to ${shortText}.`,
-    orders: `The number of orders was ${adverb} ${size}, at ${shortText}.`,
-    aov: `The average order was worth ${shortText}, ${adverb} ${size}.`,
+    sales: `Sales came to ${valueText}, ${adverb} ${size} from ${priorText}.`,
+    marginPct: `Margin ${implications.includes('slightly') ? slightVerb : verb} ${size} to ${shortValueText}.`,
+    orders: `The number of orders was ${adverb} ${size}, at ${shortValueText}.`,
+    aov: `The average order was worth ${shortValueText}, ${adverb} ${size}.`,
   };
   return { text: texts[metric], implications };
 }

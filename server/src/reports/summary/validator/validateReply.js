@@ -49,7 +49,9 @@ export function validateReply(content, facts) {
     if (!fact) return `There is no fact ${JSON.stringify(factId)}.`;
     if (citedFacts.indexOf(fact) < index) return `Fact "${factId}" is cited more than once.`;
     const reasons = validateSentence(text, fact, citedFacts[index - 1]);
-    return reasons.length > 0 ? `The sentence for fact "${factId}" is wrong: ${reasons.join('; ')}.` : [];
+    return reasons.length > 0
+      ? `The sentence for fact "${factId}" is wrong: ${reasons.join('; ')}. Write instead: ${fact.text}`
+      : [];
   });
   const omissionReasons = listOmittedIds(citedFacts, facts).map((id) => `Fact "${id}" must be included.`);
   return { paragraphs, reasons: [...new Set([...sentenceReasons, ...omissionReasons])] };
