@@ -24,7 +24,7 @@ export class RowClassifier {
   #totals = new RowCounter('totals row');
   #notes = new RowCounter('row');
   #datedGroups = new Map();
-  #undatedGroups = new Map();
+  #undatedRows = new RowGroup();
   #labelledTotals = new RowGroup();
   #firstSale;
   #previousSale;
@@ -51,7 +51,7 @@ export class RowClassifier {
   /** Throws if any row is bad. Returns the `sum` of the sales and the `notices`. */
   finish() {
     const sales = this.#settleDatedGroups();
-    this.#settleUndatedGroups(sales);
+    if (this.#undatedRows.sum.rowCount > 0) this.#settleUndatedRows(sales);
     if (this.errors.rowCount === 0 && this.#canLastSaleBeTotal(sales)) {
       this.errors.add({ ...this.#previousSale, problem: AMBIGUOUS_TOTAL });
     }
@@ -94,7 +94,7 @@ export class RowClassifier {
 
   #addUndatedRow(row) {
     const { cells, labels, hasOrderId } = row;
-    const { mapping, columnCount } = this.#settings;
+    const { mapping } = this.#settings;
     const { cells: previousCells = [], labels: previousLabels = [] } = this.#previousSale ?? {};
     const dateText = toCellText(cells[mapping.date.index]);
     const isSparse = countFilledCells(cells) + (dateText === '') < countFilledCells(previousCells);
@@ -114,7 +114,7 @@ export class RowClassifier {
       this.errors.add({ ...row, problem: UNREPEATED_LABEL });
     } else {
       const hasText = hasOrderId || ![dateText, ...labels].every(isGap);
-      addToGroup(this.#undatedGroups, getGroupKey({ cells, columnCount }), { ...row, isSparse, hasText });
+      this.#undatedRows.add({ ...row, isSparse, hasText });
     }
   }
 
@@ -129,16 +129,15 @@ export class RowClassifier {
     return sales;
   }
 
-  #settleUndatedGroups(sales) {
+  #settleUndatedRows(sales) {
+    const group = this.#undatedRows;
     const layout = {
       firstSaleLine: this.#firstSale?.line,
       lastSaleLine: this.#previousSale?.line,
       hasOtherTotals: this.#totals.rowCount > 0,
     };
-    for (const group of this.#undatedGroups.values()) {
-      if (isUndatedTotal(group, sales.sum, layout)) this.#totals.add(group.firstRows[0], group.sum.rowCount);
-      else this.errors.addGroup(group);
-    }
+    if (isUndatedTotal(group, sales.sum, layout)) this.#totals.add(group.firstRows[0], group.sum.rowCount);
+    else this.errors.addGroup(group);
   }
 
   /** Finds a grand total that looks like any sale, as SQL writes it with `max(date)`. */

@@ -109,6 +109,16 @@ describe('a dated row that can be either needs --keep-total-rows', () => {
   });
 });
 
+test('unlabelled totals are refused when sales have the same blank cells', async () => {
+  const rows = [...FIRST_DAY, '2024-03-13,,2,1,1', '2024-03-13,,120,59,5'];
+  await expect(readSales(joinLines(REGION_HEADER, rows))).rejects.toThrow('could be a sale or a total');
+});
+
+test('a small sale without a date does not pass as the rounding error of a total', async () => {
+  const rows = [...Array(25).fill('2024-03-13,1000,500,1'), ',1,1,1', ',25001,12501,26'];
+  await expect(readSales(joinLines(DAILY_HEADER, rows))).rejects.toThrow('Line 27, column "Date": "" is blank.');
+});
+
 describe('a sale without a valid date is an error, although it equals the other rows', () => {
   test.each(
     Object.entries({

@@ -15,7 +15,9 @@ function addToSum(sum, { sales, cost, rowCount }) {
   sum.rowCount += rowCount;
 }
 
-/** The sum of rows that look alike, in all and by date, with the first rows for error messages. */
+export const toSum = (row) => ({ sales: Number(row.sales) || 0, cost: Number(row.cost), rowCount: 1 });
+
+/** The sum of rows that look alike, with the first rows for error messages. Each date's sum also has its `largest` row. */
 export class RowGroup {
   sum = createSum();
   sumsByDate = new Map();
@@ -28,7 +30,7 @@ export class RowGroup {
   }
 
   add(row) {
-    const amounts = { sales: Number(row.sales) || 0, cost: Number(row.cost), rowCount: 1 };
+    const amounts = toSum(row);
     addToSum(this.sum, amounts);
     if (row.hasDate) this.#addToDate(row.date, amounts);
     if (this.firstRows.length < MAX_LISTED_ROWS) this.firstRows.push(row);
@@ -37,13 +39,13 @@ export class RowGroup {
   merge({ sum, sumsByDate }) {
     addToSum(this.sum, sum);
     for (const [date, dateSum] of sumsByDate) this.#addToDate(date, dateSum);
-    return this;
   }
 
   #addToDate(date, amounts) {
+    if (!this.sumsByDate.has(date)) this.sumsByDate.set(date, { ...createSum(), largest: amounts });
     const dateSum = this.sumsByDate.get(date);
-    if (dateSum) addToSum(dateSum, amounts);
-    else this.sumsByDate.set(date, { ...amounts });
+    addToSum(dateSum, amounts);
+    if (amounts.sales > dateSum.largest.sales) dateSum.largest = amounts;
   }
 }
 
