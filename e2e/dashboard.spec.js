@@ -89,6 +89,8 @@ test('KPI detail lists every day of 12 months, and sorts them', async ({ page, s
     cost: 60,
   }));
   await importRows(server, workspace, rows);
+  // Scrolling must render further rows even if the browser is never idle.
+  await page.addInitScript(() => (window.requestIdleCallback = () => 1));
   await signIn(page, user);
   await page.getByRole('button', { name: /^Sales, / }).click();
   await getOption(page, '12 months').click();

@@ -7,8 +7,12 @@ export const listRowNames = (scope) => scope.getByRole('group').evaluateAll((row
 export async function collectRowNames(page, rowCount) {
   const rowNames = new Set();
   while (rowNames.size < rowCount) {
-    await page.getByRole('group').evaluateAll((rows) => rows.at(-1)?.scrollIntoView({ block: 'end' }));
-    for (const name of await listRowNames(page)) rowNames.add(name);
+    // One evaluation both reads and scrolls, so that no row is passed unread.
+    const renderedNames = await page.getByRole('group').evaluateAll((rows) => {
+      rows.at(-1)?.scrollIntoView({ block: 'end' });
+      return rows.map((row) => row.ariaLabel);
+    });
+    for (const name of renderedNames) rowNames.add(name);
   }
   return [...rowNames];
 }

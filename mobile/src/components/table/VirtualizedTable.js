@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
-import { FlatList } from 'react-native';
 import { CardSegment } from '../CardSegment.js';
-import { useScrollProps } from '../useScrollProps.js';
+import { ScreenList } from '../ScreenList.js';
 import { TableHeader } from './TableHeader.js';
 import { TableRow } from './TableRow.js';
 import { sortRows } from './tableRows.js';
@@ -27,13 +26,11 @@ export function VirtualizedTable({
   const layout = useTableLayout(rows, metric, currency);
   const hasRows = rows.length > 0;
   return (
-    <FlatList
+    <ScreenList
       key={scrollKey}
-      {...useScrollProps(query)}
+      query={query}
       data={sortedRows}
       initialNumToRender={14}
-      windowSize={7}
-      keyboardDismissMode="on-drag"
       ListHeaderComponentStyle={{ flexGrow: hasRows ? 0 : 1 }}
       ListHeaderComponent={
         <>

@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Note } from '../../components/Note.js';
 import { PeriodSelector } from '../../components/PeriodSelector.js';
 import { QueryBanner } from '../../components/QueryBanner.js';
 import { Screen } from '../../components/Screen.js';
-import { useScrollProps } from '../../components/useScrollProps.js';
+import { ScreenList } from '../../components/ScreenList.js';
 import { translate } from '../../i18n/index.js';
 import { selectIsFavorite } from '../../redux/favoritesSlice.js';
 import { useCurrency } from '../../redux/useCurrency.js';
@@ -21,7 +21,6 @@ export function ScenarioDetailScreen({ navigation, route }) {
   const currency = useCurrency();
   const isFavorite = useSelector((state) => selectIsFavorite(state, scenarioId));
   const { query, selectorProps } = useScenarioQuery(scenarioId);
-  const scrollProps = useScrollProps(query);
   const openTable = useCallback(
     (tableParams) => navigation.navigate('ScenarioTable', { scenarioId, ...tableParams }),
     [navigation, scenarioId],
@@ -39,8 +38,8 @@ export function ScenarioDetailScreen({ navigation, route }) {
         };
   return (
     <Screen {...headerProps} onBack={navigation.goBack} isScrollable={false}>
-      <FlatList
-        {...scrollProps}
+      <ScreenList
+        query={query}
         data={scenario?.widgets}
         keyExtractor={({ type, metric, dimension }, index) => [index, type, metric, dimension].join()}
         initialNumToRender={5}

@@ -1,11 +1,11 @@
 import { useCallback, useState } from 'react';
-import { FlatList, Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { QueryBanner } from '../../components/QueryBanner.js';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder.js';
 import { Screen } from '../../components/Screen.js';
+import { ScreenList } from '../../components/ScreenList.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { Shimmer } from '../../components/Shimmer.js';
-import { useScrollProps } from '../../components/useScrollProps.js';
 import { translate } from '../../i18n/index.js';
 import { listScenarios } from '../../redux/endpoints/scenarios.js';
 import { useWorkspaceQuery } from '../../redux/useWorkspaceQuery.js';
@@ -26,7 +26,6 @@ function ListSkeleton() {
 
 export function ScenarioListScreen({ navigation }) {
   const query = useWorkspaceQuery(listScenarios);
-  const scrollProps = useScrollProps(query);
   const [filter, setFilter] = useState('all');
   const { items, searchQuery, applySearch, toggleGroup } = useScenarioItems(query.data, filter);
 
@@ -68,14 +67,12 @@ export function ScenarioListScreen({ navigation }) {
   return (
     <Screen title={translate('scenarios.title')} toolbar={toolbar} isScrollable={false}>
       {/* The key starts each new result at its top, with only its first rows rendered. */}
-      <FlatList
+      <ScreenList
         key={`${filter}:${searchQuery}`}
-        {...scrollProps}
+        query={query}
         data={items}
         renderItem={renderItem}
         initialNumToRender={12}
-        windowSize={7}
-        keyboardDismissMode="on-drag"
         ListHeaderComponent={<QueryBanner query={query} style={styles.banner} />}
         ListEmptyComponent={emptyList}
       />
