@@ -31,7 +31,8 @@ async function* readText({ filePath, byteCount, encoding = 'utf-8' }, onProgress
     let unbrokenByteCount = 0;
     for await (const bytes of stream) {
       const text = decoder.decode(bytes, { stream: true });
-      if (text.includes('\0')) throw createEncodingError(encoding);
+      if (text.includes('\0'))
+        throw createImportError('The file has NUL characters. If it is UTF-16 text, pass --encoding utf-16le.');
       unbrokenByteCount = /[\r\n]/.test(text) ? 0 : unbrokenByteCount + bytes.length;
       if (unbrokenByteCount > MAX_LINE_BYTES) throw createImportError(`A line is over ${LINE_LIMIT_TEXT}.`);
       onProgress?.(stream.bytesRead / byteCount);

@@ -1,4 +1,4 @@
-import { countFilledCells, toCellText } from './cells.js';
+import { countFilledCells, isValid, toCellText } from './cells.js';
 import { NUMBER_ROLES, toHeaderKey } from './headerNames.js';
 import { DATE_SHAPE, resemblesSale } from './rowShape.js';
 
@@ -15,7 +15,9 @@ export function createNoteDetector({ table, mapping }) {
   const resemblesAmount = (text) =>
     /\d/.test(text) && !/\p{L}{4}|:/u.test(text) && !/^\d+([-/.])\d\d?\1\d+$/.test(text);
 
-  return function isNote({ cells, hasDate }) {
+  return function isNote({ cells, date, hasDate }) {
+    // The figures may be errors, which read as blanks.
+    if (table.hasErrorCells && isValid(date)) return false;
     const texts = cells.map(toCellText);
     const getText = ({ index }) => texts[index] ?? '';
     if (figureColumns.every((column) => toHeaderKey(getText(column)) === column.key)) {

@@ -12,6 +12,10 @@ const ORDER_ID_ROUNDED = new InvalidCell(
   'is an order id that a spreadsheet has rounded',
   'Export the order ids as text, or pass --order-per-row.',
 );
+const BLANK_OR_ERROR = new InvalidCell(
+  'is blank or an error such as #N/A',
+  'Correct the cell, or save the sheet as CSV.',
+);
 const VALUE_TOO_LONG = new InvalidCell(`is over the value length limit of ${MAX_VALUE_LENGTH} characters`);
 
 const toProblem = (column, value) => (value instanceof InvalidCell ? { column, ...value } : null);
@@ -30,6 +34,7 @@ export function createRowReader({ table, mapping, formats, dimensionColumns, che
 
   function readNumber(format, cells, sales) {
     const value = format.read(cells);
+    if (value === BLANK_AMOUNT && table.hasErrorCells) return BLANK_OR_ERROR;
     // A row without sales needs no cost and no order count.
     return value === BLANK_AMOUNT && (options.blankAsZero || Number(sales) === 0) ? '0' : value;
   }

@@ -93,5 +93,5 @@ export async function openSalesTable(filePath, options) {
       throw createImportError('The file changed while it was being read. Import it when the export has finished.');
     }
   }
-  return { sheet: table.sheet, delimiter: table.delimiter, headerNames: names, sample, readBatches };
+  return { ...table, headerNames: names, sample, readBatches };
 }

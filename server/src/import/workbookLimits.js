@@ -5,6 +5,7 @@ import { formatCount, formatMegabytes, MAX_SHEET_ROWS, MAX_UNPACKED_BYTES, MAX_W
 
 // Matches the start tag of a row or of a cell with content.
 const ADDRESS_PATTERN = /<(?:\w+:)?(?:row\s(?:[^<>]*\s)?r=["'](\d+)|c\s(?:[^<>]*\s)?r=["']([A-Z]+)(\d+)[^<>/]*>)/g;
+const ERROR_CELL_TYPE = /\st=["']e["']/;
 const CHUNK_OVERLAP_LENGTH = 200;
 // Formatted rows without content can reach down to this row.
 const LAST_XLSX_ROW = 1_048_576;
@@ -13,8 +14,8 @@ const createLimitError = (limit) => createImportError(`The workbook is over ${li
 
 const toColumnNumber = (letters) => [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
 
-/** Returns a function that takes the XML of one archive entry in chunks and returns how much its cell range grew. */
-function createRangeMeter() {
+/** Returns a function that takes the XML of one archive entry in chunks and adds what it finds to `findings`. */
+function createEntryScanner(findings) {
   const extent = { rowCount: 0, lastColumn: '', cellCount: 0 };
   let previousText = '';
   return (bytes) => {
@@ -31,17 +32,19 @@ function createRangeMeter() {
     }
     const growth = extent.rowCount * toColumnNumber(extent.lastColumn) - extent.cellCount;
     extent.cellCount += growth;
-    return growth;
+    findings.cellCount += growth;
+    findings.hasErrorCells ||= ERROR_CELL_TYPE.test(text);
   };
 }
 
 /**
  * Throws if the workbook would not fit in memory. The workbook library unpacks every entry and pads each sheet to a
  * rectangle. The sizes that an archive declares can be false, so the unpacked bytes are counted too.
+ * Returns `{ hasErrorCells }`, since the library reads an error such as #N/A as a blank.
  */
-export async function assertWorkbookWithinLimits(filePath) {
+export async function inspectWorkbook(filePath) {
   let byteCount = 0;
-  let cellCount = 0;
+  const findings = { cellCount: 0, hasErrorCells: false };
   function assertUnpackedSize(size) {
     if (size > MAX_UNPACKED_BYTES) {
       throw createLimitError(`the unpacked size limit of ${formatMegabytes(MAX_UNPACKED_BYTES)}`);
@@ -49,13 +52,13 @@ export async function assertWorkbookWithinLimits(filePath) {
   }
   const archive = new Unzip((entry) => {
     assertUnpackedSize(byteCount + (entry.originalSize ?? 0));
-    const measureGrowth = createRangeMeter();
+    const scanChunk = createEntryScanner(findings);
     entry.ondata = (error, bytes) => {
       if (error) throw error;
       byteCount += bytes.length;
       assertUnpackedSize(byteCount);
-      cellCount += measureGrowth(bytes);
-      if (cellCount > MAX_WORKBOOK_CELLS) {
+      scanChunk(bytes);
+      if (findings.cellCount > MAX_WORKBOOK_CELLS) {
         throw createLimitError(`the limit of ${formatCount(MAX_WORKBOOK_CELLS)} cells in its used ranges`);
       }
     };
@@ -63,4 +66,5 @@ export async function assertWorkbookWithinLimits(filePath) {
   });
   archive.register(UnzipInflate);
   for await (const bytes of createReadStream(filePath, { highWaterMark: 16_384 })) archive.push(bytes);
+  return findings;
 }

@@ -2,7 +2,7 @@ import readWorkbook from 'read-excel-file/node';
 import { OperationError } from '../core/errors.js';
 import { createImportError } from './importError.js';
 import { SAMPLE_ROW_COUNT } from './limits.js';
-import { assertWorkbookWithinLimits } from './workbookLimits.js';
+import { inspectWorkbook } from './workbookLimits.js';
 
 const BATCH_ROW_COUNT = 1000;
 
@@ -28,8 +28,8 @@ function* readRecordBatches(rows, firstRecord, onProgress) {
 
 async function readSheets(filePath) {
   try {
-    await assertWorkbookWithinLimits(filePath);
-    return await readWorkbook(filePath);
+    const { hasErrorCells } = await inspectWorkbook(filePath);
+    return { hasErrorCells, sheets: await readWorkbook(filePath) };
   } catch (error) {
     if (error instanceof OperationError) throw error;
     const message =
@@ -42,8 +42,10 @@ async function readSheets(filePath) {
 
 /** Returns one table for each sheet. */
 export async function readWorkbookTables({ filePath }) {
-  return (await readSheets(filePath)).map(({ sheet, data: rows }) => ({
+  const { sheets, hasErrorCells } = await readSheets(filePath);
+  return sheets.map(({ sheet, data: rows }) => ({
     sheet,
+    hasErrorCells,
     sample: toRecords(rows, 0, SAMPLE_ROW_COUNT),
     readBatches: (firstRecord, onProgress) => readRecordBatches(rows, firstRecord, onProgress),
   }));

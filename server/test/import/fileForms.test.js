@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { joinLines, LINE_HEADER, readLines, readSales } from './readSales.js';
-import { buildWorkbook } from './workbooks.js';
+import { buildWorkbook, replaceSheetXml } from './workbooks.js';
 
 const ROWS = ['2024-03-13,A1,West,1200.5,700', '2024-03-13,A1,East,80,41.25', '2024-03-14,A2,West,-35.1,-20'];
 const CLEAN_TEXT = joinLines(LINE_HEADER, ROWS);
@@ -105,6 +105,16 @@ describe('workbooks', () => {
     await expect(readSales(bytes)).rejects.toThrow('swapped day and month');
   });
 
+  test('an error cell is never read as 0 or skipped', async () => {
+    const bytes = await buildWorkbook({ Sales: [...table, [new Date('2024-03-15'), null, null, 777, 777]] });
+    const content = replaceSheetXml(bytes, /(<c r="\w+")[^>]*><v>777/g, '$1 t="e"><v>#REF!');
+    for (const blankAsZero of [false, true]) {
+      await expect(readSales(content, { blankAsZero })).rejects.toThrow(
+        'Line 5, column "Sales": "" is blank or an error',
+      );
+    }
+  });
+
   test('refuses a truncated workbook', async () => {
     const bytes = await buildWorkbook({ Sales: table });
     await expect(readSales(bytes.subarray(0, bytes.length / 2))).rejects.toThrow('damaged workbook');
@@ -116,6 +126,7 @@ test.each([
   ['a header alone', LINE_HEADER, 'a header but no sales rows'],
   ['rows without a header', joinLines(ROWS), 'no header row'],
   ['an .xls workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'Save it as plain XLSX or as CSV'],
+  ['UTF-16 without a byte-order mark', Buffer.from(CLEAN_TEXT, 'utf16le'), 'pass --encoding utf-16le'],
   ['a picture', Buffer.from('89504e470d0a1a0a0000', 'hex'), 'neither an XLSX workbook nor UTF-8 text'],
 ])('refuses %s', async (_, content, message) => {
   await expect(readSales(content)).rejects.toThrow(message);

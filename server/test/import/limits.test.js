@@ -1,13 +1,13 @@
 import { truncate } from 'node:fs/promises';
 import { constants, deflateRawSync } from 'node:zlib';
-import { unzipSync, zipSync } from 'fflate';
+import { zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { MAX_DIMENSION_VALUES, MAX_FILE_BYTES, MAX_LINE_BYTES, MAX_UNPACKED_BYTES } from '../../src/import/limits.js';
 import { importSales } from '../../src/services/salesImport.js';
 import { runWithFile } from '../support/importRows.js';
 import { setUpImportTarget } from './importTarget.js';
 import { DAILY_HEADER, joinLines, LINE_HEADER } from './readSales.js';
-import { buildWorkbook } from './workbooks.js';
+import { buildWorkbook, replaceSheetXml } from './workbooks.js';
 
 const target = setUpImportTarget();
 
@@ -41,10 +41,8 @@ test.each([
   ['rows', '<row r="500001"><c r="A500001"><v>1</v></c></row>', 'limit of 500,000 rows per sheet'],
   ['empty rows', '<row r="900000000"/>', 'limit of 500,000 rows per sheet'],
 ])("a workbook's %s", async (_, rowXml, message) => {
-  const entries = unzipSync(await buildWorkbook({ Sales: [LINE_HEADER.split(',')] }));
-  const sheetPath = 'xl/worksheets/sheet1.xml';
-  entries[sheetPath] = Buffer.from(Buffer.from(entries[sheetPath]).toString().replace('</sheetData>', `${rowXml}$&`));
-  await expect(target.importContent(zipSync(entries))).rejects.toThrow(message);
+  const bytes = await buildWorkbook({ Sales: [LINE_HEADER.split(',')] });
+  await expect(target.importContent(replaceSheetXml(bytes, '</sheetData>', `${rowXml}$&`))).rejects.toThrow(message);
 });
 
 test('values per dimension', async () => {
