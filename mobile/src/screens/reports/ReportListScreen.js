@@ -3,14 +3,14 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Zap from 'lucide-react-native/icons/zap';
 import { useCallback, useRef, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { QueryBanner } from '../../components/QueryBanner.js';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder.js';
 import { Screen } from '../../components/Screen.js';
+import { ScreenList } from '../../components/ScreenList.js';
 import { Shimmer } from '../../components/Shimmer.js';
-import { useScrollProps } from '../../components/useScrollProps.js';
 import { translate } from '../../i18n/index.js';
 import { CARD_GAP } from '../../theme/layout.js';
 import { ReportFilters } from './components/ReportFilters.js';
@@ -24,7 +24,6 @@ export function ReportListScreen({ navigation }) {
   const [filter, setFilter] = useState('all');
   const query = useFilteredReports(filter);
   const { data, reports, errorKind, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
-  const scrollProps = useScrollProps(query);
   const listRef = useRef(null);
   useScrollToTop(listRef);
   const openReport = useCallback((reportId) => navigation.navigate('ReportDetail', { reportId }), [navigation]);
@@ -53,10 +52,10 @@ export function ReportListScreen({ navigation }) {
       toolbar={<ReportFilters filter={filter} onChange={setFilter} />}
       isScrollable={false}
     >
-      <FlatList
+      <ScreenList
         key={filter}
         ref={listRef}
-        {...scrollProps}
+        query={query}
         data={reports}
         renderItem={({ item }) => <ReportListItem report={item} style={styles.spaced} onOpen={openReport} />}
         onEndReached={() => hasNextPage && !errorKind && fetchNextPage()}
