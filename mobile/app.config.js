@@ -2,6 +2,7 @@ import { getLinkConfig } from './linkConfig.js';
 import { BLOCKED_PERMISSIONS } from './native/blockedPermissions.js';
 import {
   withoutBackgroundFetch,
+  withoutLayoutMirroring,
   withoutRecentsScreenshot,
   withoutRemoteNotifications,
 } from './native/configPlugins.js';
@@ -42,6 +43,7 @@ export default {
     // Expo applies the changes of earlier plugins last, so these two see what the libraries added.
     withoutRemoteNotifications,
     withoutBackgroundFetch,
+    withoutLayoutMirroring,
     withoutRecentsScreenshot,
     'expo-background-task',
     ['expo-local-authentication', { faceIDPermission }],

@@ -116,6 +116,10 @@ describe('the Android project', () => {
     expect(attributes).not.toHaveProperty('android:usesCleartextTraffic');
   });
 
+  test('is not mirrored in a right-to-left locale', async () => {
+    expect(Manifest.getMainApplicationOrThrow(await readManifest()).$['android:supportsRtl']).toBe('false');
+  });
+
   test('has no preview in the app switcher', async () => {
     const activityPath = `android/app/src/main/java/${BUILD_ENVIRONMENT.APP_ID.replaceAll('.', '/')}/MainActivity.kt`;
     const activitySource = await readFile(getProjectPath(activityPath), 'utf8');

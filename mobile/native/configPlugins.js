@@ -1,6 +1,6 @@
 import configPlugins from 'expo/config-plugins.js';
 
-const { withEntitlementsPlist, withInfoPlist, withMainActivity } = configPlugins;
+const { AndroidConfig, withAndroidManifest, withEntitlementsPlist, withInfoPlist, withMainActivity } = configPlugins;
 
 const ON_CREATE_CALL = 'super.onCreate(null)';
 const RECENTS_STATEMENT = `if (Build.VERSION.SDK_INT >= Build.VERSION_CODES.TIRAMISU) setRecentsScreenshotEnabled(false)
@@ -31,5 +31,12 @@ export const withoutRecentsScreenshot = (config) =>
     if (!modResults.contents.includes(RECENTS_STATEMENT)) {
       modResults.contents = modResults.contents.replace(ON_CREATE_CALL, `${ON_CREATE_CALL}\n    ${RECENTS_STATEMENT}`);
     }
+    return modConfig;
+  });
+
+/** Keeps the layout left-to-right in every Android locale. Mirroring would reverse a chart's labels but not its SVG. */
+export const withoutLayoutMirroring = (config) =>
+  withAndroidManifest(config, (modConfig) => {
+    AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults).$['android:supportsRtl'] = 'false';
     return modConfig;
   });
