@@ -1,7 +1,7 @@
 import { createErrorResponse } from '../../../dev/fakeApi.js';
 import { CREDENTIAL, USER, WORKSPACES } from '../../../dev/fakeApiData.js';
 import { reportEndpoints } from '../../src/redux/endpoints/reports.js';
-import { listScenarios } from '../../src/redux/endpoints/scenarios.js';
+import { getScenario, listScenarios } from '../../src/redux/endpoints/scenarios.js';
 import { serverApi } from '../../src/redux/serverApi.js';
 import { signIn } from '../../src/redux/session/login.js';
 import { signOut } from '../../src/redux/session/teardown.js';
@@ -54,6 +54,27 @@ test('a 404 deletes the snapshot, and a later network failure does not restore i
 
   expect(listSnapshots(app)).toEqual([]);
   expect(await listSnapshotKeys()).toEqual([]);
+});
+
+test('a scenario list without a scenario deletes its snapshots for every period, and no others', async () => {
+  const app = await launchSignedInStore();
+  const [revokedScenario] = app.api.state.scenarios;
+  const grantedScenario = { ...revokedScenario, id: revokedScenario.id.replace(/..$/, '99') };
+  const fetchScenario = ({ id }, period) => app.dispatch(getScenario.initiate({ workspaceId, scenarioId: id, period }));
+  app.api.state.scenarios.push(grantedScenario);
+  await Promise.all([
+    fetchScenario(revokedScenario, '7d'),
+    fetchScenario(revokedScenario, '30d'),
+    fetchScenario(grantedScenario, '7d'),
+  ]);
+
+  app.api.state.scenarios = [grantedScenario];
+  app.api.overrides['GET /scenarios/:id'] = () => createErrorResponse(500, 'internal');
+  await app.dispatch(listScenarios.initiate({ workspaceId }));
+
+  for (const keys of [await listSnapshotKeys(), listSnapshots(app).map(({ key }) => key)]) {
+    expect(keys.filter((key) => key.includes('getScenario'))).toEqual([expect.stringContaining(grantedScenario.id)]);
+  }
 });
 
 test("another workspace's reply is not stored", async () => {

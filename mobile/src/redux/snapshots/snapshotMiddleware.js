@@ -1,22 +1,12 @@
 import { isFulfilled, isPending, isRejectedWithValue } from '@reduxjs/toolkit';
-
 import { serverApi } from '../serverApi.js';
-import { selectCurrentWorkspaceId, selectUser } from '../session/selectors.js';
+import { selectCurrentWorkspaceId } from '../session/selectors.js';
 import { syncWorkspaces } from '../session/workspaceThunks.js';
-import { getSnapshotKey, getSnapshotScope } from './snapshotKeys.js';
-import { selectSnapshot, snapshotDeleted, snapshotSaved } from './snapshotsSlice.js';
-
-// A refetch requests every cached page in sequence, so a launch restores only the first pages of a paged list.
-const MAX_STORED_PAGE_COUNT = 3;
+import { getSnapshotKey } from './snapshotKeys.js';
+import { selectSnapshot } from './snapshotsSlice.js';
+import { deleteSnapshot, saveSnapshot } from './snapshotThunks.js';
 
 const selectCacheEntries = (state) => state[serverApi.reducerPath].queries;
-const selectScope = (state) => getSnapshotScope(selectUser(state).id, selectCurrentWorkspaceId(state));
-
-function limitPages(data) {
-  if (!data.pageParams) return data;
-  const { pages, pageParams } = data;
-  return { pages: pages.slice(0, MAX_STORED_PAGE_COUNT), pageParams: pageParams.slice(0, MAX_STORED_PAGE_COUNT) };
-}
 
 /** Seeds an empty cache entry from its snapshot, so that paging and optimistic updates work before the server replies. */
 const seedCacheEntry =
@@ -30,7 +20,7 @@ const seedCacheEntry =
 /** Updates the snapshot of a cache entry that `action` changed. */
 const updateSnapshot =
   ({ endpointName, originalArgs, data, error }, previousData, action) =>
-  (dispatch, getState, { snapshotStorage }) => {
+  (dispatch, getState) => {
     const workspaceId = selectCurrentWorkspaceId(getState());
     if (!workspaceId || originalArgs?.workspaceId !== workspaceId) return;
     const key = getSnapshotKey(endpointName, originalArgs);
@@ -39,14 +29,12 @@ const updateSnapshot =
 
     if (error?.kind === 'notFound') {
       if (!isRejectedWithValue(action)) return;
-      dispatch(snapshotDeleted(key));
-      snapshotStorage.deleteSnapshot(selectScope(getState()), key);
+      dispatch(deleteSnapshot(key));
       // A 404 is also how the server reports that the user was removed from the workspace.
       dispatch(syncWorkspaces());
     } else if (data && (isFulfilled(action) || isPatched)) {
       const fetchedAt = previousSnapshot && !isFulfilled(action) ? previousSnapshot.fetchedAt : Date.now();
-      dispatch(snapshotSaved({ key, data, fetchedAt }));
-      snapshotStorage.saveSnapshot(selectScope(getState()), { key, data: limitPages(data), fetchedAt });
+      dispatch(saveSnapshot({ key, data, fetchedAt }));
     }
   };
 

@@ -19,8 +19,12 @@ export const snapshotsSlice = createSlice({
     builder.addCase(sessionStarted, (state, { payload }) =>
       Object.fromEntries(payload.snapshots.map((snapshot) => [snapshot.key, snapshot])),
     ),
-  selectors: { selectSnapshot: (state, key) => state[key] },
+  selectors: {
+    selectSnapshot: (state, key) => state[key],
+    selectEndpointSnapshots: (state, endpointName) =>
+      Object.values(state).filter(({ key }) => key.startsWith(`${endpointName}(`)),
+  },
 });
 
 export const { snapshotSaved, snapshotDeleted, snapshotsCleared } = snapshotsSlice.actions;
-export const { selectSnapshot } = snapshotsSlice.selectors;
+export const { selectSnapshot, selectEndpointSnapshots } = snapshotsSlice.selectors;
