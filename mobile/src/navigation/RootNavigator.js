@@ -1,7 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
+import { useToast } from '../components/useToast.js';
 import { selectIsLinkUnresolved } from '../redux/links/pendingLinkSlice.js';
 import { selectCurrentWorkspaceId, selectIsSignedIn } from '../redux/session/selectors.js';
 import { PendingLinkScreen } from '../screens/links/PendingLinkScreen.js';
@@ -35,6 +36,10 @@ export function RootNavigator() {
   const workspaceId = useSelector(selectCurrentWorkspaceId);
   const isLinkUnresolved = useSelector(selectIsLinkUnresolved);
   const isBrowsing = isSignedIn && !isLinkUnresolved;
+  const showToast = useToast();
+
+  // A toast and its action apply only to the workspace in which it was shown.
+  useEffect(() => showToast(null), [showToast, workspaceId]);
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -61,5 +61,6 @@ export const setFavorite = (scenarioId, isFavorite) => async (dispatch, getState
     error = await dispatch(sendFavorite({ workspaceId, scenarioId, isFavorite: sentValue }));
   } while (getPendingValue() === !sentValue);
   dispatch(favoriteSettled(scenarioId));
-  return error;
+  // A workspace switch or a sign-out drops the reply, which is not a failure of the request.
+  return workspaceId === selectCurrentWorkspaceId(getState()) ? error : null;
 };
