@@ -1,14 +1,20 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, StatusBar } from 'react-native';
 import { createErrorResponse } from '../../dev/fakeApi.js';
+import { buildKpiReply } from '../../dev/fakeApiData.js';
 import { renderApp } from './renderApp.js';
 import { createTestDevice } from './support/testDevice.js';
-import { listSnapshotKeys } from './support/testStore.js';
+import { holdReplies, listSnapshotKeys } from './support/testStore.js';
 
 const OFFLINE_BANNER = /^Offline — showing data from/;
 
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const findSalesCard = () => screen.findByLabelText(/^Sales, /);
+
+async function openTab(name) {
+  fireEvent.press(screen.getByRole('tab', { name }));
+  await advanceTime(100);
+}
 
 const setAppState = (appState) =>
   act(async () => {
@@ -83,6 +89,44 @@ test('a return to the foreground refreshes, and a 5xx keeps the content and offe
   delete api.overrides['GET /kpis'];
   fireEvent.press(retryButton);
   await waitFor(() => expect(screen.queryByText('Try again')).toBeNull());
+});
+
+test('a return to a tab fetches its figures again, which also clears its error', async () => {
+  const { api } = await renderApp({ isSignedIn: true });
+  async function returnToDashboard() {
+    await openTab('Account');
+    await openTab('Dashboard');
+  }
+  await findSalesCard();
+  expect(api.countRequests('GET /kpis')).toBe(1);
+
+  api.overrides['GET /kpis'] = () => createErrorResponse(500, 'internal');
+  await returnToDashboard();
+  expect(await screen.findByText('Try again')).toBeOnTheScreen();
+
+  const reply = buildKpiReply('30d');
+  reply.kpis.sales.value = 31_000;
+  api.overrides['GET /kpis'] = () => new Response(JSON.stringify(reply));
+  await returnToDashboard();
+  expect(await screen.findByText('$31.0K')).toBeOnTheScreen();
+  expect(screen.queryByText('Try again')).toBeNull();
+});
+
+test('neither the Undo toast nor the failure of a pending star shows after a sign-out', async () => {
+  const device = createTestDevice();
+  device.api.state.scenarios[0].isFavorite = true;
+  await renderApp({ isSignedIn: true, device });
+  await openTab('Scenarios');
+  const releaseReplies = holdReplies(device.api, 'DELETE /favorites/:id');
+  fireEvent.press(await screen.findByLabelText('Unstar Total sales'));
+  await openTab('Account');
+  expect(screen.getByText('Undo')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByText('Sign out'));
+  await act(releaseReplies);
+
+  expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+  expect(screen.queryByText(/favorites/)).toBeNull();
 });
 
 test('a reply that cannot be rendered shows a retry and does not stay in the cache', async () => {

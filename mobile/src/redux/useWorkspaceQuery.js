@@ -1,53 +1,45 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { getErrorKind } from '../services/http.js';
 import { selectCurrentWorkspaceId } from './session/selectors.js';
 import { syncWorkspaces } from './session/workspaceThunks.js';
 import { getSnapshotKey } from './snapshots/snapshotKeys.js';
 import { selectSnapshot } from './snapshots/snapshotsSlice.js';
+import { useOfflineRetry } from './useOfflineRetry.js';
 
-const OFFLINE_RETRY_INTERVAL_MS = 15_000;
-
-export const getErrorKind = ({ kind }) => (kind === 'offline' || kind === 'notFound' ? kind : 'server');
-
-function useQueryArgs(args) {
-  const workspaceId = useSelector(selectCurrentWorkspaceId);
-  return workspaceId && args !== skipToken ? { ...args, workspaceId } : skipToken;
-}
+const useQueryArgs = (args) => ({ ...args, workspaceId: useSelector(selectCurrentWorkspaceId) });
 
 function useQueryResult(endpoint, queryArgs, { error, isFetching, refetch }) {
   const dispatch = useDispatch();
-  const isSkipped = queryArgs === skipToken;
-  const snapshotKey = isSkipped ? null : getSnapshotKey(endpoint.name, queryArgs);
+  const navigation = useNavigation();
+  const snapshotKey = getSnapshotKey(endpoint.name, queryArgs);
   const snapshot = useSelector((state) => selectSnapshot(state, snapshotKey));
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   const refresh = useCallback(async () => {
-    if (isSkipped) return;
     setIsRefreshing(true);
     dispatch(syncWorkspaces());
     await refetch();
     setIsRefreshing(false);
-  }, [dispatch, isSkipped, refetch]);
+  }, [dispatch, refetch]);
 
-  // The end of a weak signal or of a server outage causes no connectivity event.
+  // A screen stays mounted without focus, where its figures or its error would fall behind those of other screens.
+  useEffect(() => navigation.addListener('focus', () => refetch()), [navigation, refetch]);
+
   const isOffline = error?.kind === 'offline';
-  useEffect(() => {
-    if (!isOffline) return undefined;
-    const timer = setInterval(() => refetch(), OFFLINE_RETRY_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [isOffline, refetch]);
+  useOfflineRetry(isOffline, refetch);
 
-  const isLoading = !isSkipped && !snapshot && (!error || isRefreshing || (isFetching && !isOffline));
+  const isLoading = !snapshot && (!error || isRefreshing || (isFetching && !isOffline));
   const errorKind = error && !isLoading ? getErrorKind(error) : null;
   return { data: snapshot?.data, fetchedAt: snapshot?.fetchedAt, isLoading, isRefreshing, errorKind, refresh };
 }
 
 /**
- * Runs `endpoint` with `{ ...args, workspaceId }`, or skips it if `args` is `skipToken`. `data` is the last known reply,
- * from `fetchedAt` (epoch milliseconds), and remains after any error except `notFound`. `errorKind` is null, `offline`,
- * `server` or `notFound`. `isRefreshing` is true only during a call of `refresh`.
+ * Runs `endpoint` with `{ ...args, workspaceId }`, and again whenever the screen regains focus. `data` is the last known
+ * reply, from `fetchedAt` (epoch milliseconds), and remains after any error except `notFound`. `errorKind` is null,
+ * `offline`, `server` or `notFound`. `isRefreshing` is true only during a call of `refresh`.
  */
 export function useWorkspaceQuery(endpoint, args) {
   const queryArgs = useQueryArgs(args);

@@ -62,3 +62,6 @@ export async function sendRequest(
     signal?.removeEventListener('abort', abortRequest);
   }
 }
+
+/** Reduces an error of `sendRequest` to the kinds that screens distinguish: `offline`, `notFound` or `server`. */
+export const getErrorKind = ({ kind }) => (kind === 'offline' || kind === 'notFound' ? kind : 'server');

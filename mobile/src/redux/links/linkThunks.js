@@ -1,3 +1,4 @@
+import { getErrorKind } from '../../services/http.js';
 import { reportEndpoints } from '../endpoints/reports.js';
 import { serverApi } from '../serverApi.js';
 import {
@@ -8,7 +9,6 @@ import {
   selectWorkspaces,
 } from '../session/selectors.js';
 import { switchWorkspace, syncWorkspaces } from '../session/workspaceThunks.js';
-import { getErrorKind } from '../useWorkspaceQuery.js';
 import { linkFailed, linkResolved, selectLinkDestination, selectPendingLink } from './pendingLinkSlice.js';
 
 /** Resolves to the `{ report }` of a link, once its workspace is in the user's list, or to `{ error }`. */
