@@ -1,5 +1,5 @@
 import { AppText } from '@daymark/mobile/src/components/AppText.js';
-import { PanelButton, PanelSection, PanelSwitch } from './controls.js';
+import { PanelButton, PanelSection, PanelSwitch } from './panelComponents.js';
 import { useObservable } from './useObservable.js';
 
 const LARGE_TEXT_SCALE = 1.5;

@@ -1,6 +1,6 @@
 import { AppText } from '@daymark/mobile/src/components/AppText.js';
 import { useEffect, useState } from 'react';
-import { PanelButton, PanelSection } from './controls.js';
+import { PanelButton, PanelSection } from './panelComponents.js';
 
 /** Types `text` into the app's field with the given autocomplete hint, as a password manager does. */
 function autofillField(autocomplete, text) {

@@ -4,7 +4,7 @@ import { TextField } from '@daymark/mobile/src/components/TextField.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useState } from 'react';
 import { getStoredState } from 'redux-persist';
-import { PanelButton, PanelSection, PanelSwitch } from './controls.js';
+import { PanelButton, PanelSection, PanelSwitch } from './panelComponents.js';
 import { useObservable } from './useObservable.js';
 
 /** Resolves to the workspace that the app's user last had open, or to undefined before a sign-in. */

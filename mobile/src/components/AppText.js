@@ -2,7 +2,7 @@ import { StyleSheet, Text } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider.js';
 import { TEXT_VARIANTS } from '../theme/typography.js';
 
-const SECONDARY_VARIANTS = ['caption', 'footnote', 'overline', 'axis'];
+const SECONDARY_VARIANTS = ['subtitle', 'caption', 'footnote', 'overline', 'axis'];
 
 /** `variant` is a key of TEXT_VARIANTS and `color` a palette token. `isNumeric` selects tabular figures. */
 export function AppText({ variant = 'body', color, isNumeric = false, headingLevel, style, ...textProps }) {

@@ -3,15 +3,10 @@ import { AppText } from './AppText.js';
 import { Touchable } from './Touchable.js';
 
 /** One option of a filter. Its parent has the role `radiogroup`. */
-export function Chip({ label, isSelected, style, ...props }) {
+export function Chip({ label, isSelected, ...props }) {
   const styles = useStyles(createStyles);
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      style={[styles.chip, isSelected && styles.selected, style]}
-      {...props}
-    >
+    <Touchable role="radio" aria-checked={isSelected} style={[styles.chip, isSelected && styles.selected]} {...props}>
       <AppText variant="label" color={isSelected ? 'onAccentFill' : 'textSecondary'}>
         {label}
       </AppText>

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { useStyles } from '../theme/ThemeProvider.js';
 
-export function Divider({ style }) {
+export function Divider() {
   const styles = useStyles(createStyles);
-  return <View style={[styles.divider, style]} />;
+  return <View style={styles.divider} />;
 }
 
 const createStyles = ({ colors }) => ({

@@ -3,9 +3,9 @@ import { AppText } from './AppText.js';
 import { Button } from './Button.js';
 import { IconTile } from './IconTile.js';
 
-export function EmptyState({ icon, tone, title, message, actionLabel, onAction, style }) {
+export function EmptyState({ icon, tone, title, message, actionLabel, onAction }) {
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <IconTile icon={icon} tone={tone} size={64} style={styles.icon} />
       <AppText variant="heading" headingLevel={2} style={styles.text}>
         {title}

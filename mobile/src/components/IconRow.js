@@ -8,21 +8,11 @@ import { Touchable } from './Touchable.js';
  * A list row without a surface of its own. `accessory` is drawn inside the pressable area; `trailing` is drawn beside
  * it, so `trailing` can be a separate control.
  */
-export function IconRow({
-  icon,
-  tone,
-  title,
-  subtitle,
-  subtitleLineCount,
-  accessory,
-  trailing,
-  style,
-  ...contentProps
-}) {
+export function IconRow({ icon, tone, title, subtitle, subtitleLineCount, accessory, trailing, ...contentProps }) {
   const { isLargeText } = useTheme();
   const Content = contentProps.onPress ? Touchable : View;
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <Content style={styles.content} {...contentProps}>
         {!isLargeText && <IconTile icon={icon} tone={tone} />}
         <View style={styles.texts}>

@@ -8,6 +8,6 @@ const IMPORTANCE_PROPS = {
   low: { tone: 'neutral' },
 };
 
-export function ImportanceBadge({ importance, style }) {
-  return <Badge label={translate(`common.importance.${importance}`)} style={style} {...IMPORTANCE_PROPS[importance]} />;
+export function ImportanceBadge({ importance }) {
+  return <Badge label={translate(`common.importance.${importance}`)} {...IMPORTANCE_PROPS[importance]} />;
 }

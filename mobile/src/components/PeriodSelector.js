@@ -4,5 +4,5 @@ import { SegmentedControl } from './SegmentedControl.js';
 
 export function PeriodSelector(controlProps) {
   const options = PERIODS.map((period) => ({ value: period, label: translate(`periods.${period}`) }));
-  return <SegmentedControl label={translate('figures.period')} options={options} {...controlProps} />;
+  return <SegmentedControl isProportional label={translate('figures.period')} options={options} {...controlProps} />;
 }

@@ -16,7 +16,7 @@ export function ScreenHeader({ title, subtitle, onBack, action }) {
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" style={textStyle}>
+          <AppText variant="subtitle" style={textStyle}>
             {subtitle}
           </AppText>
         ) : null}

@@ -3,8 +3,11 @@ import { useStyles } from '../theme/ThemeProvider.js';
 import { AppText } from './AppText.js';
 import { Touchable } from './Touchable.js';
 
-/** `options` is `[{ value, label }]`. `label` names the group for screen readers. */
-export function SegmentedControl({ label, options, value, onChange, style }) {
+/**
+ * `options` is `[{ value, label }]`. `label` names the group for screen readers. The segments are equally wide, unless
+ * `isProportional` gives a longer label more width.
+ */
+export function SegmentedControl({ label, options, value, onChange, isProportional = false, style }) {
   const styles = useStyles(createStyles);
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
@@ -15,7 +18,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            style={styles.segment}
+            style={[styles.segment, isProportional && styles.proportionalSegment]}
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
@@ -42,7 +45,8 @@ const createStyles = ({ colors, radii }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surfaceInset,
   },
-  segment: { flex: 1, padding: 3 },
+  segment: { flexGrow: 1, flexShrink: 1, flexBasis: 0, padding: 3 },
+  proportionalSegment: { flexBasis: 'auto' },
   pill: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.card },
   selectedPill: { backgroundColor: colors.accentFill },
   label: { textAlign: 'center' },

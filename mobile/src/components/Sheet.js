@@ -7,13 +7,13 @@ import { useStyles } from '../theme/ThemeProvider.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
 import { OverlayContext } from './overlayContext.js';
-import { useAnimatedProgress } from './useAnimatedProgress.js';
+import { useEasedValue } from './useEasedValue.js';
 import { useHardwareBack } from './useHardwareBack.js';
 
 function SheetLayer({ title, onClose, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const translateY = useAnimatedProgress(0, 48);
+  const translateY = useEasedValue(0, 48);
 
   useHardwareBack(onClose);
 

@@ -1,14 +1,14 @@
 import { Animated, View } from 'react-native';
 import { useStyles } from '../theme/ThemeProvider.js';
 import { IconRow } from './IconRow.js';
-import { useAnimatedProgress } from './useAnimatedProgress.js';
+import { useEasedValue } from './useEasedValue.js';
 
 const THUMB_TRAVEL = 20;
 
 /** The whole row is the switch, so it is one large touch target and one stop for a screen reader. */
 export function SwitchRow({ value, onValueChange, ...rowProps }) {
   const styles = useStyles(createStyles);
-  const translateX = useAnimatedProgress(value ? THUMB_TRAVEL : 0);
+  const translateX = useEasedValue(value ? THUMB_TRAVEL : 0);
   return (
     <IconRow
       role="switch"

@@ -6,23 +6,13 @@ import { AppText } from './AppText.js';
 import { useAnnouncement } from './useAnnouncement.js';
 
 /** A labelled TextInput with its `error` message below. `ref` and all other props go to the TextInput. */
-export function TextField({
-  label,
-  isLabelHidden,
-  icon: Icon,
-  error,
-  trailing,
-  style,
-  onFocus,
-  onBlur,
-  ...inputProps
-}) {
+export function TextField({ label, isLabelHidden, icon: Icon, error, trailing, onBlur, ...inputProps }) {
   const { colors, scheme } = useTheme();
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(error);
   return (
-    <View style={[styles.field, style]}>
+    <View style={styles.field}>
       {!isLabelHidden && <AppText variant="subheading">{label}</AppText>}
       <View style={[styles.box, isFocused && styles.focusedBox, Boolean(error) && styles.invalidBox]}>
         {Icon && (
@@ -41,10 +31,7 @@ export function TextField({
           cursorColor={colors.accent}
           selectionHandleColor={colors.accent}
           style={styles.input}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
+          onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
             setIsFocused(false);
             onBlur?.(event);

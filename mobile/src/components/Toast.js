@@ -5,7 +5,7 @@ import { SCREEN_PADDING } from '../theme/layout.js';
 import { useStyles } from '../theme/ThemeProvider.js';
 import { AppText } from './AppText.js';
 import { Button } from './Button.js';
-import { useAnimatedProgress } from './useAnimatedProgress.js';
+import { useEasedValue } from './useEasedValue.js';
 
 const DURATION_MS = 4000;
 const TAB_BAR_CLEARANCE = 80;
@@ -14,7 +14,7 @@ function Toast({ toast, onDismiss }) {
   const { message, actionLabel, onAction } = toast;
   const styles = useStyles(createStyles);
   const marginBottom = useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE;
-  const translateY = useAnimatedProgress(0, 16);
+  const translateY = useEasedValue(0, 16);
 
   // `toast` is a dependency so that a repeat of the same message restarts the timer.
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { formatDate, isOutsideCurrentYear } from '@daymark/common/dateFormats';
-import { describeChange } from '@daymark/common/numberFormats';
+import { describeChange, formatMetricChange } from '@daymark/common/numberFormats';
 import { translate } from './index.js';
 
 export const describeDataEnd = (dataEndDate) =>
@@ -10,3 +10,10 @@ export const describeDataEnd = (dataEndDate) =>
 /** Returns what a screen reader says for a figure: "West, $78.2K, +5%". */
 export const describeFigure = (label, valueText, comparison) =>
   [label, valueText, describeChange(comparison)?.text].filter(Boolean).join(', ');
+
+/** Returns `{ text, direction }` for a change of `amount` in `metric`. `direction` is `flat` if `text` rounds to 0. */
+export function describeAmount(metric, amount, currency) {
+  const text = formatMetricChange(metric, amount, { currency });
+  if (!/[1-9]/.test(text)) return { text, direction: 'flat' };
+  return { text, direction: amount > 0 ? 'up' : 'down' };
+}

@@ -16,6 +16,7 @@ export const TEXT_VARIANTS = {
   body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 22, maxScale: 2 },
   label: { fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 18, maxScale: 2 },
   compactLabel: { fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 18, maxScale: 1.15 },
+  subtitle: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18, maxScale: 1.35 },
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18, maxScale: 2 },
   footnote: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 16, maxScale: 2 },
   badge: { fontFamily: FONTS.bold, fontSize: 12, lineHeight: 16, maxScale: 2 },

@@ -42,6 +42,25 @@ const valueArbitrary = fc.oneof(
   fc.integer().map((value) => value * 1000),
 );
 
+describe('a sparkline', () => {
+  /** Returns the y coordinate of each point of the stroked line, per subpath. */
+  async function renderSubpaths(values) {
+    await renderWithLayout(<Sparkline series={buildSeries(values)} />);
+    const subpaths = listPaths().at(-1).split('M').slice(1);
+    return subpaths.map((subpath) => subpath.split('L').map((point) => Number(point.split(' ')[1])));
+  }
+
+  test('is one line across days without a value', async () => {
+    expect(await renderSubpaths([null, 10, null, 30, null, null, 20])).toEqual([[28, 4, 16]]);
+  });
+
+  test('stays almost flat for a negligible move', async () => {
+    const [[firstY, secondY]] = await renderSubpaths([33.3, 33.4]);
+
+    expect(firstY - secondY).toBeCloseTo(1.4, 1);
+  });
+});
+
 describe('degenerate series', () => {
   test('zeros lie on the bottom of the axis', async () => {
     await renderChart([0, 0, 0]);

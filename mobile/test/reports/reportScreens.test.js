@@ -1,3 +1,5 @@
+import { buildKpis } from '@daymark/common/kpis';
+import { getPeriodRange } from '@daymark/common/periods';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { renderApp } from '../renderApp.js';
@@ -50,6 +52,20 @@ test('a report with a partial prior period warns that the comparison is incomple
   await openReport(report);
 
   expect(screen.getByText('The comparison period is incomplete')).toBeOnTheScreen();
+});
+
+test("a workspace's first report does not present its sales as a rise from 0", async () => {
+  const range = getPeriodRange('7d', '2026-03-10');
+  const points = [{ date: range.periodEnd, sales: 500, cost: 300, orders: 5 }];
+  const { report } = await openReports({
+    isPriorPartial: true,
+    kpis: buildKpis({ points, range, firstDate: range.periodEnd }),
+  });
+
+  await openReport(report);
+
+  expect(screen.getByText('Sales by day')).toBeOnTheScreen();
+  expect(screen.queryByText(/from \$0|Why it changed/)).toBeNull();
 });
 
 test('a share sheet that fails to open is reported', async () => {

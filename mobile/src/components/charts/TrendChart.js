@@ -5,12 +5,13 @@ import { translate } from '../../i18n/index.js';
 import { useTheme } from '../../theme/ThemeProvider.js';
 import { AppText } from '../AppText.js';
 import { ChartCursor } from './ChartCursor.js';
-import { buildChartLines, getDefinedPoints } from './chartLines.js';
+import { buildChartLines } from './chartLines.js';
 import { ChartPlot } from './ChartPlot.js';
 import { getDateLabels } from './dateAxis.js';
 import { describeChart } from './describeChart.js';
 import { createScales } from './geometry.js';
 import { LineSwatch } from './LineSwatch.js';
+import { getDefinedPoints } from './series.js';
 import { useLayoutWidth } from './useLayoutWidth.js';
 import { getAxisTicks } from './valueAxis.js';
 

@@ -1,4 +1,5 @@
 import { formatDate, formatDateRange, isOutsideCurrentYear } from '@daymark/common/dateFormats';
+import { getDefinedPoints } from './series.js';
 
 // The longest series whose dates are unambiguous without a year.
 const MAX_YEARLESS_POINT_COUNT = 31;
@@ -19,8 +20,6 @@ function createDateFormats(series, granularity) {
     period: formatDateRange(series[0].date, series.at(-1).date, { hasYear }),
   };
 }
-
-export const getDefinedPoints = (series) => series.filter(({ value }) => value !== null);
 
 /**
  * Normalizes TrendChart's props to `[{ kind, name, period, color, series, formatPointDate }]`, where `kind` is

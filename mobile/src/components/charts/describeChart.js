@@ -1,5 +1,5 @@
 import { translate } from '../../i18n/index.js';
-import { getDefinedPoints } from './chartLines.js';
+import { getDefinedPoints } from './series.js';
 
 function describeValues({ series, formatPointDate }, formatValue) {
   const points = getDefinedPoints(series);

@@ -10,17 +10,7 @@ import { useTableLayout } from './useTableLayout.js';
  * A sortable table of any length that fills a screen, below the scrolling `children`. A pull refreshes `query`, and a
  * new `scrollKey` returns to the top.
  */
-export function VirtualizedTable({
-  query,
-  rows,
-  scrollKey,
-  labelTitle,
-  metric,
-  currency,
-  initialSort,
-  footer,
-  children,
-}) {
+export function VirtualizedTable({ query, rows, scrollKey, labelTitle, metric, currency, initialSort, children }) {
   const [sort, setSort] = useState(initialSort);
   const sortedRows = useMemo(() => sortRows(rows, sort), [rows, sort]);
   const layout = useTableLayout(rows, metric, currency);
@@ -42,7 +32,7 @@ export function VirtualizedTable({
           )}
         </>
       }
-      ListFooterComponent={hasRows ? footer : null}
+
       renderItem={({ item, index }) => (
         <CardSegment isLast={index === rows.length - 1}>
           <TableRow row={item} layout={layout} />

@@ -5,7 +5,7 @@ export const figures = {
   priorPartial: 'The comparison period is incomplete: it starts before your first day of data.',
   empty: {
     title: 'No data for this period',
-    otherPeriod: 'Choose another period to see figures.',
+    otherPeriod: 'Nothing was recorded for %{period}. Choose another period.',
     noImport: 'Figures appear here once your administrator has loaded sales data.',
   },
   table: {

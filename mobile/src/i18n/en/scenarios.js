@@ -1,6 +1,7 @@
 export const scenarios = {
   title: 'Scenarios',
   search: 'Search scenarios',
+  shortSearch: 'Search',
   clearSearch: 'Clear search',
   filter: { label: 'Show', favorites: 'Favorites', all: 'All' },
   groupTitle: '%{name} · %{count}',

@@ -13,7 +13,7 @@ import { Shimmer } from '../../components/Shimmer.js';
 import { describeDataEnd } from '../../i18n/figureTexts.js';
 import { translate } from '../../i18n/index.js';
 import { getKpis } from '../../redux/endpoints/kpis.js';
-import { serverApi } from '../../redux/serverApi.js';
+import { refreshReportLists } from '../../redux/reads/readThunks.js';
 import { selectCurrentWorkspace } from '../../redux/session/selectors.js';
 import { usePeriod } from '../../redux/usePeriod.js';
 import { useWorkspaceQuery } from '../../redux/useWorkspaceQuery.js';
@@ -24,7 +24,7 @@ import { KpiGrid } from './components/KpiGrid.js';
 function SalesTrend({ query, currency }) {
   const { data } = query;
   if (!data) return <QueryPlaceholder query={query} skeleton={<Shimmer height={192} radius={RADII.tile} />} />;
-  if (!data.hasData) return <EmptyPeriod dataEndDate={data.dataEndDate} />;
+  if (!data.hasData) return <EmptyPeriod data={data} />;
   return (
     <TrendChart
       metric="sales"
@@ -48,7 +48,7 @@ export function DashboardScreen({ navigation }) {
     : name;
 
   function refreshWithReports() {
-    dispatch(serverApi.util.invalidateTags(['Reports']));
+    dispatch(refreshReportLists());
     return query.refresh();
   }
 
@@ -57,7 +57,7 @@ export function DashboardScreen({ navigation }) {
     <Screen title={translate('dashboard.title')} subtitle={subtitle} query={screenQuery}>
       <QueryBanner query={screenQuery} />
       {data?.dataEndDate === null ? (
-        <EmptyPeriod dataEndDate={null} />
+        <EmptyPeriod data={data} />
       ) : (
         <>
           <LatestReportCard />
@@ -68,11 +68,11 @@ export function DashboardScreen({ navigation }) {
               onSelect={(metric) => navigation.navigate('KpiDetail', { metric })}
             />
           )}
-          {data?.hasData && data.isPriorPartial && (
-            <Note text={translate('figures.priorPartial')} style={styles.note} />
-          )}
           <Card title={translate('dashboard.trendTitle')}>
             <PeriodSelector value={period} onChange={setPeriod} style={styles.selector} />
+            {data?.hasData && data.isPriorPartial && (
+              <Note text={translate('figures.priorPartial')} style={styles.note} />
+            )}
             <SalesTrend query={screenQuery} currency={currency} />
           </Card>
         </>
@@ -82,6 +82,6 @@ export function DashboardScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  note: { paddingHorizontal: 4 },
+  note: { marginBottom: 8 },
   selector: { marginTop: -2, marginBottom: 10 },
 });

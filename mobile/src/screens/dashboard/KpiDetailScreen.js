@@ -53,12 +53,16 @@ export function KpiDetailScreen({ navigation, route }) {
         metric={metric}
         currency={currency}
         initialSort={NEWEST_FIRST}
-        footer={<Note text={translate(`figures.table.dailyComparison.${period}`)} style={styles.note} />}
       >
         <QueryBanner query={query} style={styles.section} />
         {!data && <QueryPlaceholder query={query} skeleton={SKELETON} />}
-        {data?.hasData === false && <EmptyPeriod dataEndDate={data.dataEndDate} />}
-        {data?.hasData && <KpiSummary data={data} metric={metric} currency={currency} style={styles.section} />}
+        {data?.hasData === false && <EmptyPeriod data={data} />}
+        {data?.hasData && (
+          <>
+            <KpiSummary data={data} metric={metric} currency={currency} style={styles.section} />
+            <Note text={translate(`figures.table.dailyComparison.${period}`)} style={styles.note} />
+          </>
+        )}
       </VirtualizedTable>
     </Screen>
   );
@@ -66,5 +70,5 @@ export function KpiDetailScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   section: { marginBottom: CARD_GAP },
-  note: { marginTop: CARD_GAP, paddingHorizontal: 4 },
+  note: { marginBottom: CARD_GAP, paddingHorizontal: 4 },
 });

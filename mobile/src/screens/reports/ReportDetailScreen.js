@@ -1,4 +1,5 @@
-import { QueryState } from '../../components/QueryState.js';
+import { QueryBanner } from '../../components/QueryBanner.js';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder.js';
 import { Screen } from '../../components/Screen.js';
 import { translate } from '../../i18n/index.js';
 import { ReportContent } from './components/ReportContent.js';
@@ -26,13 +27,16 @@ export function ReportDetailScreen({ navigation, route }) {
       query={query}
       onBack={navigation.goBack}
     >
-      <QueryState
-        query={query}
-        skeleton={<ReportSkeleton />}
-        notFound={<ReportNotAvailable onShowReports={showReports} />}
-      >
-        {() => <ReportContent report={report} />}
-      </QueryState>
+      <QueryBanner query={query} />
+      {report ? (
+        <ReportContent report={report} />
+      ) : (
+        <QueryPlaceholder
+          query={query}
+          skeleton={<ReportSkeleton />}
+          notFound={<ReportNotAvailable onShowReports={showReports} />}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,8 +1,7 @@
-import { useScrollToTop } from '@react-navigation/native';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Zap from 'lucide-react-native/icons/zap';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
@@ -24,8 +23,6 @@ export function ReportListScreen({ navigation }) {
   const [filter, setFilter] = useState('all');
   const query = useFilteredReports(filter);
   const { data, reports, errorKind, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
-  const listRef = useRef(null);
-  useScrollToTop(listRef);
   const openReport = useCallback((reportId) => navigation.navigate('ReportDetail', { reportId }), [navigation]);
 
   const emptyState = (
@@ -54,7 +51,7 @@ export function ReportListScreen({ navigation }) {
     >
       <ScreenList
         key={filter}
-        ref={listRef}
+
         query={query}
         data={reports}
         renderItem={({ item }) => <ReportListItem report={item} style={styles.spaced} onOpen={openReport} />}

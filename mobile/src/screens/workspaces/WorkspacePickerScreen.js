@@ -2,7 +2,7 @@ import Building2 from 'lucide-react-native/icons/building-2';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText.js';
 import { Banner } from '../../components/Banner.js';
@@ -10,7 +10,7 @@ import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { IconRow } from '../../components/IconRow.js';
 import { Screen } from '../../components/Screen.js';
-import { useScrollProps } from '../../components/useScrollProps.js';
+import { ScreenList } from '../../components/ScreenList.js';
 import { translate } from '../../i18n/index.js';
 import {
   selectCurrentWorkspaceId,
@@ -65,7 +65,6 @@ export function WorkspacePickerScreen({ navigation }) {
   const workspaces = useSelector(selectWorkspaces);
   const currentWorkspaceId = useSelector(selectCurrentWorkspaceId);
   const hasLostWorkspace = useSelector(selectHasLostWorkspace);
-  const scrollProps = useScrollProps();
   const isChoiceRequired = currentWorkspaceId === null;
 
   useEffect(() => {
@@ -86,8 +85,7 @@ export function WorkspacePickerScreen({ navigation }) {
     : { onBack: navigation.goBack };
   return (
     <Screen title={translate('workspaces.title')} isScrollable={false} {...screenProps}>
-      <FlatList
-        {...scrollProps}
+      <ScreenList
         data={workspaces}
         renderItem={({ item }) => (
           <WorkspaceRow

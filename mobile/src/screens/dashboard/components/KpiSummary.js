@@ -1,19 +1,28 @@
 import { getGranularity } from '@daymark/common/granularity';
-import { formatMetric, formatMetricChange } from '@daymark/common/numberFormats';
+import { describeChange, formatMetric } from '@daymark/common/numberFormats';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { Badge } from '../../../components/Badge.js';
 import { Card } from '../../../components/Card.js';
+import { hasPriorData } from '../../../components/charts/series.js';
 import { TrendChart } from '../../../components/charts/TrendChart.js';
 import { useLayoutWidth } from '../../../components/charts/useLayoutWidth.js';
 import { DeltaBadge } from '../../../components/DeltaBadge.js';
 import { Note } from '../../../components/Note.js';
+import { describeAmount } from '../../../i18n/figureTexts.js';
 import { translate } from '../../../i18n/index.js';
 import { estimateFigureWidth } from '../../../theme/figureWidth.js';
 import { useTheme } from '../../../theme/ThemeProvider.js';
 
 // The value gets the first of these text variants in which it fits on one line.
 const VALUE_VARIANTS = ['display', 'title', 'figure', 'heading'];
+
+// "0 points" would contradict the rise or fall in percent beside it.
+function formatPointChange(kpi) {
+  const { text, direction } = describeAmount('marginPct', kpi.value - kpi.priorValue);
+  const isLostInRounding = direction === 'flat' && describeChange(kpi).direction !== 'flat';
+  return isLostInRounding ? translate('dashboard.smallPointChange') : text;
+}
 
 /** The full value of `metric` in the reply `data`, with its prior value and chart. */
 export function KpiSummary({ data, metric, currency, style }) {
@@ -24,7 +33,6 @@ export function KpiSummary({ data, metric, currency, style }) {
   const valueText = formatValue(kpi.value);
   const fitsWidth = (variant) => estimateFigureWidth([valueText], variant, fontScale) <= (width || Infinity);
   const hasPointChange = metric === 'marginPct' && kpi.value !== null && kpi.priorValue !== null;
-  const hasPriorData = kpi.priorValue !== null && kpi.priorSeries.some(({ value }) => value !== null);
   return (
     <Card style={style}>
       <View style={styles.headline} onLayout={handleLayout}>
@@ -32,10 +40,10 @@ export function KpiSummary({ data, metric, currency, style }) {
           {valueText}
         </AppText>
         <DeltaBadge comparison={kpi} />
-        {hasPointChange && <Badge label={formatMetricChange(metric, kpi.value - kpi.priorValue)} />}
+        {hasPointChange && <Badge label={formatPointChange(kpi)} />}
       </View>
       <AppText variant="caption">
-        {translate(hasPriorData ? 'dashboard.priorValue' : 'dashboard.noPriorValue', {
+        {translate(hasPriorData(kpi) ? 'dashboard.priorValue' : 'dashboard.noPriorValue', {
           value: formatValue(kpi.priorValue),
           period: translate(`periods.${data.period}`),
         })}

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText.js';
 import { Banner } from '../../../components/Banner.js';
 import { Card } from '../../../components/Card.js';
+import { hasPriorData } from '../../../components/charts/series.js';
 import { translate } from '../../../i18n/index.js';
 import { formatTimestamp } from '../../../i18n/timestampFormats.js';
 import { selectCurrentWorkspace } from '../../../redux/session/selectors.js';
@@ -35,9 +36,9 @@ export function ReportContent({ report }) {
       )}
       <SummaryCard summary={report.summary} source={report.summarySource} />
       <KpiExplorer report={report} currency={currency} />
-      {sections.map((section) => (
-        <DriverSection key={section.title} section={section} currency={currency} />
-      ))}
+      {/* The first period of a workspace has no change to explain. */}
+      {hasPriorData(report.kpis.sales) &&
+        sections.map((section) => <DriverSection key={section.title} section={section} currency={currency} />)}
       {variation && <VariationCard variation={variation} />}
       {splits.map(({ title, subtitle, parts }) => (
         <Card key={title} title={title} subtitle={subtitle}>

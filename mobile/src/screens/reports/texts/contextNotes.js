@@ -1,7 +1,8 @@
 import { formatDate } from '@daymark/common/dateFormats';
 import { describeChange, formatDeltaPct, formatMetric, formatMetricChange } from '@daymark/common/numberFormats';
+import { describeAmount } from '../../../i18n/figureTexts.js';
 import { translate } from '../../../i18n/index.js';
-import { describeAmount, formatMoveWithChange, joinSentences } from './moveTexts.js';
+import { formatMoveWithChange, joinSentences } from './moveTexts.js';
 
 // A note is `{ kind, title, message }`. Each function here returns null when its context fact does not apply.
 

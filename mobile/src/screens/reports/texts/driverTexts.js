@@ -1,7 +1,8 @@
 import { toInlineName } from '@daymark/common/inlineName';
 import { formatMetric, formatMetricChange, formatSharePct } from '@daymark/common/numberFormats';
+import { describeAmount } from '../../../i18n/figureTexts.js';
 import { translate } from '../../../i18n/index.js';
-import { describeAmount, formatMove, formatMoveWithChange, joinSentences } from './moveTexts.js';
+import { formatMove, formatMoveWithChange, joinSentences } from './moveTexts.js';
 import { roundShares } from './roundShares.js';
 
 const MIN_MIX_TO_RATE_RATIO = 1 / 3;

@@ -1,6 +1,7 @@
 import { describeChange, formatMetric, formatMetricChange } from '@daymark/common/numberFormats';
+import { hasPriorData } from '../../../components/charts/series.js';
+import { describeAmount } from '../../../i18n/figureTexts.js';
 import { translate } from '../../../i18n/index.js';
-import { describeAmount } from './moveTexts.js';
 
 /** Returns the `valueText` and `change` of a KPI's tile, and the `comparison` sentence above its chart. */
 export function describeKpi({ period, kpis }, metric, currency) {
@@ -19,6 +20,6 @@ export function describeKpi({ period, kpis }, metric, currency) {
     valueText,
     // The headline, the summary and the drivers all give margin in points.
     change: metric === 'marginPct' ? { ...amount, text: amount.text.replace('point', 'pt') } : describeChange(kpi),
-    comparison: translate(`reports.chartComparison.${amount.direction}`, values),
+    comparison: hasPriorData(kpi) ? translate(`reports.chartComparison.${amount.direction}`, values) : null,
   };
 }

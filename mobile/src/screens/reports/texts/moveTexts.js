@@ -1,12 +1,5 @@
-import { describeChange, formatMetric, formatMetricChange } from '@daymark/common/numberFormats';
+import { describeChange, formatMetric } from '@daymark/common/numberFormats';
 import { translate } from '../../../i18n/index.js';
-
-/** Returns `{ text, direction }` for a change of `amount` in `metric`. `direction` is `flat` if `text` rounds to 0. */
-export function describeAmount(metric, amount, currency) {
-  const text = formatMetricChange(metric, amount, { currency });
-  if (!/[1-9]/.test(text)) return { text, direction: 'flat' };
-  return { text, direction: amount > 0 ? 'up' : 'down' };
-}
 
 /** Returns "$21.0K to $39.9K". Values that abbreviate to the same text are written in full. */
 export function formatMove(metric, { priorValue, value }, currency) {

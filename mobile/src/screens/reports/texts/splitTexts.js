@@ -1,6 +1,7 @@
 import { toInlineName } from '@daymark/common/inlineName';
+import { describeAmount } from '../../../i18n/figureTexts.js';
 import { translate } from '../../../i18n/index.js';
-import { describeAmount, formatMove } from './moveTexts.js';
+import { formatMove } from './moveTexts.js';
 
 // A split is `{ title, subtitle, parts }`, where the amounts of the two `{ label, amount, detail }` parts total a change.
 

@@ -9,7 +9,7 @@ const SKELETON_HEIGHTS = [84, 190, 260];
 
 /** What a scenario's screens show while `query` has no figures. */
 export function ScenarioPlaceholder({ query }) {
-  if (query.data) return <EmptyPeriod dataEndDate={query.data.dataEndDate} />;
+  if (query.data) return <EmptyPeriod data={query.data} />;
   return (
     <QueryPlaceholder
       query={query}

@@ -5,11 +5,13 @@ import { useDebouncedCallback } from 'use-debounce';
 import { IconButton } from '../../../components/IconButton.js';
 import { TextField } from '../../../components/TextField.js';
 import { translate } from '../../../i18n/index.js';
+import { useTheme } from '../../../theme/ThemeProvider.js';
 
 const DEBOUNCE_MS = 250;
 
 /** Holds the typed text itself, so a keystroke renders no list. `onSearch(text)` is debounced, except on clearing. */
 export function SearchField({ label, onSearch }) {
+  const { isLargeText } = useTheme();
   const [text, setText] = useState('');
   const scheduleSearch = useDebouncedCallback(onSearch, DEBOUNCE_MS);
 
@@ -25,7 +27,7 @@ export function SearchField({ label, onSearch }) {
       label={label}
       isLabelHidden
       icon={Search}
-      placeholder={label}
+      placeholder={isLargeText ? translate('scenarios.shortSearch') : label}
       value={text}
       autoCapitalize="none"
       autoCorrect={false}

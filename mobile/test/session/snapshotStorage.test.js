@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
-import { createSnapshotStorage, MAX_ENTRY_LENGTH, MAX_TOTAL_LENGTH } from './snapshotStorage.js';
+import { createSnapshotStorage, MAX_ENTRY_LENGTH, MAX_TOTAL_LENGTH } from '../../src/services/snapshotStorage.js';
 
 const SCOPE = 'user/workspace';
 

@@ -5,11 +5,11 @@ import { useTheme } from '../theme/ThemeProvider.js';
 const DURATION_MS = 200;
 
 /** Returns an Animated.Value that starts at `initialValue` and eases to `targetValue`, or jumps if motion is reduced. */
-export function useAnimatedProgress(targetValue, initialValue = targetValue) {
+export function useEasedValue(targetValue, initialValue = targetValue) {
   const { isMotionReduced } = useTheme();
-  const [progress] = useState(() => new Animated.Value(isMotionReduced ? targetValue : initialValue));
+  const [animatedValue] = useState(() => new Animated.Value(isMotionReduced ? targetValue : initialValue));
   useEffect(() => {
-    const animation = Animated.timing(progress, {
+    const animation = Animated.timing(animatedValue, {
       toValue: targetValue,
       duration: isMotionReduced ? 0 : DURATION_MS,
       easing: Easing.out(Easing.cubic),
@@ -17,6 +17,6 @@ export function useAnimatedProgress(targetValue, initialValue = targetValue) {
     });
     animation.start();
     return () => animation.stop();
-  }, [progress, targetValue, isMotionReduced]);
-  return progress;
+  }, [animatedValue, targetValue, isMotionReduced]);
+  return animatedValue;
 }
