@@ -12,8 +12,8 @@ const NARROWING_PENALTY = 3;
 // A single value with this share of the scope is tested even when its effect is immaterial. If it has shifted, it
 // must leave the scope, or the other segments would appear to have moved the opposite way.
 const ALWAYS_TESTED_SHARE = 0.03;
-// Seven median deviations are about four standard deviations.
-const MIN_SPREAD_MULTIPLE = 7;
+// The median of a few deviations often understates the spread, so the multiple is large.
+const MIN_SPREAD_MULTIPLE = 12;
 const MIN_SPREAD_SAMPLE_SIZE = 4;
 const MAX_ROUTINE_SHIFT_SIZE = 0.7;
 
