@@ -1,8 +1,7 @@
 import { expectAccessible } from './support/accessibility.js';
-import { getButton, openTab, signIn } from './support/appActions.js';
-import { setVisibility } from './support/figureActions.js';
+import { getButton, getHeading, openTab, signIn } from './support/appActions.js';
+import { setVisibility } from './support/deviceActions.js';
 import { expect } from './support/fixtures.js';
-import { getHeading } from './support/pushActions.js';
 import { getSalesCard, test } from './support/sessionFixtures.js';
 
 const TEXT_COLORS = { light: 'rgb(10, 16, 25)', dark: 'rgb(244, 248, 255)' };

@@ -1,8 +1,9 @@
 import { setPassword } from '@daymark/server/services/users';
 import { expectAccessible } from './support/accessibility.js';
 import { getButton, openTab, signIn, submitSignIn } from './support/appActions.js';
+import { listKeychainKeys, readDeviceStorage } from './support/deviceActions.js';
 import { expect } from './support/fixtures.js';
-import { getSalesCard, listKeychainKeys, readDeviceStorage, test } from './support/sessionFixtures.js';
+import { getSalesCard, test } from './support/sessionFixtures.js';
 
 const getBiometricSwitch = (page) => page.getByRole('switch', { name: 'Biometric sign-in' });
 const getPasswordField = (page) => page.getByLabel('Password', { exact: true });

@@ -2,10 +2,11 @@ import { listDates } from '@daymark/common/calendar';
 import { createTestWorkspace } from '@daymark/server/test/support/fixtures';
 import { importRows } from '@daymark/server/test/support/importRows';
 import { expectAccessible } from './support/accessibility.js';
-import { getButton, signIn } from './support/appActions.js';
-import { collectRowNames, getOption, listRowNames, recordRequests, setVisibility } from './support/figureActions.js';
+import { getButton, getOption, recordRequests, runAndAwaitReply, signIn } from './support/appActions.js';
+import { setVisibility } from './support/deviceActions.js';
 import { expect } from './support/fixtures.js';
 import { test as sessionTest } from './support/sessionFixtures.js';
+import { collectRowNames, listRowNames } from './support/tableActions.js';
 
 const test = sessionTest.extend({ workspace: async ({ server }, use) => use(await createTestWorkspace(server)) });
 
@@ -38,6 +39,12 @@ test('acceptance check 2: 30 days shows a margin of 40.0% and a sales change of 
   const chart = page.getByRole('img', { name: /^Sales trend/ });
   await chart.hover({ position: { x: (await chart.boundingBox()).width - 5, y: 60 } });
   await expect(page.getByRole('tooltip')).toHaveText(/Mar 30.*\$700.*Feb 29.*\$300/);
+
+  // The note about an incomplete comparison must not move the selector.
+  const selectorBox = await page.getByRole('radiogroup').boundingBox();
+  await getOption(page, '12 months').click();
+  await expect(page.getByText('The comparison period is incomplete')).toBeVisible();
+  expect(await page.getByRole('radiogroup').boundingBox()).toEqual(selectorBox);
 });
 
 test('the period is remembered, and a return to the app refreshes the figures', async ({
@@ -51,7 +58,7 @@ test('the period is remembered, and a return to the app refreshes the figures', 
   await getOption(page, '7 days').click();
   await expect(getButton(page, 'Sales, $700, new')).toBeVisible();
 
-  await Promise.all([page.waitForResponse('**/api/kpis?*'), page.reload()]);
+  await runAndAwaitReply(page, '/kpis', () => page.reload());
   await expect(getOption(page, '7 days')).toBeChecked();
   await expect(getButton(page, 'Sales, $700, new')).toBeVisible();
 
@@ -121,6 +128,7 @@ test('a failed load can be retried, and a workspace or a period without rows say
   await page.reload();
   await getOption(page, '7 days').click();
   await expect(page.getByText('No data for this period')).toBeVisible();
+  await expect(page.getByText('Nothing was recorded for Apr 4 – 10, 2024.')).toBeVisible();
   await expect(getButton(page, 'Sales, —')).toBeVisible();
   await expectAccessible(page);
 });

@@ -2,34 +2,25 @@ import { buildReportLink } from '@daymark/common/links';
 import { addMember } from '@daymark/server/services/members';
 import { createTestUser } from '@daymark/server/test/support/fixtures';
 import { expectAccessible } from './support/accessibility.js';
-import { getButton, openTab, setAirplaneMode, signIn, submitSignIn } from './support/appActions.js';
+import { getButton, getHeading, openTab, signIn, submitSignIn } from './support/appActions.js';
+import { listOpenedUrls, openLink, setAirplaneMode } from './support/deviceActions.js';
 import { expect, test as baseTest } from './support/fixtures.js';
-import {
-  createChangedWorkspace,
-  expectReportRead,
-  getHeading,
-  listOpenedUrls,
-  openLink,
-  publishReport,
-  revokeSessions,
-} from './support/pushActions.js';
+import { createChangedWorkspace, expectReportRead, publishReport, revokeSessions } from './support/serverActions.js';
 
 const NOT_AVAILABLE = 'This report is not available to your account';
 const PLATFORM_URL = 'https://bi.example.com/us';
 
 const test = baseTest.extend({
   /** One report in each of three workspaces, with distinct headlines. */
-  targets: [
-    async ({ server }, use) => {
-      async function createTarget(deltaPct) {
-        const workspace = await createChangedWorkspace(server, deltaPct, { platformUrl: PLATFORM_URL });
-        const report = await publishReport(server, workspace);
-        return { workspace, report, ids: { reportId: report.id, workspaceId: workspace.id } };
-      }
-      await use({ same: await createTarget(10), other: await createTarget(20), forbidden: await createTarget(30) });
-    },
-    { scope: 'worker' },
-  ],
+  async targets({ server }, use) {
+    async function createTarget(deltaPct) {
+      const workspace = await createChangedWorkspace(server, deltaPct, { platformUrl: PLATFORM_URL });
+      const report = await publishReport(server, workspace);
+      return { workspace, report, ids: { reportId: report.id, workspaceId: workspace.id } };
+    }
+    await use({ same: await createTarget(10), other: await createTarget(20), forbidden: await createTarget(30) });
+  },
+
   user: async ({ server, targets }, use) =>
     use(await createTestUser(server, targets.same.workspace, targets.other.workspace)),
 });

@@ -3,18 +3,10 @@ import { startPageServer } from '@daymark/dev/server/pageServer.js';
 import { createTestUser } from '@daymark/server/test/support/fixtures';
 import { startServerProcess } from '@daymark/server/test/support/processes';
 import { expectAccessible } from './support/accessibility.js';
-import { getButton, openTab, setAirplaneMode, signIn, submitSignIn } from './support/appActions.js';
+import { getButton, openTab, signIn, submitSignIn } from './support/appActions.js';
+import { listOpenedUrls, setAirplaneMode } from './support/deviceActions.js';
 import { expect, test as baseTest } from './support/fixtures.js';
-import {
-  createChangedWorkspace,
-  enableNotifications,
-  expectReportRead,
-  getNotification,
-  getNotificationsSwitch,
-  listOpenedUrls,
-  publishReport,
-  revokeSessions,
-} from './support/pushActions.js';
+import { createChangedWorkspace, expectReportRead, publishReport, revokeSessions } from './support/serverActions.js';
 
 const PERMISSION_MESSAGE = 'Allow notifications in system settings';
 const DROP_LISTENERS_STATEMENT = `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
@@ -58,7 +50,15 @@ const test = baseTest.extend({
 const callPushControl = (page, name, value) =>
   page.evaluate((call) => window.standIns.push[call.name](call.value), { name, value });
 const getShownCount = (page) => page.evaluate(() => window.standIns.push.state.get().shownCount);
+const getNotificationsSwitch = (page) => page.getByRole('switch', { name: 'Notifications', exact: true });
+const getNotification = (page) => page.getByRole('region', { name: 'System notification' });
 const signOut = (page) => getButton(page, 'Sign out').click();
+
+/** Turns the switch on, and waits for the first long poll. */
+async function enableNotifications(page) {
+  await openTab(page, 'Account');
+  await Promise.all([page.waitForRequest(/\/push\/messages\?timeoutSeconds=25/), getNotificationsSwitch(page).click()]);
+}
 
 test('acceptance check 7: a high report notifies, and the tap opens it marked read', async ({
   page,

@@ -1,8 +1,9 @@
 import { importSalesChange } from '@daymark/server/test/support/salesChange';
 import { createGrantedScenarios } from '@daymark/server/test/support/scenarios';
-import { getButton, openTab, setAirplaneMode, signIn } from './support/appActions.js';
+import { getButton, getHeading, openTab, signIn } from './support/appActions.js';
+import { setAirplaneMode } from './support/deviceActions.js';
 import { expect } from './support/fixtures.js';
-import { getHeading, publishReport } from './support/pushActions.js';
+import { publishReport } from './support/serverActions.js';
 import { getSalesCard, test } from './support/sessionFixtures.js';
 
 const HOUR_MS = 3_600_000;

@@ -4,9 +4,8 @@ import { createModelClient } from '@daymark/server/core/modelClient';
 import { deleteReport } from '@daymark/server/services/reportAdministration';
 import { createTestUser } from '@daymark/server/test/support/fixtures';
 import { expectAccessible } from './support/accessibility.js';
-import { getButton, openTab, signIn } from './support/appActions.js';
+import { getButton, getHeading, openTab, runAndAwaitReply, signIn } from './support/appActions.js';
 import { expect, test } from './support/fixtures.js';
-import { getHeading } from './support/pushActions.js';
 import { createRegionalWorkspace, generateWeeklyReport, importRegionalSales } from './support/reportFixtures.js';
 
 const getChart = (page, label) => page.getByRole('img', { name: `${label}, Jul 22` });
@@ -140,9 +139,9 @@ for (const [platformUrl, linkPrefix] of [
 
 test('a deleted report is not available, and leaves the list', async ({ page, server }) => {
   const { workspace, report } = await signInWithReport(page, server);
-  await openTab(page, 'Reports');
+  await runAndAwaitReply(page, '/reports', () => openTab(page, 'Reports'));
   await expect(page.getByRole('button', { name: '7-day report' })).toBeVisible();
-  await openTab(page, 'Dashboard');
+  await runAndAwaitReply(page, '/reports', () => openTab(page, 'Dashboard'));
   await deleteReport(server, { workspace, reportId: report.id });
 
   await getLatestReportCard(page).click();

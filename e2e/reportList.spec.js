@@ -1,20 +1,19 @@
 import { createTestUser } from '@daymark/server/test/support/fixtures';
 import { expectAccessible } from './support/accessibility.js';
-import { getButton, openTab, setAirplaneMode, signIn } from './support/appActions.js';
+import { getButton, getHeading, openTab, signIn } from './support/appActions.js';
+import { setAirplaneMode } from './support/deviceActions.js';
 import { test as baseTest, expect } from './support/fixtures.js';
-import { expectReportRead, getHeading } from './support/pushActions.js';
 import { createRegionalWorkspace, generateWeeklyReport } from './support/reportFixtures.js';
+import { expectReportRead } from './support/serverActions.js';
 
 const test = baseTest.extend({
-  /** A workspace with a high, a normal and a low report, newest first. Read state is per user, so tests share it. */
-  history: [
-    async ({ server }, use) => {
-      const workspace = await createRegionalWorkspace(server, { salesByWeek: [2040, 1200] });
-      const reports = await Promise.all([0, 1, 2].map((index) => generateWeeklyReport(server, workspace, index)));
-      await use({ workspace, reports });
-    },
-    { scope: 'worker' },
-  ],
+  /** A workspace with a high, a normal and a low report, newest first. */
+  async history({ server }, use) {
+    const workspace = await createRegionalWorkspace(server, { salesByWeek: [2040, 1200] });
+    const reports = await Promise.all([0, 1, 2].map((index) => generateWeeklyReport(server, workspace, index)));
+    await use({ workspace, reports });
+  },
+
   user: async ({ server, history }, use) => use(await createTestUser(server, history.workspace)),
 });
 

@@ -2,10 +2,10 @@ import { createTestWorkspace } from '@daymark/server/test/support/fixtures';
 import { importRows } from '@daymark/server/test/support/importRows';
 import { createGrantedScenarios } from '@daymark/server/test/support/scenarios';
 import { expectAccessible } from './support/accessibility.js';
-import { getButton, openTab, signIn } from './support/appActions.js';
-import { collectRowNames, getOption, listRowNames, recordRequests } from './support/figureActions.js';
+import { getButton, getOption, openTab, recordRequests, signIn } from './support/appActions.js';
 import { expect } from './support/fixtures.js';
 import { test as sessionTest } from './support/sessionFixtures.js';
+import { collectRowNames, listRowNames } from './support/tableActions.js';
 
 // Store N sells N × 10 at a cost of 5. Each order has lines in two stores.
 const LINES = Array.from({ length: 60 }, (_, index) => ({

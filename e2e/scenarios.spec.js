@@ -2,8 +2,7 @@ import { revokeScenarios } from '@daymark/server/services/scenarios';
 import { createTestSession } from '@daymark/server/test/support/fixtures';
 import { createGrantedScenarios } from '@daymark/server/test/support/scenarios';
 import { expectAccessible } from './support/accessibility.js';
-import { getButton, openTab, signIn } from './support/appActions.js';
-import { getOption, recordRequests } from './support/figureActions.js';
+import { getButton, getOption, openTab, recordRequests, signIn } from './support/appActions.js';
 import { expect } from './support/fixtures.js';
 import { test as sessionTest } from './support/sessionFixtures.js';
 

@@ -1,9 +1,10 @@
 import { createTestUser } from '@daymark/server/test/support/fixtures';
 import { expectAccessible } from './support/accessibility.js';
-import { getButton, openTab, setAirplaneMode, signIn, submitSignIn } from './support/appActions.js';
+import { getButton, getHeading, openTab, signIn, submitSignIn } from './support/appActions.js';
+import { listKeychainKeys, readDeviceStorage, setAirplaneMode } from './support/deviceActions.js';
 import { expect } from './support/fixtures.js';
-import { getHeading, publishReport } from './support/pushActions.js';
-import { getSalesCard, listKeychainKeys, readDeviceStorage, test } from './support/sessionFixtures.js';
+import { publishReport } from './support/serverActions.js';
+import { getSalesCard, test } from './support/sessionFixtures.js';
 
 test("acceptance check 1: a sign-in shows the workspace's four KPI cards", async ({ page, user, workspace }) => {
   await signIn(page, user);
@@ -50,7 +51,7 @@ test('a sign-out revokes the session and leaves no figure, report or token', asy
   await page.getByRole('button', { name: report.headline }).click();
   await expect(getHeading(page, report.headline)).toBeVisible();
   const storedTexts = ['marginPct', report.headline, report.id, workspace.name, user.email];
-  for (const text of storedTexts) expect(await readDeviceStorage(page)).toContain(text);
+  for (const text of storedTexts) await expect.poll(() => readDeviceStorage(page)).toContain(text);
 
   await openTab(page, 'Account');
   await getButton(page, 'Sign out').click();

@@ -2,10 +2,11 @@ import { removeMember } from '@daymark/server/services/members';
 import { createTestUser } from '@daymark/server/test/support/fixtures';
 import { createGrantedScenarios } from '@daymark/server/test/support/scenarios';
 import { expectAccessible } from './support/accessibility.js';
-import { getButton, openTab, signIn } from './support/appActions.js';
+import { getButton, getHeading, openTab, runAndAwaitReply, signIn } from './support/appActions.js';
+import { readDeviceStorage } from './support/deviceActions.js';
 import { expect } from './support/fixtures.js';
-import { createChangedWorkspace, getHeading } from './support/pushActions.js';
-import { getSalesCard, readDeviceStorage, test as baseTest } from './support/sessionFixtures.js';
+import { createChangedWorkspace } from './support/serverActions.js';
+import { getSalesCard, test as baseTest } from './support/sessionFixtures.js';
 
 const test = baseTest.extend({
   secondWorkspace: async ({ server }, use) => use(await createChangedWorkspace(server, -50, { currency: 'EUR' })),
@@ -58,7 +59,7 @@ test('a member who loses the current workspace gets the picker, and then the no-
   secondWorkspace,
 }) => {
   await signIn(page, user);
-  await getWorkspaceRow(page, workspace).click();
+  await runAndAwaitReply(page, '/reports', () => getWorkspaceRow(page, workspace).click());
   await expect(getSalesCard(page)).toBeVisible();
 
   await removeMember(server, { workspaceId: workspace.id, email: user.email });

@@ -2,14 +2,7 @@ import { generateReport } from '@daymark/server/services/reportGeneration';
 import { createTestWorkspace } from '@daymark/server/test/support/fixtures';
 import { importSalesChange } from '@daymark/server/test/support/salesChange';
 import { expect } from '@playwright/test';
-import { openTab } from './appActions.js';
-
-export const getNotificationsSwitch = (page) => page.getByRole('switch', { name: 'Notifications', exact: true });
-export const getNotification = (page) => page.getByRole('region', { name: 'System notification' });
-export const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
-export const openLink = (page, url) => page.evaluate((link) => window.standIns.links.openLink(link), url);
-export const listOpenedUrls = (page) => page.evaluate(() => window.standIns.links.state.get().openedUrls);
-const waitForPoll = (page) => page.waitForRequest(/\/push\/messages\?timeoutSeconds=25/);
+import { getHeading } from './appActions.js';
 
 /** Creates a workspace whose sales moved by `deltaPct` in its last week. */
 export async function createChangedWorkspace(server, deltaPct, overrides) {
@@ -19,11 +12,6 @@ export async function createChangedWorkspace(server, deltaPct, overrides) {
 }
 
 export const publishReport = (server, workspace) => generateReport(server, { workspace, force: true });
-
-export async function enableNotifications(page) {
-  await openTab(page, 'Account');
-  await Promise.all([waitForPoll(page), getNotificationsSwitch(page).click()]);
-}
 
 export const revokeSessions = (server, user) => server.pool.query('DELETE FROM sessions WHERE user_id = $1', [user.id]);
 

@@ -1,5 +1,3 @@
-export const getOption = (page, name) => page.getByRole('radio', { name, exact: true });
-
 /** Returns the accessible names of the table rows and tiles that are rendered in `scope`, a page or a locator. */
 export const listRowNames = (scope) => scope.getByRole('group').evaluateAll((rows) => rows.map((row) => row.ariaLabel));
 
@@ -16,20 +14,3 @@ export async function collectRowNames(page, rowCount) {
   }
   return [...rowNames];
 }
-
-/** Returns an array that receives the path of each later API request of `page` that starts with `pathPrefix`. */
-export function recordRequests(page, pathPrefix = '/') {
-  const paths = [];
-  page.on('request', (request) => {
-    const { pathname } = new URL(request.url());
-    if (pathname.startsWith(`/api${pathPrefix}`)) paths.push(pathname);
-  });
-  return paths;
-}
-
-/** Moves the app to the background or back: React Native for Web derives AppState from the page's visibility. */
-export const setVisibility = (page, visibilityState) =>
-  page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, visibilityState);
