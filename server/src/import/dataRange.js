@@ -1,7 +1,7 @@
 import { addDays } from '@daymark/common/calendar';
 import { createImportError } from './importError.js';
 
-const getLatestDate = (...dates) => dates.filter(Boolean).sort().at(-1) ?? null;
+export const getLatestDate = (...dates) => dates.filter(Boolean).sort().at(-1) ?? null;
 
 /** Returns the dates that hold an unfinished day after the import, in ascending order. */
 function listPartialDates({ storedDays, storedEndDate, fileDates, changedDates, endDate, today }) {

@@ -52,6 +52,13 @@ function shareDecimalSeparator(numberFormats) {
   if (separators.size === 1) for (const format of numberFormats) format.formats = [...separators];
 }
 
+/** In a currency without decimals, such as JPY, "1,200" is 1200. "1.200" stays ambiguous: databases pad amounts so. */
+function excludeDecimalComma(numberFormats, currency) {
+  const { maximumFractionDigits } = new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions();
+  if (maximumFractionDigits > 0) return;
+  for (const format of numberFormats) if (format.findConflict()?.cell.includes(',')) format.formats = ['.'];
+}
+
 function describeAmbiguity(format, { cause, formatOption }) {
   const conflict = format.findConflict();
   if (!conflict) return [];
@@ -83,7 +90,7 @@ function observeRecords(formats, records) {
  * Makes sure that each of `records` has only one reading. If they do not settle that themselves, it reads on through
  * `table` until a cell does, and throws if none does.
  */
-export async function settleFormats(formatsByRole, records, table) {
+export async function resolveFormats(records, { formats: formatsByRole, table, workspace }) {
   const formats = Object.values(formatsByRole);
   if (!observeRecords(formats, records)) return;
   for await (const laterRecords of table.readBatches()) {
@@ -92,6 +99,7 @@ export async function settleFormats(formatsByRole, records, table) {
   const [dateFormat, ...numberFormats] = formats;
   excludeScatteredYears(dateFormat);
   shareDecimalSeparator(numberFormats);
+  excludeDecimalComma(numberFormats, workspace.currency);
   const problems = formats.flatMap((format) =>
     describeAmbiguity(format, format === dateFormat ? DATE_AMBIGUITY : NUMBER_AMBIGUITY),
   );

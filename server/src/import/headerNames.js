@@ -80,7 +80,8 @@ export const COLUMN_ROLES = {
 
 export const NUMBER_ROLES = ['sales', 'cost', 'profit', 'orders', 'unitPrice', 'unitCost', 'quantity'];
 
-export const STATUS_COLUMN_KEYS = toKeys('status, order status, invoice status, financial status');
+export const STATUS_COLUMN_KEYS = toKeys(`status, order status, order state, invoice status, financial status,
+  payment status, transaction status, sale status`);
 
 export const CURRENCY_COLUMN_KEYS = toKeys('currency, currency code, währung, devise, moneda');
 

@@ -3,6 +3,8 @@ import { EXCLUSIVE_COLUMN_OPTIONS, toFlag } from './columnMapping.js';
 import { createImportError, quoteCell } from './importError.js';
 import { MAX_DIMENSIONS, MIN_DATE } from './limits.js';
 
+const EXCLUSIVE_OPTIONS = [['replace', 'append'], ['skipCancelled', 'keepCancelled'], ...EXCLUSIVE_COLUMN_OPTIONS];
+
 function validateEndDate(endDate, today) {
   if (!z.iso.date().safeParse(endDate).success || endDate < MIN_DATE) {
     throw createImportError(`--end-date ${quoteCell(endDate)} must be a date from ${MIN_DATE} on, as YYYY-MM-DD.`);
@@ -14,7 +16,7 @@ function validateEndDate(endDate, today) {
 
 /** Throws if `options` are invalid whatever the file holds. */
 export function validateImportOptions(options, today) {
-  for (const optionNames of [['replace', 'append'], ...EXCLUSIVE_COLUMN_OPTIONS]) {
+  for (const optionNames of EXCLUSIVE_OPTIONS) {
     const flags = optionNames.filter((name) => options[name]).map(toFlag);
     if (flags.length > 1) throw createImportError(`${flags.join(' and ')} cannot be used together.`);
   }

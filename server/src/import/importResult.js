@@ -1,5 +1,6 @@
 import { addDays, listDates } from '@daymark/common/calendar';
 import Big from 'big.js';
+import { getLatestDate } from './dataRange.js';
 import { describeDates } from './overlap.js';
 
 function sumDays(days) {
@@ -27,7 +28,7 @@ function describePartialDate({ dataRange: { partialDates } }, { options, today }
 }
 
 function describeGap({ storedDays }, { workspace, file }) {
-  const lastKnownDate = [storedDays.at(-1)?.date, workspace.dataEndDate].filter(Boolean).sort().at(-1);
+  const lastKnownDate = getLatestDate(storedDays.at(-1)?.date, workspace.dataEndDate);
   const missingDates = lastKnownDate ? listDates(addDays(lastKnownDate, 1), addDays(file.days[0].date, -1)) : [];
   return missingDates.length > 0 && `No file has had rows for ${describeDates(missingDates)}: sales there read as 0.`;
 }
@@ -47,7 +48,7 @@ export function buildImportResult(state) {
   const { changedDays, overlappingDays } = plan;
   const hasRemovedDays = options.replace && overlappingDays.length > 0;
   return {
-    rowCount: file.days.reduce((sum, { rowCount }) => sum + rowCount, 0),
+    rowCount: file.rowCount,
     ...sumDays(file.days),
     dimensions: file.dimensions.map(({ name }) => name),
     currency: workspace.currency,

@@ -1,47 +1,18 @@
 // A column can have a usual name and valid cells, and still mean something else. Each check sees every sale in
 // `observe(row)`. Its `finish(sum)` throws if the figures would be wrong, and can return a notice.
-import { toCellText } from './cells.js';
 import { dependsOnFieldOrder } from './dateSpellings.js';
-import { COLUMN_ROLES, STATUS_COLUMN_KEYS } from './headerNames.js';
+import { COLUMN_ROLES } from './headerNames.js';
 import { createImportError, quoteCell } from './importError.js';
 import { RowCounter } from './rowCounter.js';
+import { createOrderTotalRowCheck, createRepeatedTotalCheck } from './totals/orderTotals.js';
 
 const MIN_ROWS_FOR_SLOPE = 5;
 const MAX_UNIT_COST_SLOPE = -0.75;
 const MAX_BLANK_ID_SHARE = 0.1;
-const CANCELLED_STATUS = /cancel|void|failed|draft/i;
 
 /** Returns whether the column of `role` mapped itself by a name that has other meanings too. */
 const isGuessed = (role, { mapping, options }) =>
   options[`${role}Column`] === undefined && COLUMN_ROLES[role].vagueKeys.includes(mapping[role]?.key);
-
-/** Shops and ledgers repeat an order's total on each of its lines. */
-function createRepeatedTotalCheck({ columns, mapping, options }) {
-  const { key = '', name } = mapping.sales ?? {};
-  if (options.keepRepeatedTotals || !/total|order|invoice/.test(key) || /line|item/.test(key)) return null;
-  const hasLineAmounts = columns.some((column) => /^line(?:total|amount)/.test(column.key));
-  const requiredCount = hasLineAmounts || /order|invoice|grand/.test(key) ? 1 : 2;
-  const repeatedAmounts = new Set();
-  let hasDifferentLines = false;
-  let previousRow;
-  return {
-    observe(row) {
-      if (row.hasOrderId && row.orderId === previousRow?.orderId && row.date === previousRow.date) {
-        if (row.sales !== previousRow.sales) hasDifferentLines = true;
-        else if (repeatedAmounts.size < requiredCount && Number(row.sales) !== 0) repeatedAmounts.add(row.sales);
-      }
-      previousRow = row;
-    },
-    finish() {
-      if (hasDifferentLines || repeatedAmounts.size < requiredCount) return;
-      throw createImportError(
-        `Column ${quoteCell(name)} has the same amount on every line of an order, so each order's total would be ` +
-          "counted several times. Name each line's amount with --sales-column or --unit-price-column or, if the " +
-          'lines really are equal, pass --keep-repeated-totals.',
-      );
-    },
-  };
-}
 
 /** The slope of log(cost / sales) against log(quantity) is near 0 for a line's cost and near -1 for a unit's. */
 function createUnitCostCheck(settings) {
@@ -73,12 +44,16 @@ function createUnitCostCheck(settings) {
   };
 }
 
-/** Ledgers export expenses as negative amounts. */
+/** Ledgers export expenses as negative amounts. The negative cost of a refund is no sign of that. */
 function createNegativeCostCheck({ mapping, options }) {
   if (!mapping.cost || options.costColumn !== undefined) return null;
+  let hasSaleWithNegativeCost = false;
   return {
+    observe({ sales, cost }) {
+      hasSaleWithNegativeCost ||= cost.startsWith('-') && sales > 0;
+    },
     finish({ sales, cost }) {
-      if (sales <= 0 || cost >= 0) return;
+      if (!hasSaleWithNegativeCost || sales <= 0 || cost >= 0) return;
       throw createImportError(
         `Column ${quoteCell(mapping.cost.name)} adds up to a negative cost, which would give a margin over 100%. ` +
           'Export costs as positive amounts, or use --profit-column. If the column is right, name it with --cost-column.',
@@ -129,26 +104,13 @@ function createSwappedDateCheck({ table, mapping }) {
   };
 }
 
-function createStatusCheck({ columns }) {
-  const column = columns.find(({ key }) => STATUS_COLUMN_KEYS.includes(key));
-  if (!column) return null;
-  const cancelledRows = new RowCounter('row');
-  return {
-    observe: (row) => CANCELLED_STATUS.test(toCellText(row.cells[column.index])) && cancelledRows.add(row),
-    finish: () =>
-      cancelledRows.rowCount > 0 &&
-      `Sales include ${cancelledRows.describeRows(`with a cancelled, failed or draft ${quoteCell(column.name)}`)}. ` +
-        'To leave such rows out, filter the export.',
-  };
-}
-
 const CHECK_FACTORIES = [
+  createOrderTotalRowCheck,
   createRepeatedTotalCheck,
   createUnitCostCheck,
   createNegativeCostCheck,
   createBlankOrderIdCheck,
   createSwappedDateCheck,
-  createStatusCheck,
 ];
 
 /** `settings` is `{ table, columns, mapping, options }`. */

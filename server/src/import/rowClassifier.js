@@ -4,7 +4,8 @@ import { RowErrors } from './rowErrors.js';
 import { DATE_SHAPE } from './rowShape.js';
 import { containsTotalWord, findTotalLabel, isGap, isStatisticLabel } from './totals/labels.js';
 import { addToGroup, getGroupKey, isLabelledKey, PLAIN_KEY, RowGroup } from './totals/rowGroups.js';
-import { countTotalLevels, isTotalOfOtherRows, isUndatedTotal, judgeDatedGroups } from './totals/totalGroups.js';
+import { countTotalLevels } from './totals/sums.js';
+import { classifyDatedGroups, isUndatedTotal } from './totals/totalGroups.js';
 
 const AMBIGUOUS_TOTAL = {
   reason: 'could be a sale or a total of other rows',
@@ -45,16 +46,13 @@ export class RowClassifier {
   }
 
   findTotalKeys() {
-    return this.#judgeDatedGroups().totalGroups.map(({ key }) => key);
+    return this.#classifyDatedGroups().totalGroups.map(({ key }) => key);
   }
 
   /** Throws if any row is bad. Returns the `sum` of the sales and the `notices`. */
   finish() {
-    const sales = this.#settleDatedGroups();
-    if (this.#undatedRows.sum.rowCount > 0) this.#settleUndatedRows(sales);
-    if (this.errors.rowCount === 0 && this.#canLastSaleBeTotal(sales)) {
-      this.errors.add({ ...this.#previousSale, problem: AMBIGUOUS_TOTAL });
-    }
+    const sales = this.#resolveDatedGroups();
+    if (this.#undatedRows.sum.rowCount > 0) this.#resolveUndatedRows(sales);
     this.errors.throwIfAny();
     const stated = this.#labelledTotals.sum;
     const notices = [
@@ -67,8 +65,10 @@ export class RowClassifier {
     return { sum: sales.sum, notices };
   }
 
-  #judgeDatedGroups() {
-    return judgeDatedGroups([...this.#datedGroups.values()], { hasOrderIds: Boolean(this.#settings.mapping.orderId) });
+  #classifyDatedGroups() {
+    return classifyDatedGroups([...this.#datedGroups.values()], {
+      hasOrderIds: Boolean(this.#settings.mapping.orderId),
+    });
   }
 
   #getDatedKey({ cells, orderId, hasOrderId }) {
@@ -119,8 +119,8 @@ export class RowClassifier {
   }
 
   /** Rejects the groups that can be totals, and returns the others as one group. */
-  #settleDatedGroups() {
-    const rejectedGroups = Object.values(this.#judgeDatedGroups()).flat();
+  #resolveDatedGroups() {
+    const rejectedGroups = Object.values(this.#classifyDatedGroups()).flat();
     const sales = new RowGroup();
     for (const group of this.#datedGroups.values()) {
       if (rejectedGroups.includes(group)) this.errors.addGroup(group, AMBIGUOUS_TOTAL);
@@ -129,7 +129,7 @@ export class RowClassifier {
     return sales;
   }
 
-  #settleUndatedRows(sales) {
+  #resolveUndatedRows(sales) {
     const group = this.#undatedRows;
     const layout = {
       firstSaleLine: this.#firstSale?.line,
@@ -138,12 +138,5 @@ export class RowClassifier {
     };
     if (isUndatedTotal(group, sales.sum, layout)) this.#totals.add(group.firstRows[0], group.sum.rowCount);
     else this.errors.addGroup(group);
-  }
-
-  /** Finds a grand total that looks like any sale, as SQL writes it with `max(date)`. */
-  #canLastSaleBeTotal(sales) {
-    const row = this.#previousSale;
-    if (!row || row.hasOrderId || this.#settings.keepTotalRows) return false;
-    return sales.sumsByDate.get(row.date).rowCount > 1 && isTotalOfOtherRows(row, sales.sum);
   }
 }

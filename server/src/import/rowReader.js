@@ -23,6 +23,9 @@ const toProblem = (column, value) => (value instanceof InvalidCell ? { column, .
 const multiplyAmount = (amount, quantity) =>
   isValid(amount) && isValid(quantity) ? Big(amount).times(quantity).toFixed() : amount;
 
+export const continuesOrder = (row, previousRow) =>
+  row.hasOrderId && row.orderId === previousRow?.orderId && row.date === previousRow.date;
+
 /**
  * Returns a function that reads a record as a row. Its `date`, `sales`, `cost` and `orders` are text or an InvalidCell,
  * and `problem` is the first reason, if any, why it cannot be a sale.
@@ -31,6 +34,7 @@ export function createRowReader({ table, mapping, formats, dimensionColumns, che
   const checkShape = createShapeChecker(table);
   const costFormat = formats.cost ?? formats.profit ?? formats.unitCost;
   const salesFormat = formats.sales ?? formats.unitPrice;
+  const hasOrderCount = Boolean(formats.orders);
 
   function readNumber(format, cells, sales) {
     const value = format.read(cells);
@@ -64,11 +68,24 @@ export function createRowReader({ table, mapping, formats, dimensionColumns, che
     const orderText = mapping.orderId ? toCellText(cells[mapping.orderId.index]) : '';
     const orderId = isMissingValue(orderText) || MISSING_ORDER_ID.test(orderText) ? '' : orderText;
     const ownOrderCount = orderId ? '0' : '1';
-    const orders = formats.orders ? readNumber(formats.orders, cells, sales) : ownOrderCount;
+    const orders = hasOrderCount ? readNumber(formats.orders, cells, sales) : ownOrderCount;
     const labels = dimensionColumns.map(({ index }) => toCellText(cells[index]));
     const hasDate = isValid(date) || date instanceof UnusableDate;
     const hasOrderId = orderId !== '' && !containsTotalWord(orderId) && !isStatisticLabel(orderId);
-    const row = { line, cells, hasDate, hasOrderId, date, sales, cost, orderId, orders, labels, problem: null };
+    const row = {
+      line,
+      cells,
+      hasDate,
+      hasOrderId,
+      hasOrderCount,
+      date,
+      sales,
+      cost,
+      orderId,
+      orders,
+      labels,
+      problem: null,
+    };
     row.problem =
       checkShape(record) ??
       toProblem(mapping.date, date) ??

@@ -1,7 +1,8 @@
 import { createAmountReaders } from './amounts.js';
+import { CancelledRowFilter } from './cancelledRows.js';
 import { listColumns, mapColumns } from './columnMapping.js';
 import { createDimensionCandidates, selectDimensions } from './dimensionColumns.js';
-import { createColumnFormats, settleFormats } from './fileFormats.js';
+import { createColumnFormats, resolveFormats } from './fileFormats.js';
 import { COLUMN_ROLES, NUMBER_ROLES, splitCurrencySuffix } from './headerNames.js';
 import { createImportError, quoteCell } from './importError.js';
 import { createMappingChecks } from './mappingChecks.js';
@@ -32,10 +33,11 @@ async function openSalesFile({ filePath, options, workspace, today }) {
 
 /** Passes every sale of `file` to its `stageLines`, without the rows whose group is in `totalKeys`. */
 async function runPass(file, totalKeys) {
-  const { table, columns, mapping, formats, options } = file;
+  const { table, columns, mapping, options } = file;
   const candidates = createDimensionCandidates(file);
   const readRow = createRowReader({ ...file, dimensionColumns: candidates.map(({ column }) => column) });
   const checks = createMappingChecks(file);
+  const cancelledRows = new CancelledRowFilter(file);
   const classifier = new RowClassifier({
     mapping,
     totalKeys,
@@ -44,28 +46,29 @@ async function runPass(file, totalKeys) {
     keepTotalRows: options.keepTotalRows,
   });
 
-  function toLine(row) {
-    for (const check of checks) check.observe?.(row);
-    const { date, sales, cost, orderId, orders, labels } = row;
+  function toLine({ date, sales, cost, orderId, orders, labels }) {
     const valueIds = candidates.map(({ values, slot }) => values.addRow(labels[slot]));
     return { date, sales, cost, orderId, orders, valueIds };
   }
 
   async function* readLineBatches() {
     for await (const records of table.readBatches(file.onProgress)) {
-      await settleFormats(formats, records, table);
-      const sales = records.map(readRow).filter((row) => classifier.add(row));
+      await resolveFormats(records, file);
+      const rows = records.map(readRow).filter((row) => classifier.add(row));
       // After the first error, the rest is read only to count the bad rows.
-      if (classifier.errors.rowCount === 0) yield sales.map(toLine);
+      if (classifier.errors.rowCount > 0) continue;
+      for (const check of checks) for (const row of rows) check.observe(row);
+      yield cancelledRows.filterRows(rows).map(toLine);
     }
+    yield cancelledRows.listZeroRows().map(toLine);
   }
 
   await file.stageLines({ slotCount: candidates.length, lineBatches: readLineBatches() });
-  return { candidates, checks, classifier };
+  return { candidates, checks, classifier, cancelledRows };
 }
 
 /**
- * Reads a sales file and returns its dimensions, mapping and notices, or throws if it has an error.
+ * Reads a sales file and returns its row count, dimensions, mapping and notices, or throws if it has an error.
  * `settings.stageLines({ slotCount, lineBatches })` must consume `lineBatches`, which yields arrays of
  * `{ date, sales, cost, orderId, orders, valueIds }` with `slotCount` value ids each. If those turn out to include
  * totals rows, it is called again, and must then discard the lines of the first call.
@@ -75,19 +78,23 @@ export async function readSalesFile(settings) {
   const { table, mapping, options, storedDimensions } = file;
   const firstPass = await runPass(file, []);
   const totalKeys = firstPass.classifier.findTotalKeys();
-  const { candidates, checks, classifier } = totalKeys.length > 0 ? await runPass(file, totalKeys) : firstPass;
+  const { candidates, checks, classifier, cancelledRows } =
+    totalKeys.length > 0 ? await runPass(file, totalKeys) : firstPass;
 
   const { sum, notices: rowNotices } = classifier.finish();
   if (sum.rowCount === 0) throw createImportError('The file has a header but no sales rows.');
   const mappingNotices = checks.map((check) => check.finish(sum));
+  const cancelledNotice = cancelledRows.finish();
+  const rowCount = sum.rowCount - cancelledRows.skippedRowCount;
   const costNotice = options.zeroCost && 'Cost is 0, so the margin of these dates reads 100%.';
   const { dimensions, notices } = selectDimensions(candidates, { storedDimensions, rowCount: sum.rowCount });
   const roles = Object.keys(COLUMN_ROLES).filter((role) => mapping[role]);
   return {
+    rowCount,
     dimensions,
     sheet: table.sheet,
     mapping: Object.fromEntries(roles.map((role) => [role, mapping[role].name])),
     mappingKey: [...roles, ...dimensions.map(({ id }) => id)].join(),
-    notices: [...rowNotices, ...mappingNotices, costNotice, ...notices].filter(Boolean),
+    notices: [...rowNotices, ...mappingNotices, cancelledNotice, costNotice, ...notices].filter(Boolean),
   };
 }

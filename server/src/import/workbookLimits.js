@@ -6,6 +6,7 @@ import { formatCount, formatMegabytes, MAX_SHEET_ROWS, MAX_UNPACKED_BYTES, MAX_W
 // Matches the start tag of a row or of a cell with content.
 const ADDRESS_PATTERN = /<(?:\w+:)?(?:row\s(?:[^<>]*\s)?r=["'](\d+)|c\s(?:[^<>]*\s)?r=["']([A-Z]+)(\d+)[^<>/]*>)/g;
 const ERROR_CELL_TYPE = /\st=["']e["']/;
+const UNREAD_1904_FLAG = /<(?:\w+:)?workbookPr\s[^<>]*date1904=["']true/;
 const CHUNK_OVERLAP_LENGTH = 200;
 // Formatted rows without content can reach down to this row.
 const LAST_XLSX_ROW = 1_048_576;
@@ -34,17 +35,19 @@ function createEntryScanner(findings) {
     extent.cellCount += growth;
     findings.cellCount += growth;
     findings.hasErrorCells ||= ERROR_CELL_TYPE.test(text);
+    findings.hasUnread1904Flag ||= UNREAD_1904_FLAG.test(text);
   };
 }
 
 /**
  * Throws if the workbook would not fit in memory. The workbook library unpacks every entry and pads each sheet to a
  * rectangle. The sizes that an archive declares can be false, so the unpacked bytes are counted too.
- * Returns `{ hasErrorCells }`, since the library reads an error such as #N/A as a blank.
+ * Returns what the library misreads: `hasErrorCells`, since it reads an error such as #N/A as a blank, and
+ * `hasUnread1904Flag`, since it knows Excel's date1904="1" but not LibreOffice's date1904="true".
  */
 export async function inspectWorkbook(filePath) {
   let byteCount = 0;
-  const findings = { cellCount: 0, hasErrorCells: false };
+  const findings = { cellCount: 0, hasErrorCells: false, hasUnread1904Flag: false };
   function assertUnpackedSize(size) {
     if (size > MAX_UNPACKED_BYTES) {
       throw createLimitError(`the unpacked size limit of ${formatMegabytes(MAX_UNPACKED_BYTES)}`);

@@ -5,31 +5,38 @@ import { SAMPLE_ROW_COUNT } from './limits.js';
 import { inspectWorkbook } from './workbookLimits.js';
 
 const BATCH_ROW_COUNT = 1000;
+const EPOCH_1904_OFFSET_MS = Date.UTC(1904, 0, 1) - Date.UTC(1899, 11, 30);
 
-function toCell(value) {
+function toCell(value, dateOffsetMs) {
   if (value instanceof Date) {
     // The library rounds down, which would put a midnight with binary noise on the day before.
-    return Number.isNaN(value.getTime()) ? '#DATE' : new Date(value.getTime() + 1);
+    return Number.isNaN(value.getTime()) ? '#DATE' : new Date(value.getTime() + dateOffsetMs + 1);
   }
   return typeof value === 'number' ? value : String(value ?? '');
 }
 
-const toRecords = (rows, startIndex, rowCount) =>
-  rows
-    .slice(startIndex, startIndex + rowCount)
-    .map((values, offset) => ({ line: startIndex + offset + 1, cells: values.map(toCell), isMultiline: false }));
+function createSheetTable({ sheet, data: rows }, { hasErrorCells, hasUnread1904Flag }) {
+  const dateOffsetMs = hasUnread1904Flag ? EPOCH_1904_OFFSET_MS : 0;
+  const readRecords = (startIndex, rowCount) =>
+    rows.slice(startIndex, startIndex + rowCount).map((values, offset) => ({
+      line: startIndex + offset + 1,
+      cells: values.map((value) => toCell(value, dateOffsetMs)),
+    }));
 
-function* readRecordBatches(rows, firstRecord, onProgress) {
-  for (let index = firstRecord.line - 1; index < rows.length; index += BATCH_ROW_COUNT) {
-    yield toRecords(rows, index, BATCH_ROW_COUNT);
-    onProgress?.(Math.min(1, (index + BATCH_ROW_COUNT) / rows.length));
+  function* readBatches(firstRecord, onProgress) {
+    for (let index = firstRecord.line - 1; index < rows.length; index += BATCH_ROW_COUNT) {
+      yield readRecords(index, BATCH_ROW_COUNT);
+      onProgress?.(Math.min(1, (index + BATCH_ROW_COUNT) / rows.length));
+    }
   }
+  return { sheet, hasErrorCells, sample: readRecords(0, SAMPLE_ROW_COUNT), readBatches };
 }
 
-async function readSheets(filePath) {
+/** Returns one table for each sheet. */
+export async function readWorkbookTables({ filePath }) {
   try {
-    const { hasErrorCells } = await inspectWorkbook(filePath);
-    return { hasErrorCells, sheets: await readWorkbook(filePath) };
+    const findings = await inspectWorkbook(filePath);
+    return (await readWorkbook(filePath)).map((sheet) => createSheetTable(sheet, findings));
   } catch (error) {
     if (error instanceof OperationError) throw error;
     const message =
@@ -38,15 +45,4 @@ async function readSheets(filePath) {
         : 'The file is a damaged workbook or another kind of archive. Save it as XLSX or CSV.';
     throw createImportError(message, error);
   }
-}
-
-/** Returns one table for each sheet. */
-export async function readWorkbookTables({ filePath }) {
-  const { sheets, hasErrorCells } = await readSheets(filePath);
-  return sheets.map(({ sheet, data: rows }) => ({
-    sheet,
-    hasErrorCells,
-    sample: toRecords(rows, 0, SAMPLE_ROW_COUNT),
-    readBatches: (firstRecord, onProgress) => readRecordBatches(rows, firstRecord, onProgress),
-  }));
 }

@@ -129,6 +129,11 @@ describe('amounts', () => {
     expect(await readAmounts(['1,234'], { decimalSeparator: ',' })).toEqual(['1.234']);
   });
 
+  test('in a currency without decimals, 1,200 is a whole amount and 1.200 is ambiguous', async () => {
+    expect(await readAmounts(['¥900', '¥1,200'], { currency: 'JPY' })).toEqual(['900', '1200']);
+    await expect(readAmounts(['900', '1.200'], { currency: 'JPY' })).rejects.toThrow('--decimal-separator');
+  });
+
   test('the last row of a long column decides the decimal separator', async () => {
     const cells = Array(8000).fill('1,234');
     expect((await readAmounts([...cells, '5.25']))[0]).toBe('1234');

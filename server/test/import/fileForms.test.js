@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { joinLines, LINE_HEADER, readLines, readSales } from './readSales.js';
-import { buildWorkbook, replaceSheetXml } from './workbooks.js';
+import { buildWorkbook, replaceEntryXml, replaceSheetXml } from './workbooks.js';
 
 const ROWS = ['2024-03-13,A1,West,1200.5,700', '2024-03-13,A1,East,80,41.25', '2024-03-14,A2,West,-35.1,-20'];
 const CLEAN_TEXT = joinLines(LINE_HEADER, ROWS);
@@ -88,6 +88,19 @@ describe('workbooks', () => {
     }),
   )('reads %s', async (_, sheets) => {
     expect(await readSales(await buildWorkbook(sheets))).toMatchObject({ sheet: 'Sales', lines: EXPECTED_LINES });
+  });
+
+  test.each(['1', 'true'])('reads the 1904 date system, flagged as "%s"', async (flag) => {
+    const bytes = replaceSheetXml(await buildWorkbook({ Sales: table }), /(?<=<v>)4536\d/g, (serial) => serial - 1462);
+    const content = replaceEntryXml(bytes, 'xl/workbook.xml', (xml) =>
+      xml.replace('<workbookPr', `<workbookPr date1904="${flag}"`),
+    );
+    expect(await readLines(content)).toEqual(EXPECTED_LINES);
+  });
+
+  test("reads a formula's stored result", async () => {
+    const content = replaceSheetXml(await buildWorkbook({ Sales: table }), '<v>80</v>', '<f>9*9</f><v>81</v>');
+    expect(await readLines(content)).toEqual(EXPECTED_LINES.with(1, '2024-03-13 81 41.25 A1'));
   });
 
   test('two sales sheets need --sheet, by name or number', async () => {

@@ -28,6 +28,14 @@ describe('dates that already have data', () => {
     expect(await target.listDays()).toEqual(['2025-05-31 1 1 1', DAYS[0], '2025-06-02 7 3 1', '2025-06-03 9 4 1']);
   });
 
+  test('--replace clears a date whose orders have all been cancelled', async () => {
+    await target.importLines(ROWS);
+    const content = joinLines(`${LINE_HEADER},Status`, `${ROWS[0]},Cancelled`);
+    const result = await target.importContent(content, { replace: true, skipCancelled: true });
+    expect(result).toMatchObject({ rowCount: 0, sales: 0, orderCount: 0, removed: { sales: 100 } });
+    expect(await target.listDays()).toEqual(['2025-06-01 0 0 0', DAYS[1]]);
+  });
+
   test('--append adds to them, once however often it runs', async () => {
     await target.importLines(ROWS);
     for (const rows of [OVERLAPPING_ROWS, OVERLAPPING_ROWS, ROWS]) await target.importLines(rows, { append: true });
@@ -173,6 +181,7 @@ test('--dry-run gives the result of the import and stores nothing', async () => 
 
 test.each([
   [{ replace: true, append: true }, '--replace and --append cannot be used together.'],
+  [{ skipCancelled: true, keepCancelled: true }, '--skip-cancelled and --keep-cancelled cannot'],
   [{ costColumn: 'Cost', profitColumn: 'Cost' }, '--cost-column and --profit-column cannot'],
   [{ orderIdColumn: 'Order ID', orderPerRow: true }, '--order-id-column and --order-per-row cannot'],
   [{ quantityColumn: 'Cost' }, '--quantity-column needs --unit-price-column or --unit-cost-column.'],

@@ -82,6 +82,17 @@ describe('sales that resemble totals are kept', () => {
       ],
       'a blank segment': [REGION_HEADER, ...SALES, '2024-03-14,,500,200,1'],
       'a blank segment that equals one other row': [REGION_HEADER, FIRST_DAY[0], '2024-03-13,,100,50,2'],
+      'a blank segment with the amounts of the others, but not their orders': [
+        REGION_HEADER,
+        ...SALES,
+        '2024-03-14,,346,159,1',
+      ],
+      'a last row without blanks that equals all others': [REGION_HEADER, ...SALES, '2024-03-14,West,346,159,9'],
+      'two equal lines of one order, one with a blank segment': [
+        LINE_HEADER,
+        '2024-03-13,A1,West,19.99,8',
+        '2024-03-13,A1,,19.99,8',
+      ],
       'a last day that equals the days before': [
         DAILY_HEADER,
         ...[10, 10, 10, 10, 10, 50].map((sales, index) => `2024-03-1${index},${sales},0,1`),
@@ -98,7 +109,8 @@ describe('a dated row that can be either needs --keep-total-rows', () => {
       'it equals only a few rows': [...FIRST_DAY, '2024-03-13,,118,58,4'],
       'only some days have one': [...SALES, '2024-03-14,Total,228,101,5'],
       'it has a label and exceeds the rows': [...SALES, '2024-03-14,Total,999,400,20'],
-      'it is last, unmarked and the sum of all others': [...SALES, '2024-03-14,West,346,159,9'],
+      'the only day with several rows has one': [SECOND_DAY[0], ...FIRST_DAY, '2024-03-13,,118,58,4'],
+      'it repeats the sum of several orders to the cent': ['2024-03-13,East,118.37,58,4', '2024-03-13,,118.37,58,4'],
     }),
   )('when %s', async (_, rows) => {
     const content = joinLines(REGION_HEADER, rows);
@@ -107,6 +119,31 @@ describe('a dated row that can be either needs --keep-total-rows', () => {
     );
     expect(await readLines(content, { keepTotalRows: true })).toHaveLength(rows.length);
   });
+});
+
+test.each(
+  Object.entries({
+    'each day': [REGION_HEADER, FIRST_DAY[0], '2024-03-13,,100,50,2', SECOND_DAY[0], '2024-03-14,,200,90,3'],
+    'the only order': [LINE_HEADER, '2024-03-13,A1,West,10,4', '2024-03-13,,,10,4'],
+  }),
+)('an unlabelled subtotal of the single row of %s is refused', async (_, rows) => {
+  await expect(readSales(joinLines(rows))).rejects.toThrow(/Line 3: .* could be a sale or a total/);
+});
+
+test.each([
+  ['below', ['A1,East,10,4', 'A1,West,20,6', 'A1,,30,10', 'A2,East,10,4', 'A2,,10,4'], '2 rows (the first on line 4)'],
+  ['above', ['A1,,30.75,10', 'A1,East,10.25,4', 'A1,West,20.50,6', 'A2,East,10,4'], '1 row (line 2)'],
+])('an unlabelled total %s the lines of its order is refused', async (_, rows, expectedRows) => {
+  const content = joinLines(LINE_HEADER, ...rows.map((row) => `2024-03-13,${row}`));
+  await expect(readSales(content)).rejects.toThrow(
+    `In ${expectedRows}, the amount is the sum of the order's other rows`,
+  );
+  expect(await readLines(content, { keepTotalRows: true })).toHaveLength(rows.length);
+});
+
+test('a blank segment that equals the others over the whole file, but on no date, is never skipped', async () => {
+  const content = joinLines(REGION_HEADER, SALES, '2024-03-13,,300,100,5', '2024-03-14,,46,59,4');
+  await expect(readSales(content)).rejects.toThrow('could be a sale or a total');
 });
 
 test('unlabelled totals are refused when sales have the same blank cells', async () => {

@@ -9,10 +9,12 @@ export const buildWorkbook = (rowsBySheet) =>
     Object.entries(rowsBySheet).map(([sheet, rows]) => ({ sheet, data: rows.map((row) => row.map(toCell)) })),
   ).toBuffer();
 
-/** Returns the workbook `bytes` after a `replace(pattern, replacement)` in the XML of its first sheet. */
-export function replaceSheetXml(bytes, pattern, replacement) {
+/** Returns the workbook `bytes` with `transformXml` applied to the archive entry at `entryPath`. */
+export function replaceEntryXml(bytes, entryPath, transformXml) {
   const entries = unzipSync(bytes);
-  const sheetPath = 'xl/worksheets/sheet1.xml';
-  entries[sheetPath] = Buffer.from(Buffer.from(entries[sheetPath]).toString().replace(pattern, replacement));
+  entries[entryPath] = Buffer.from(transformXml(Buffer.from(entries[entryPath]).toString()));
   return zipSync(entries);
 }
+
+export const replaceSheetXml = (bytes, pattern, replacement) =>
+  replaceEntryXml(bytes, 'xl/worksheets/sheet1.xml', (xml) => xml.replace(pattern, replacement));

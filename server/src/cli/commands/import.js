@@ -92,6 +92,8 @@ export function registerImportCommands(program) {
     .option('--encoding <label>', 'a TextDecoder label, such as windows-1252 (default: utf-8)')
     .option('--sheet <name-or-number>', 'the sheet of a workbook')
     .option('--blank-as-zero', 'read a blank amount as 0')
+    .option('--skip-cancelled', 'leave out rows whose status is cancelled, voided, failed or draft')
+    .option('--keep-cancelled', 'count every row, whatever its status')
     .option('--keep-total-rows', 'read every row that has a date as a sale')
     .option('--keep-repeated-totals', 'count each line, although all lines of an order have the same amount')
     .option('--ignore-currency', "read every amount as in the workspace's currency")

@@ -1,23 +1,13 @@
 import { MAX_LISTED_ROWS } from '../rowErrors.js';
 import { isGap } from './labels.js';
+import { addToSum, createSum, toSum } from './sums.js';
 
 const MAX_GROUP_COUNT = 1000;
 
 /** The key of the rows that look like plain sales. */
 export const PLAIN_KEY = '';
 
-// These sums are floating-point, since they only recognize totals rows. An unreadable cost makes `cost` NaN.
-const createSum = () => ({ sales: 0, cost: 0, rowCount: 0 });
-
-function addToSum(sum, { sales, cost, rowCount }) {
-  sum.sales += sales;
-  sum.cost += cost;
-  sum.rowCount += rowCount;
-}
-
-export const toSum = (row) => ({ sales: Number(row.sales) || 0, cost: Number(row.cost), rowCount: 1 });
-
-/** The sum of rows that look alike, with the first rows for error messages. Each date's sum also has its `largest` row. */
+/** The sum of the rows with one key, with the first rows for error messages. Each date's sum also has its `largest` row. */
 export class RowGroup {
   sum = createSum();
   sumsByDate = new Map();

@@ -1,60 +1,71 @@
-// Totals rows of one level (by day, by region, or the grand total) look alike, and wherever they stand, together they
-// add up to all the sales of the file. So they are recognized by the sum of their group.
-import { RowGroup, toSum } from './rowGroups.js';
+// Totals rows of one level (by day, by region, or the grand total) have the same label and the same blank cells, and
+// together they add up to all the sales of the file. So they are recognized by the sum of their group.
+import { RowGroup } from './rowGroups.js';
+import { addToSum, countTotalLevels, createSum, isRoundAmount, isTotalOf, subtractSum } from './sums.js';
 
 // Without a label, a group is a total only if it has this many fewer rows than the sales. A closer one can be chance.
 const MIN_UNLABELLED_ROW_SURPLUS = 3;
-
-/** Returns whether `total` is `levelCount` times `sum`. A total can lack its cost. */
-function isTotalOf(total, sum, levelCount = 1) {
-  // The rows may be rounded, while their total was computed before rounding. Only a single total gets the tolerance of
-  // whole units, since in a group it could hide a small sale.
-  const spread = Math.sqrt(sum.rowCount);
-  const isInWholeUnits = total.rowCount === 1 && Number.isInteger(sum.sales);
-  const tolerance = Math.max(0.01 * spread, isInWholeUnits ? Math.min(spread, 0.001 * Math.abs(sum.sales)) : 0);
-  const differs = (field) => Math.abs(total[field] / levelCount - sum[field]) > tolerance;
-  return Math.abs(sum.sales) > tolerance && !differs('sales') && (total.cost === 0 || !differs('cost'));
-}
-
-/** Returns how many levels of totals of `sum` make up `total`, or 0. */
-export function countTotalLevels(total, sum) {
-  const levelCount = Math.round(total.sales / sum.sales);
-  return levelCount >= 1 && levelCount <= total.rowCount && isTotalOf(total, sum, levelCount) ? levelCount : 0;
-}
-
-/** If `part` equals the rest of `whole`, returns how many more rows the rest has, and otherwise 0. */
-function getRowSurplus(part, whole) {
-  const rest = {
-    sales: whole.sales - part.sales,
-    cost: whole.cost - part.cost,
-    rowCount: whole.rowCount - part.rowCount,
-  };
-  return isTotalOf(part, rest) ? Math.max(0, rest.rowCount - part.rowCount) : 0;
-}
+const MIN_MATCHING_DATE_SHARE = 0.25;
 
 const getRequiredSurplus = ({ isLabelled }) => (isLabelled ? 1 : MIN_UNLABELLED_ROW_SURPLUS);
 
-/** Returns whether `group`, whose sum is not that of `sales`, can still hold totals, such as those of some dates only. */
-function canHoldTotals(group, sales, hasOrderIds) {
-  let matchCount = 0;
-  let rowSurplus = 0;
-  const allRows = new RowGroup();
-  for (const part of [sales, group]) allRows.merge(part);
-  for (const [date, sum] of group.sumsByDate) {
-    const dateSum = allRows.sumsByDate.get(date);
+/** Returns whether `total`, a sum of rows of `group`, can be the total of `sum`. */
+function matchesSum(group, total, sum) {
+  // One order can span several rows, so a total can count fewer orders than its rows, but no fewer than their mean.
+  const hasWrongOrderCount =
+    total.orders > sum.orders || (total.orders > 0 && total.orders < sum.orders / sum.rowCount);
+  return isTotalOf(total, sum) && (group.isLabelled || !hasWrongOrderCount);
+}
+
+/** Returns whether `group` equals `sales` date by date. A report can leave out the subtotal of a single row. */
+function matchesEveryDate(group, sales) {
+  return [...group.sumsByDate.keys(), ...sales.sumsByDate.keys()].every((date) => {
+    const total = group.sumsByDate.get(date);
+    const sum = sales.sumsByDate.get(date) ?? createSum();
+    if (!total) return sum.rowCount === 1;
+    return Math.abs(total.sales) + Math.abs(sum.sales) < 0.01 || matchesSum(group, total, sum);
+  });
+}
+
+/**
+ * A row that equals one other row can be a second sale at the same price. Returns whether the rows of `group` rule that
+ * out: they repeat several amounts, lack two cells that `plainGroup` has, or repeat a non-round sum of orders.
+ */
+const rulesOutEqualSales = ({ firstRows, gapCount }, plainGroup) =>
+  gapCount - plainGroup.gapCount > 1 ||
+  firstRows.some(({ sales, orders }) => sales !== firstRows[0].sales || (orders > 1 && !isRoundAmount(sales)));
+
+/** For each date on which `group` has a total of the other rows, returns how many more rows those are. */
+function listRowSurpluses(group, sales) {
+  return [...group.sumsByDate].flatMap(([date, groupSum]) => {
+    const dateSum = { ...groupSum };
+    addToSum(dateSum, sales.sumsByDate.get(date) ?? createSum());
     // Sales with the same blank cells share the group, and then only its largest row is the total.
-    const surplus = Math.max(getRowSurplus(sum, dateSum), getRowSurplus(sum.largest, dateSum));
-    if (surplus > 0) matchCount += 1;
-    rowSurplus += surplus;
-  }
-  if (matchCount >= group.sumsByDate.size / 4 && rowSurplus >= getRequiredSurplus(group)) return true;
+    const total = [groupSum.largest, groupSum].find((part) => matchesSum(group, part, subtractSum(dateSum, part)));
+    return total && dateSum.rowCount >= 2 * total.rowCount ? dateSum.rowCount - 2 * total.rowCount : [];
+  });
+}
+
+/** Returns whether `group` can hold totals of `sales`, such as those of some dates only. */
+function canHoldTotals(group, { sales, plainGroup, hasOrderIds }) {
+  const rowSurpluses = listRowSurpluses(group, sales);
+  const rowSurplus = rowSurpluses.reduce((sum, surplus) => sum + surplus, 0);
+  const matchingDateShare = rowSurpluses.filter((surplus) => surplus > 0).length / group.sumsByDate.size;
+  if (matchingDateShare >= MIN_MATCHING_DATE_SHARE && rowSurplus >= getRequiredSurplus(group)) return true;
+  const isOnEveryDate = rowSurpluses.length > 0 && matchesEveryDate(group, sales);
+  if (isOnEveryDate && (rowSurplus > 0 || rulesOutEqualSales(group, plainGroup))) return true;
   // A total can include rows that were filtered out of the file.
   const exceedsSales = group.sum.rowCount < sales.sum.rowCount && group.sum.sales >= sales.sum.sales;
   return group.isLabelled && (exceedsSales || (hasOrderIds && !group.firstRows[0].hasOrderId));
 }
 
-/** Judges the `groups` of the rows that have a date. Those in neither `totalGroups` nor `ambiguousGroups` are sales. */
-export function judgeDatedGroups(groups, { hasOrderIds }) {
+/** Returns whether more than its amounts shows that `group` is a total of `sales`. */
+const isConfirmedTotal = (group, sales) =>
+  group.isLabelled ||
+  (group.sum.rowCount === 1 ? !(group.sum.orders < sales.sum.orders) : matchesEveryDate(group, sales));
+
+/** Classifies the `groups` of the rows that have a date. Those in neither `totalGroups` nor `ambiguousGroups` are sales. */
+export function classifyDatedGroups(groups, { hasOrderIds }) {
   const rankedGroups = groups.toSorted(
     (a, b) => a.isLabelled - b.isLabelled || a.gapCount - b.gapCount || a.sum.sales - b.sum.sales,
   );
@@ -63,13 +74,20 @@ export function judgeDatedGroups(groups, { hasOrderIds }) {
   for (let index = 1; index < rankedGroups.length; index += 1) {
     sales.merge(rankedGroups[index - 1]);
     const candidates = rankedGroups.slice(index);
-    if (candidates.every(({ sum }) => isTotalOf(sum, sales.sum))) {
-      const { isLabelled } = candidates.at(-1);
-      const rowSurplus = sales.sum.rowCount - Math.min(...candidates.map(({ sum }) => sum.rowCount));
-      if (rowSurplus >= getRequiredSurplus({ isLabelled })) return { totalGroups: candidates, ambiguousGroups };
-      if (rowSurplus > 0 || isLabelled) return { totalGroups: [], ambiguousGroups: candidates };
+    if (candidates.every((group) => matchesSum(group, group.sum, sales.sum))) {
+      const lastGroup = candidates.at(-1);
+      const minRowCount = Math.min(...candidates.map(({ sum }) => sum.rowCount));
+      const rowSurplus = sales.sum.rowCount - minRowCount;
+      const hasRequiredSurplus = rowSurplus >= getRequiredSurplus(lastGroup);
+      if (hasRequiredSurplus && candidates.some((group) => isConfirmedTotal(group, sales))) {
+        return { totalGroups: candidates, ambiguousGroups };
+      }
+      if (hasRequiredSurplus || lastGroup.isLabelled || (rowSurplus > 0 && minRowCount === 1)) {
+        return { totalGroups: [], ambiguousGroups: candidates };
+      }
     }
-    if (canHoldTotals(candidates[0], sales, hasOrderIds)) ambiguousGroups.push(candidates[0]);
+    const [group] = candidates;
+    if (canHoldTotals(group, { sales, plainGroup: rankedGroups[0], hasOrderIds })) ambiguousGroups.push(group);
   }
   return { totalGroups: [], ambiguousGroups };
 }
@@ -82,6 +100,3 @@ export function isUndatedTotal({ sum, firstRows }, salesSum, { firstSaleLine, la
   if (firstRows.some(({ hasText }) => hasText) && !hasOtherTotals) return rowSurplus >= MIN_UNLABELLED_ROW_SURPLUS;
   return rowSurplus >= (row.isSparse && sum.rowCount === 1 ? 0 : 1);
 }
-
-/** Returns whether `row`, which `sum` includes, equals all the other rows together. */
-export const isTotalOfOtherRows = (row, sum) => getRowSurplus(toSum(row), sum) >= MIN_UNLABELLED_ROW_SURPLUS;
