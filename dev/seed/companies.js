@@ -31,7 +31,6 @@ export const COMPANIES = [
     events: [
       { weekOffset: 0, segment: { Region: 'West', Channel: 'Online' }, volumeFactor: 2.1 },
       { weekOffset: 0, segment: { Category: 'Camping' }, volumeFactor: 1.55 },
-      { weekOffset: 0, segment: { Category: 'Cycling' }, volumeFactor: 0.5 },
       { weekOffset: 4, segment: { Category: 'Footwear' }, costFactor: 1.3 },
       { weekOffset: 12, segment: { Channel: 'Marketplace' }, volumeFactor: 0 },
       { weekOffset: 18, segment: { Category: 'Apparel' }, volumeFactor: 1.7, priceFactor: 0.75 },
