@@ -57,11 +57,9 @@ export function KpiDetailScreen({ navigation, route }) {
         <QueryBanner query={query} style={styles.section} />
         {!data && <QueryPlaceholder query={query} skeleton={SKELETON} />}
         {data?.hasData === false && <EmptyPeriod data={data} />}
-        {data?.hasData && (
-          <>
-            <KpiSummary data={data} metric={metric} currency={currency} style={styles.section} />
-            <Note text={translate(`figures.table.dailyComparison.${period}`)} style={styles.note} />
-          </>
+        {data?.hasData && <KpiSummary data={data} metric={metric} currency={currency} style={styles.section} />}
+        {rows.some(({ priorValue }) => priorValue !== null) && (
+          <Note text={translate(`figures.table.dailyComparison.${period}`)} style={styles.note} />
         )}
       </VirtualizedTable>
     </Screen>
