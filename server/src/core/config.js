@@ -36,6 +36,7 @@ const environmentSchema = z
     LLM_BASE_URL: z.url({ protocol: /^https?$/, error: 'must be an http or https URL' }).optional(),
     LLM_MODEL: z.string().optional(),
     LLM_API_KEY: z.string().optional(),
+    LLM_TEMPERATURE: z.coerce.number('must be a number from 0 to 2').min(0).max(2).optional(),
     LLM_TIMEOUT_SECONDS: z.coerce.number('must be a number from 1 to 600').min(1).max(600).default(60),
     ...linkVariables,
   })
@@ -68,6 +69,7 @@ export function loadConfig(environment) {
           baseUrl: data.LLM_BASE_URL,
           name: data.LLM_MODEL,
           apiKey: data.LLM_API_KEY,
+          temperature: data.LLM_TEMPERATURE,
           timeoutMs: data.LLM_TIMEOUT_SECONDS * 1000,
         }
       : null,

@@ -35,6 +35,7 @@ test.each([
   ['TRUST_PROXY', '10.0.0.1,proxy.example.com'],
   ['LOG_LEVEL', 'verbose'],
   ['LLM_BASE_URL', 'ftp://model.example.com'],
+  ['LLM_TEMPERATURE', 'low'],
 ])('names %s, without its value, when it is %j', (name, value) => {
   const load = () => loadConfig({ DATABASE_URL, [name]: value });
   expect(load).toThrow(`${name}: `);

@@ -1,6 +1,3 @@
-// Ollama's default of 1 makes a small model invent figures.
-const TEMPERATURE = 0;
-
 /** Returns an `openai` client in which every option that defaults to an OPENAI_* variable is explicit. */
 async function createOpenAiClient({ baseUrl, apiKey }) {
   const { OpenAI } = await import('openai');
@@ -33,14 +30,10 @@ export function createModelClient(modelConfig) {
   async function requestCompletion({ messages, replySchema, signal }) {
     const client = await (clientPromise ??= createOpenAiClient(modelConfig));
     const responseFormat = { type: 'json_schema', json_schema: { name: 'reply', strict: true, schema: replySchema } };
+    const { name: model, temperature } = modelConfig;
     // Endpoints disagree on the name of the length parameter, so none is sent; `signal` bounds the reply.
-    const body = { model: modelConfig.name, messages, response_format: responseFormat };
-    const sendRequest = (temperature) => client.chat.completions.create({ ...body, temperature }, { signal });
-    const completion = await sendRequest(TEMPERATURE).catch((error) => {
-      // Reasoning models behind a gateway accept only their default temperature.
-      if (error.status === 400 && error.message.includes('temperature')) return sendRequest(undefined);
-      throw error;
-    });
+    const body = { model, messages, response_format: responseFormat, temperature };
+    const completion = await client.chat.completions.create(body, { signal });
     const [{ message, finish_reason: finishReason }] = completion.choices;
     const isComplete = !message.refusal && !['length', 'content_filter'].includes(finishReason);
     return isComplete && typeof message.content === 'string' ? message.content : null;

@@ -35,7 +35,7 @@ describe('writeReportTexts with a model', () => {
     expect(texts.summary).toMatch(/^Sales climbed 14\.2% to \$213\.6K, from \$187\.0K a week earlier\. .+\n\n.+$/);
     const [{ headers, body, userMessage }] = requests;
     expect(headers.authorization).toBe('Bearer company-key');
-    expect(Object.keys(body)).toEqual(['model', 'messages', 'response_format', 'temperature']);
+    expect(Object.keys(body)).toEqual(['model', 'messages', 'response_format']);
     expect(Object.keys(userMessage)).toEqual(['facts']);
     expect(userMessage.facts[0]).toEqual({
       id: 'sales',
@@ -50,11 +50,10 @@ describe('writeReportTexts with a model', () => {
     expect(requests[1].userMessage.rejectionReasons).toEqual([expect.stringMatching(/fact "sales".*"12%"/)]);
   });
 
-  it('leaves out the temperature when the endpoint refuses it', async () => {
-    const error = { message: "Unsupported value: 'temperature' does not support 0 with this model." };
-    const { context, requests } = await startEndpoint([(facts, reply) => reply.code(400).send({ error }), 'faithful']);
-    expect((await writeReportTexts(context, REPORT)).summarySource).toBe('model');
-    expect(requests.map(({ body }) => body.temperature)).toEqual([0, undefined]);
+  it('sends LLM_TEMPERATURE when it is set', async () => {
+    const { context, requests } = await startEndpoint(['faithful'], { LLM_TEMPERATURE: '0' });
+    await writeReportTexts(context, REPORT);
+    expect(requests[0].body.temperature).toBe(0);
   });
 
   it('retries a request that failed once', async () => {
