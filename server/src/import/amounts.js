@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { InvalidCell, isValid } from './cells.js';
-import { createSignClassifier, CURRENCY_ADVICE } from './currencies.js';
+import { createSignClassifier, CURRENCY_HINT } from './currencies.js';
 import { MAX_FRACTION_DIGITS, MAX_INTEGER_DIGITS } from './limits.js';
 
 export const BLANK_AMOUNT = new InvalidCell('is blank', 'If a blank cell means 0, pass --blank-as-zero.');
@@ -74,7 +74,7 @@ function parseFormattedAmount(text, decimalSeparator, checkSign) {
  */
 export function createAmountReaders({ currency, ignoreCurrency }) {
   const classifySign = createSignClassifier(currency);
-  const foreignCurrency = new InvalidCell(`is not in the workspace's currency, ${currency}`, CURRENCY_ADVICE);
+  const foreignCurrency = new InvalidCell(`is not in the workspace's currency, ${currency}`, CURRENCY_HINT);
   const checkCurrency = (sign) => (!ignoreCurrency && classifySign(sign) === 'foreign' ? foreignCurrency : null);
   const checkSign = (sign) => (classifySign(sign) === 'unknown' ? NOT_A_NUMBER : checkCurrency(sign));
 

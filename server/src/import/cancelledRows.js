@@ -1,6 +1,7 @@
 import { toCellText } from './cells.js';
 import { STATUS_COLUMN_KEYS } from './headerNames.js';
-import { createImportError, quoteCell, quoteCells } from './importError.js';
+import { createImportError } from './importError.js';
+import { quoteCell, quoteCells } from './messageText.js';
 import { RowCounter } from './rowCounter.js';
 import { continuesOrder } from './rowReader.js';
 

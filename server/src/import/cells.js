@@ -2,9 +2,9 @@
 
 /** The result of reading a cell that has no valid value. `reason` continues a sentence that starts with the cell. */
 export class InvalidCell {
-  constructor(reason, advice) {
+  constructor(reason, hint) {
     this.reason = reason;
-    this.advice = advice;
+    this.hint = hint;
   }
 }
 

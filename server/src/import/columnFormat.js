@@ -1,5 +1,5 @@
 import { InvalidCell, isValid } from './cells.js';
-import { quoteCell } from './importError.js';
+import { quoteCell } from './messageText.js';
 
 /**
  * Narrows the possible `formats` of one column as it sees the cells, so that one format reads the whole column.
@@ -10,7 +10,7 @@ export class ColumnFormat {
   // The first cell on which each pair of formats disagrees.
   #conflicts = new Map();
   #ranges = new Map();
-  #evidence;
+  #decidingCell;
   #allFormats;
   #readCell;
   #probeCell;
@@ -32,7 +32,7 @@ export class ColumnFormat {
     const readings = this.listReadings(cell);
     if (readings.length > 0 && readings.length < this.formats.length) {
       this.formats = readings.map(({ format }) => format);
-      this.#evidence = { line, cell };
+      this.#decidingCell = { line, cell };
     }
     for (const [index, { format, value }] of readings.entries()) {
       const { min = value, max = value } = this.#ranges.get(format) ?? {};
@@ -67,10 +67,10 @@ export class ColumnFormat {
   read(cells) {
     const cell = cells[this.column.index] ?? '';
     const value = this.#readCell(cell, this.formats[0]);
-    if (isValid(value) || !this.#evidence || isValid(this.#probeCell(cell, this.formats[0]))) return value;
+    if (isValid(value) || !this.#decidingCell || isValid(this.#probeCell(cell, this.formats[0]))) return value;
     if (!this.#allFormats.some((format) => isValid(this.#probeCell(cell, format)))) return value;
     return new InvalidCell(
-      `has another format than ${quoteCell(this.#evidence.cell)} on line ${this.#evidence.line}`,
+      `has another format than ${quoteCell(this.#decidingCell.cell)} on line ${this.#decidingCell.line}`,
       'A column must have one format throughout.',
     );
   }

@@ -1,6 +1,7 @@
 import { toMatchKey } from '../core/matchKey.js';
 import { COLUMN_ROLES, CURRENCY_COLUMN_KEYS, toHeaderKey } from './headerNames.js';
-import { createImportError, quoteCell, quoteCells } from './importError.js';
+import { createImportError } from './importError.js';
+import { quoteCell, quoteCells } from './messageText.js';
 
 export const toFlag = (optionName) => `--${optionName.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`)}`;
 
@@ -23,10 +24,10 @@ function findReferencedColumns(columns, reference) {
 function findRoleColumns(columns, role, options) {
   const reference = options[`${role}Column`];
   if (reference !== undefined) return findReferencedColumns(columns, reference);
-  const { keys, plainKeys, vagueKeys } = COLUMN_ROLES[role];
+  const { keys, plainKeys, genericKeys } = COLUMN_ROLES[role];
   const matches = columns.filter(({ key }) => keys.has(key));
   const hasPlainName = matches.some(({ key }) => plainKeys.includes(key));
-  return hasPlainName ? matches.filter(({ key }) => !vagueKeys.includes(key)) : matches;
+  return hasPlainName ? matches.filter(({ key }) => !genericKeys.includes(key)) : matches;
 }
 
 /** Returns the roles for which `headerNames` has a column. */
@@ -54,7 +55,7 @@ export function getReferencedColumn(columns, reference, flag) {
   return column;
 }
 
-// A file needs one role of each group, the first that it has, unless the `waiver` option is set.
+// A file needs one role of each group, the first that it has, unless the `alternativeOption` option is set.
 const ROLE_GROUPS = [
   { roles: ['date'], problem: 'No date column was found. Name it with --date-column.' },
   {
@@ -63,14 +64,14 @@ const ROLE_GROUPS = [
   },
   {
     roles: ['cost', 'profit', 'unitCost'],
-    waiver: 'zeroCost',
+    alternativeOption: 'zeroCost',
     problem:
       'No cost or profit column was found. Name one with --cost-column, --profit-column or --unit-cost-column, ' +
       'or pass --zero-cost to accept a margin of 100%.',
   },
   {
     roles: ['orderId', 'orders'],
-    waiver: 'orderPerRow',
+    alternativeOption: 'orderPerRow',
     problem:
       'No order id or order count column was found. Name one with --order-id-column or --orders-column, ' +
       'or pass --order-per-row.',
@@ -82,8 +83,8 @@ const QUANTITY_GROUP = {
 };
 
 /** The sets of options that exclude each other. */
-export const EXCLUSIVE_COLUMN_OPTIONS = ROLE_GROUPS.map(({ roles, waiver = [] }) =>
-  roles.map((role) => `${role}Column`).concat(waiver),
+export const EXCLUSIVE_COLUMN_OPTIONS = ROLE_GROUPS.map(({ roles, alternativeOption = [] }) =>
+  roles.map((role) => `${role}Column`).concat(alternativeOption),
 );
 
 function mapNamedColumns(columns, options) {
@@ -106,8 +107,8 @@ export function mapColumns(columns, options) {
   const freeColumns = columns.filter((column) => !Object.values(mapping).includes(column));
   const problems = [];
   const roleGroups = mapping.unitPrice || mapping.unitCost ? [...ROLE_GROUPS, QUANTITY_GROUP] : ROLE_GROUPS;
-  for (const { roles, waiver, problem } of roleGroups) {
-    if (options[waiver] || roles.some((role) => mapping[role])) continue;
+  for (const { roles, alternativeOption, problem } of roleGroups) {
+    if (options[alternativeOption] || roles.some((role) => mapping[role])) continue;
     const role = roles.find((candidate) => findRoleColumns(freeColumns, candidate, options).length > 0);
     const matches = role ? findRoleColumns(freeColumns, role, options) : [];
     if (matches.length === 1) mapping[role] = matches[0];

@@ -1,8 +1,9 @@
 import { createReadStream } from 'node:fs';
 import { CsvError, parse } from 'csv-parse';
 import { parse as parseText } from 'csv-parse/sync';
-import { createImportError, quoteCell } from './importError.js';
-import { formatMegabytes, MAX_LINE_BYTES, SAMPLE_ROW_COUNT } from './limits.js';
+import { createImportError } from './importError.js';
+import { MAX_LINE_BYTES, SAMPLE_ROW_COUNT } from './limits.js';
+import { formatMegabytes, quoteCell } from './messageText.js';
 
 // The rows of a larger chunk outlive V8's young generation, which adds 80 MB to a long import.
 const CHUNK_BYTES = 16_384;

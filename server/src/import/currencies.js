@@ -48,6 +48,6 @@ export function createSignClassifier(currency) {
   };
 }
 
-export const CURRENCY_ADVICE =
+export const CURRENCY_HINT =
   'Daymark does not convert currencies. Correct the file or run "workspace update --currency". ' +
   "If every amount is in the workspace's currency, pass --ignore-currency.";

@@ -2,7 +2,8 @@ import { tz } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import { buildDate } from './dateSpellings.js';
-import { createImportError, quoteCell } from './importError.js';
+import { createImportError } from './importError.js';
+import { quoteCell } from './messageText.js';
 
 // Two-digit years fall within 50 years of this date.
 const REFERENCE_DATE = new Date('2020-01-01T12:00:00Z');

@@ -2,14 +2,9 @@ import { normalizeSpacing } from '../core/matchKey.js';
 import { describeHeader, findReferencedColumn, getReferencedColumn } from './columnMapping.js';
 import { DimensionValues } from './dimensionValues.js';
 import { BROAD_DIMENSION_KEYS, DETAILED_DIMENSION_KEYS, PARTITION_DIMENSION_KEYS, toHeaderKey } from './headerNames.js';
-import { createImportError, quoteCell } from './importError.js';
-import {
-  formatCount,
-  formatQuantity,
-  MAX_DIMENSION_NAME_LENGTH,
-  MAX_DIMENSION_VALUES,
-  MAX_DIMENSIONS,
-} from './limits.js';
+import { createImportError } from './importError.js';
+import { MAX_DIMENSION_NAME_LENGTH, MAX_DIMENSION_VALUES, MAX_DIMENSIONS } from './limits.js';
+import { formatCount, formatQuantity, quoteCell } from './messageText.js';
 
 const MAX_DETAILED_VALUES = 200;
 // In a smaller file, a single value says little about later files.
@@ -59,7 +54,7 @@ function findDimensionColumns({ columns, mapping, options, storedDimensions, isF
   return storedDimensions.filter(({ isActive }) => isActive).map((dimension) => findStoredColumn(columns, dimension));
 }
 
-/** Returns the columns that may become dimensions. `slot` is each one's index in a line's `valueIds`. */
+/** Returns the columns that may become dimensions. `candidateIndex` is each one's index in a line's `valueIds`. */
 export function createDimensionCandidates(settings) {
   const { storedDimensions } = settings;
   let lastValueId = storedDimensions
@@ -67,12 +62,12 @@ export function createDimensionCandidates(settings) {
     .reduce((maximum, { id }) => Math.max(maximum, id), 0);
   const allocateId = () => (lastValueId += 1);
 
-  return findDimensionColumns(settings).map((candidate, slot) => {
+  return findDimensionColumns(settings).map((candidate, candidateIndex) => {
     const stored = storedDimensions.find((dimension) => toHeaderKey(dimension.name) === candidate.column.key);
     const name = stored?.name ?? normalizeSpacing(candidate.column.name);
     const { optionalValueLimit } = candidate;
     const values = new DimensionValues({ name, storedValues: stored?.storedValues, allocateId, optionalValueLimit });
-    return { ...candidate, id: stored?.id, name, slot, values };
+    return { ...candidate, id: stored?.id, name, candidateIndex, values };
   });
 }
 
@@ -81,14 +76,14 @@ export function selectDimensions(candidates, { storedDimensions, rowCount }) {
   const dimensions = [];
   const omissions = [];
   let lastId = storedDimensions.at(-1)?.id ?? 0;
-  for (const { id, name, slot, values, optionalValueLimit, requiresSeveralValues } of candidates) {
+  for (const { id, name, candidateIndex, values, optionalValueLimit, requiresSeveralValues } of candidates) {
     const isConstant = requiresSeveralValues && values.valueCount === 1 && rowCount >= MIN_ROWS_FOR_CONSTANT_COLUMN;
     const reason =
       (values.isOverLimit && `over ${formatCount(optionalValueLimit)} values`) ||
       (isConstant && 'a single value') ||
       (dimensions.length === MAX_DIMENSIONS && `beyond the first ${MAX_DIMENSIONS}`);
     if (reason) omissions.push(`${quoteCell(name)} (${reason})`);
-    else dimensions.push({ id: id ?? (lastId += 1), name, slot, values });
+    else dimensions.push({ id: id ?? (lastId += 1), name, candidateIndex, values });
   }
   // Merged cells and pivot tables name a group only on its first row.
   const notices = dimensions

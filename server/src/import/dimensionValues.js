@@ -1,7 +1,8 @@
 import { normalizeSpacing, toMatchKey } from '../core/matchKey.js';
 import { isMissingValue } from './cells.js';
-import { createImportError, quoteCell } from './importError.js';
-import { formatCount, MAX_DIMENSION_VALUES } from './limits.js';
+import { createImportError } from './importError.js';
+import { MAX_DIMENSION_VALUES } from './limits.js';
+import { formatCount, quoteCell } from './messageText.js';
 
 const NOT_SET_LABEL = '(not set)';
 

@@ -3,7 +3,8 @@ import { ColumnFormat } from './columnFormat.js';
 import { createDateReader } from './dates.js';
 import { dependsOnFieldOrder, suggestDatePattern } from './dateSpellings.js';
 import { NUMBER_ROLES } from './headerNames.js';
-import { createImportError, quoteCell } from './importError.js';
+import { createImportError } from './importError.js';
+import { quoteCell } from './messageText.js';
 
 const LAST_POSSIBLE_DATE = '9999-12-31';
 
@@ -34,8 +35,8 @@ export function createColumnFormats({ mapping, options, amountReaders, timeZone,
   return formats;
 }
 
-/** Excludes the year-first reading of "15/03/24" if it would scatter the rows over a longer time. */
-function excludeScatteredYears(dateFormat) {
+/** Excludes the year-first reading of "15/03/24" if it gives a longer date range. */
+function excludeYearFirstOrder(dateFormat) {
   if (!dateFormat.findConflict() || !dateFormat.formats.includes('ymd')) return;
   function countDays(fieldOrder) {
     const { min, max } = dateFormat.getRange(fieldOrder);
@@ -97,7 +98,7 @@ export async function resolveFormats(records, { formats: formatsByRole, table, w
     if (!observeRecords(formats, laterRecords)) return;
   }
   const [dateFormat, ...numberFormats] = formats;
-  excludeScatteredYears(dateFormat);
+  excludeYearFirstOrder(dateFormat);
   shareDecimalSeparator(numberFormats);
   excludeDecimalComma(numberFormats, workspace.currency);
   const problems = formats.flatMap((format) =>

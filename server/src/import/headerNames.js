@@ -23,21 +23,21 @@ export const toHeaderKey = (name) =>
 
 const toKeys = (names) => names.split(',').map(toHeaderKey).filter(Boolean);
 
-const defineRole = ({ plain = '', qualified = '', vague = '' }) => ({
+const defineRole = ({ plain = '', qualified = '', generic = '' }) => ({
   plainKeys: toKeys(plain),
-  vagueKeys: toKeys(vague),
-  keys: new Set(toKeys([plain, qualified, vague].join())),
+  genericKeys: toKeys(generic),
+  keys: new Set(toKeys([plain, qualified, generic].join())),
 });
 
 /**
- * The usual names of each column role. A `plain` name wins over a `vague` one. Any other two matches are ambiguous, such
+ * The usual names of each column role. A `plain` name wins over a `generic` one. Any other two matches are ambiguous, such
  * as "Sales" and "Net sales".
  */
 export const COLUMN_ROLES = {
   date: defineRole({
     plain: `date, order date, sale date, sales date, date of sale, transaction date, invoice date, purchase date,
       business date, billing date, datum, bestelldatum, rechnungsdatum, fecha, date de commande, date de facture`,
-    vague: `day, date time, timestamp, created, created at, created on, created date, date created, ordered at, sold at,
+    generic: `day, date time, timestamp, created, created at, created on, created date, date created, ordered at, sold at,
       order time, order datetime, order timestamp, transaction time, txn date, posting date, data`,
   }),
   sales: defineRole({
@@ -45,13 +45,13 @@ export const COLUMN_ROLES = {
       ventes, chiffre d'affaires, montant ht, omzet`,
     qualified:
       'net sales, net revenue, net amount, net value, net sales amount, total sales, total revenue, sales total',
-    vague: `gross sales, gross revenue, gross amount, sale, amount, total, total amount, total price, order total,
+    generic: `gross sales, gross revenue, gross amount, sale, amount, total, total amount, total price, order total,
       order amount, order value, line total, line amount, subtotal, grand total, betrag, montant, importe`,
   }),
   cost: defineRole({
     plain:
       'cogs, cost of goods, cost of goods sold, cost of sales, total cost, cost total, line cost, total product cost',
-    vague: 'cost, costs, cost amount, kosten, coût, coûts, coste, costo',
+    generic: 'cost, costs, cost amount, kosten, coût, coûts, coste, costo',
   }),
   profit: defineRole({
     plain: 'profit, gross profit, total profit, profit amount, gewinn, rohertrag',
@@ -60,14 +60,14 @@ export const COLUMN_ROLES = {
   orderId: defineRole({
     plain: `order id, order number, order no, order num, order nr, order ref, order reference, sales order number,
       sales order id, bestellnummer, auftragsnummer, n° de commande, numéro de commande`,
-    vague: `order, order name, sales order, invoice, invoice id, invoice number, invoice no, transaction id,
+    generic: `order, order name, sales order, invoice, invoice id, invoice number, invoice no, transaction id,
       transaction number, transaction no, receipt, receipt id, receipt number, receipt no, sale id,
       billing document, rechnungsnummer`,
   }),
   orders: defineRole({
     plain:
       'orders, order count, orders count, number of orders, no of orders, num orders, # orders, total orders, bestellungen',
-    vague: 'transactions, transaction count, number of transactions',
+    generic: 'transactions, transaction count, number of transactions',
   }),
   // A price times a quantity leaves out discounts, so these two never map themselves.
   unitPrice: defineRole({}),

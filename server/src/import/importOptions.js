@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { EXCLUSIVE_COLUMN_OPTIONS, toFlag } from './columnMapping.js';
-import { createImportError, quoteCell } from './importError.js';
+import { createImportError } from './importError.js';
 import { MAX_DIMENSIONS, MIN_DATE } from './limits.js';
+import { quoteCell } from './messageText.js';
 
 const EXCLUSIVE_OPTIONS = [['replace', 'append'], ['skipCancelled', 'keepCancelled'], ...EXCLUSIVE_COLUMN_OPTIONS];
 

@@ -1,7 +1,7 @@
 import { addDays, listDates } from '@daymark/common/calendar';
 import Big from 'big.js';
 import { getLatestDate } from './dataRange.js';
-import { describeDates } from './overlap.js';
+import { describeDates } from './messageText.js';
 
 function sumDays(days) {
   const sumField = (field) => days.reduce((sum, day) => sum.plus(day[field]), Big(0)).toNumber();

@@ -1,4 +1,4 @@
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 export const MAX_FILE_BYTES = 10_240 * MEGABYTE;
 export const MAX_UNPACKED_BYTES = 250 * MEGABYTE;
@@ -18,9 +18,3 @@ export const MIN_DATE = '1980-01-01';
 
 // The rows that are read to find the header and the usual shape of a row.
 export const SAMPLE_ROW_COUNT = MAX_ROWS_ABOVE_HEADER + 200;
-
-export const formatCount = (count) => count.toLocaleString('en-US');
-
-export const formatMegabytes = (byteCount) => `${formatCount(byteCount / MEGABYTE)} MB`;
-
-export const formatQuantity = (count, noun) => `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;

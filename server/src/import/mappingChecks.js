@@ -2,7 +2,8 @@
 // `observe(row)`. Its `finish(sum)` throws if the figures would be wrong, and can return a notice.
 import { dependsOnFieldOrder } from './dateSpellings.js';
 import { COLUMN_ROLES } from './headerNames.js';
-import { createImportError, quoteCell } from './importError.js';
+import { createImportError } from './importError.js';
+import { quoteCell } from './messageText.js';
 import { RowCounter } from './rowCounter.js';
 import { createOrderTotalRowCheck, createRepeatedTotalCheck } from './totals/orderTotals.js';
 
@@ -11,13 +12,13 @@ const MAX_UNIT_COST_SLOPE = -0.75;
 const MAX_BLANK_ID_SHARE = 0.1;
 
 /** Returns whether the column of `role` mapped itself by a name that has other meanings too. */
-const isGuessed = (role, { mapping, options }) =>
-  options[`${role}Column`] === undefined && COLUMN_ROLES[role].vagueKeys.includes(mapping[role]?.key);
+const isMappedByGenericName = (role, { mapping, options }) =>
+  options[`${role}Column`] === undefined && COLUMN_ROLES[role].genericKeys.includes(mapping[role]?.key);
 
 /** The slope of log(cost / sales) against log(quantity) is near 0 for a line's cost and near -1 for a unit's. */
 function createUnitCostCheck(settings) {
   const quantityColumn = settings.columns.find(({ key }) => COLUMN_ROLES.quantity.keys.has(key));
-  if (!quantityColumn || !isGuessed('cost', settings)) return null;
+  if (!quantityColumn || !isMappedByGenericName('cost', settings)) return null;
   const sums = { rowCount: 0, x: 0, y: 0, xx: 0, xy: 0 };
   return {
     observe({ cells, sales, cost }) {
@@ -69,7 +70,10 @@ function createBlankOrderIdCheck(settings) {
   return {
     observe: (row) => row.orderId === '' && blankRows.add(row),
     finish({ rowCount }) {
-      if (isGuessed('orderId', settings) && blankRows.rowCount > Math.max(1, rowCount * MAX_BLANK_ID_SHARE)) {
+      if (
+        isMappedByGenericName('orderId', settings) &&
+        blankRows.rowCount > Math.max(1, rowCount * MAX_BLANK_ID_SHARE)
+      ) {
         throw createImportError(
           `Column ${quoteCell(settings.mapping.orderId.name)} is blank in ${blankRows.describeRows()}, so it may not ` +
             'be the order id. Name the order id with --order-id-column, or pass --order-per-row.',

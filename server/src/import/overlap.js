@@ -1,11 +1,7 @@
 import { OperationError } from '../core/errors.js';
-import { formatCount } from './limits.js';
+import { describeDates } from './messageText.js';
 
 const createOverlapError = (message) => new OperationError('import_overlap', message);
-
-export function describeDates(dates) {
-  return dates.length === 1 ? dates[0] : `${formatCount(dates.length)} dates from ${dates[0]} to ${dates.at(-1)}`;
-}
 
 export const createRepeatedRowsError = (date) =>
   createOverlapError(

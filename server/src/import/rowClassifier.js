@@ -2,18 +2,18 @@ import { countFilledCells, isValid, toCellText } from './cells.js';
 import { RowCounter } from './rowCounter.js';
 import { RowErrors } from './rowErrors.js';
 import { DATE_SHAPE } from './rowShape.js';
-import { containsTotalWord, findTotalLabel, isGap, isStatisticLabel } from './totals/labels.js';
+import { containsTotalWord, findTotalLabel, isUnspecified, isStatisticLabel } from './totals/labels.js';
 import { addToGroup, getGroupKey, isLabelledKey, PLAIN_KEY, RowGroup } from './totals/rowGroups.js';
 import { countTotalLevels } from './totals/sums.js';
 import { classifyDatedGroups, isUndatedTotal } from './totals/totalGroups.js';
 
 const AMBIGUOUS_TOTAL = {
   reason: 'could be a sale or a total of other rows',
-  advice: 'Remove the totals rows that have a date or, if they are sales, pass --keep-total-rows.',
+  hint: 'Remove the totals rows that have a date or, if they are sales, pass --keep-total-rows.',
 };
 const UNREPEATED_LABEL = {
   reason: 'is the total of a group whose name is missing from the row above',
-  advice: 'In a pivot table, choose "Repeat All Item Labels".',
+  hint: 'In a pivot table, choose "Repeat All Item Labels".',
 };
 
 /**
@@ -54,11 +54,11 @@ export class RowClassifier {
     const sales = this.#resolveDatedGroups();
     if (this.#undatedRows.sum.rowCount > 0) this.#resolveUndatedRows(sales);
     this.errors.throwIfAny();
-    const stated = this.#labelledTotals.sum;
+    const labelledSum = this.#labelledTotals.sum;
     const notices = [
       this.#totals.rowCount > 0 && `Skipped ${this.#totals.describeRows()}.`,
-      stated.sales !== 0 &&
-        countTotalLevels(stated, sales.sum) === 0 &&
+      labelledSum.sales !== 0 &&
+        countTotalLevels(labelledSum, sales.sum) === 0 &&
         "The file's own totals differ from the sum of its rows. Check that the export is complete.",
       this.#notes.rowCount > 0 && `Skipped ${this.#notes.describeRows('without amounts')}.`,
     ];
@@ -98,8 +98,8 @@ export class RowClassifier {
     const { cells: previousCells = [], labels: previousLabels = [] } = this.#previousSale ?? {};
     const dateText = toCellText(cells[mapping.date.index]);
     const isSparse = countFilledCells(cells) + (dateText === '') < countFilledCells(previousCells);
-    const endsUnnamedGroup = (label, slot) =>
-      previousLabels[slot] === '' && containsTotalWord(label) && findTotalLabel([label]) === undefined;
+    const endsUnnamedGroup = (label, candidateIndex) =>
+      previousLabels[candidateIndex] === '' && containsTotalWord(label) && findTotalLabel([label]) === undefined;
 
     if (isStatisticLabel(dateText) || (!hasOrderId && isSparse && cells.some(isStatisticLabel))) {
       this.#totals.add(row);
@@ -113,7 +113,7 @@ export class RowClassifier {
     } else if (labels.some(endsUnnamedGroup)) {
       this.errors.add({ ...row, problem: UNREPEATED_LABEL });
     } else {
-      const hasText = hasOrderId || ![dateText, ...labels].every(isGap);
+      const hasText = hasOrderId || ![dateText, ...labels].every(isUnspecified);
       this.#undatedRows.add({ ...row, isSparse, hasText });
     }
   }

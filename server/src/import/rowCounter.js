@@ -1,4 +1,4 @@
-import { formatQuantity } from './limits.js';
+import { formatQuantity } from './messageText.js';
 
 /** Counts the rows of one kind for a notice. */
 export class RowCounter {

@@ -1,6 +1,6 @@
 import { toCellText } from './cells.js';
-import { createImportError, quoteCell } from './importError.js';
-import { formatCount, formatQuantity } from './limits.js';
+import { createImportError } from './importError.js';
+import { formatCount, formatQuantity, quoteCell } from './messageText.js';
 
 export const MAX_LISTED_ROWS = 10;
 
@@ -33,7 +33,7 @@ export class RowErrors {
       `${formatQuantity(this.rowCount, 'row')} cannot be imported, so nothing was stored.`,
       ...this.#firstRows.map((row) => `  ${describeRow(row)}`),
       remainingCount > 0 && `  … and ${formatCount(remainingCount)} more.`,
-      ...new Set(this.#firstRows.map(({ problem }) => problem.advice)),
+      ...new Set(this.#firstRows.map(({ problem }) => problem.hint)),
     ];
     throw createImportError(lines.filter(Boolean).join('\n'));
   }

@@ -1,6 +1,6 @@
 import { countFilledCells } from './cells.js';
 
-const QUOTING_ADVICE = 'A value that contains the delimiter must be in quotation marks.';
+const QUOTING_HINT = 'A value that contains the delimiter must be in quotation marks.';
 const NUMBER_SHAPE = /^[^\p{L}\d]*\d[^\p{L}]*$/u;
 export const DATE_SHAPE = /^["\s]*(?:\d{1,4}[-/. ]+\w{1,9}|\p{L}{3,9}\.? \d\d?,?)[-/. ]+\d{1,4}(?![\d.])/u;
 
@@ -28,7 +28,7 @@ function profileColumns(sample, headerLength, usualLength) {
 }
 
 /**
- * Returns a function that returns `{ reason, advice }` for a record whose cells may have shifted to other columns, and
+ * Returns a function that returns `{ reason, hint }` for a record whose cells may have shifted to other columns, and
  * null otherwise. A row may leave out blank cells at its end, or add some.
  */
 export function createShapeChecker({ delimiter, headerNames, sample }) {
@@ -67,6 +67,6 @@ export function createShapeChecker({ delimiter, headerNames, sample }) {
       return { reason: 'has a quotation mark that is not closed before the next row', containsRows: true };
     }
     if (cells.length === headerNames.length || isAligned(cells)) return null;
-    return { reason: `has ${cells.length} cells, but the header has ${headerLength}`, advice: QUOTING_ADVICE };
+    return { reason: `has ${cells.length} cells, but the header has ${headerLength}`, hint: QUOTING_HINT };
   };
 }

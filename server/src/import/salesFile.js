@@ -4,8 +4,9 @@ import { listColumns, mapColumns } from './columnMapping.js';
 import { createDimensionCandidates, selectDimensions } from './dimensionColumns.js';
 import { createColumnFormats, resolveFormats } from './fileFormats.js';
 import { COLUMN_ROLES, NUMBER_ROLES, splitCurrencySuffix } from './headerNames.js';
-import { createImportError, quoteCell } from './importError.js';
+import { createImportError } from './importError.js';
 import { createMappingChecks } from './mappingChecks.js';
+import { quoteCell } from './messageText.js';
 import { createNoteDetector } from './noteRows.js';
 import { RowClassifier } from './rowClassifier.js';
 import { createRowReader } from './rowReader.js';
@@ -15,7 +16,7 @@ import { openSalesTable } from './salesTable.js';
 function applyHeaderCurrency(mapping, checkCurrency) {
   for (const { name } of NUMBER_ROLES.flatMap((role) => mapping[role] ?? [])) {
     const problem = checkCurrency(splitCurrencySuffix(name).currencySign ?? '');
-    if (problem) throw createImportError(`Column ${quoteCell(name)} ${problem.reason}. ${problem.advice}`);
+    if (problem) throw createImportError(`Column ${quoteCell(name)} ${problem.reason}. ${problem.hint}`);
   }
   const { currencySign } = splitCurrencySuffix((mapping.sales ?? mapping.unitPrice).name);
   return currencySign ? { ...mapping, currency: undefined } : mapping;
@@ -47,7 +48,7 @@ async function runPass(file, totalKeys) {
   });
 
   function toLine({ date, sales, cost, orderId, orders, labels }) {
-    const valueIds = candidates.map(({ values, slot }) => values.addRow(labels[slot]));
+    const valueIds = candidates.map(({ values, candidateIndex }) => values.addRow(labels[candidateIndex]));
     return { date, sales, cost, orderId, orders, valueIds };
   }
 
@@ -63,14 +64,14 @@ async function runPass(file, totalKeys) {
     yield cancelledRows.listZeroRows().map(toLine);
   }
 
-  await file.stageLines({ slotCount: candidates.length, lineBatches: readLineBatches() });
+  await file.stageLines({ candidateCount: candidates.length, lineBatches: readLineBatches() });
   return { candidates, checks, classifier, cancelledRows };
 }
 
 /**
  * Reads a sales file and returns its row count, dimensions, mapping and notices, or throws if it has an error.
- * `settings.stageLines({ slotCount, lineBatches })` must consume `lineBatches`, which yields arrays of
- * `{ date, sales, cost, orderId, orders, valueIds }` with `slotCount` value ids each. If those turn out to include
+ * `settings.stageLines({ candidateCount, lineBatches })` must consume `lineBatches`, which yields arrays of
+ * `{ date, sales, cost, orderId, orders, valueIds }` with `candidateCount` value ids each. If those turn out to include
  * totals rows, it is called again, and must then discard the lines of the first call.
  */
 export async function readSalesFile(settings) {

@@ -5,8 +5,9 @@ import { toMatchKey } from '../core/matchKey.js';
 import { countFilledCells, toCellText } from './cells.js';
 import { listHeaderRoles } from './columnMapping.js';
 import { readCsvTables } from './csvSource.js';
-import { createImportError, quoteCell, quoteCells } from './importError.js';
-import { formatMegabytes, MAX_FILE_BYTES, MAX_ROWS_ABOVE_HEADER } from './limits.js';
+import { createImportError } from './importError.js';
+import { MAX_FILE_BYTES, MAX_ROWS_ABOVE_HEADER } from './limits.js';
+import { formatMegabytes, quoteCell, quoteCells } from './messageText.js';
 import { resemblesSale } from './rowShape.js';
 import { readWorkbookTables } from './workbookSource.js';
 
@@ -32,7 +33,7 @@ async function inspectFile(filePath) {
 }
 
 /** Returns the first of `headers` with the most known column names or, among equals, the most text cells. */
-function pickBestHeader(headers) {
+function selectBestHeader(headers) {
   const countTextCells = ({ names }) => names.filter((name) => /\p{L}/u.test(name)).length;
   return headers.toSorted((a, b) => b.roles.length - a.roles.length || countTextCells(b) - countTextCells(a))[0];
 }
@@ -42,7 +43,7 @@ function findHeader(table, options) {
     const names = cells.map(toCellText);
     return { table, sampleIndex, names, roles: listHeaderRoles(names, options) };
   });
-  return pickBestHeader(headers.filter(({ names }) => countFilledCells(names) > 0));
+  return selectBestHeader(headers.filter(({ names }) => countFilledCells(names) > 0));
 }
 
 function selectSheets(tables, options) {
@@ -79,7 +80,7 @@ async function readTables(file, options) {
 export async function openSalesTable(filePath, options) {
   const file = { filePath, ...(await inspectFile(filePath)) };
   const tables = await readTables(file, options);
-  const header = pickBestHeader(tables.map((table) => findHeader(table, options)).filter(Boolean));
+  const header = selectBestHeader(tables.map((table) => findHeader(table, options)).filter(Boolean));
   if (!header) throw createImportError(`The ${options.sheet === undefined ? 'file' : 'sheet'} is empty.`);
   const { table, sampleIndex, names } = header;
   if (resemblesSale(names) && listHeaderRoles(names, {}).length < 2) {

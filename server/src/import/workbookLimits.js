@@ -1,7 +1,8 @@
 import { createReadStream } from 'node:fs';
 import { Unzip, UnzipInflate } from 'fflate';
 import { createImportError } from './importError.js';
-import { formatCount, formatMegabytes, MAX_SHEET_ROWS, MAX_UNPACKED_BYTES, MAX_WORKBOOK_CELLS } from './limits.js';
+import { MAX_SHEET_ROWS, MAX_UNPACKED_BYTES, MAX_WORKBOOK_CELLS } from './limits.js';
+import { formatCount, formatMegabytes } from './messageText.js';
 
 // Matches the start tag of a row or of a cell with content.
 const ADDRESS_PATTERN = /<(?:\w+:)?(?:row\s(?:[^<>]*\s)?r=["'](\d+)|c\s(?:[^<>]*\s)?r=["']([A-Z]+)(\d+)[^<>/]*>)/g;
@@ -15,8 +16,8 @@ const createLimitError = (limit) => createImportError(`The workbook is over ${li
 
 const toColumnNumber = (letters) => [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
 
-/** Returns a function that takes the XML of one archive entry in chunks and adds what it finds to `findings`. */
-function createEntryScanner(findings) {
+/** Returns a function that takes the XML of one archive entry in chunks and adds what it finds to `scanResult`. */
+function createEntryScanner(scanResult) {
   const extent = { rowCount: 0, lastColumn: '', cellCount: 0 };
   let previousText = '';
   return (bytes) => {
@@ -33,9 +34,9 @@ function createEntryScanner(findings) {
     }
     const growth = extent.rowCount * toColumnNumber(extent.lastColumn) - extent.cellCount;
     extent.cellCount += growth;
-    findings.cellCount += growth;
-    findings.hasErrorCells ||= ERROR_CELL_TYPE.test(text);
-    findings.hasUnread1904Flag ||= UNREAD_1904_FLAG.test(text);
+    scanResult.cellCount += growth;
+    scanResult.hasErrorCells ||= ERROR_CELL_TYPE.test(text);
+    scanResult.hasUnread1904Flag ||= UNREAD_1904_FLAG.test(text);
   };
 }
 
@@ -47,7 +48,7 @@ function createEntryScanner(findings) {
  */
 export async function inspectWorkbook(filePath) {
   let byteCount = 0;
-  const findings = { cellCount: 0, hasErrorCells: false, hasUnread1904Flag: false };
+  const scanResult = { cellCount: 0, hasErrorCells: false, hasUnread1904Flag: false };
   function assertUnpackedSize(size) {
     if (size > MAX_UNPACKED_BYTES) {
       throw createLimitError(`the unpacked size limit of ${formatMegabytes(MAX_UNPACKED_BYTES)}`);
@@ -55,13 +56,13 @@ export async function inspectWorkbook(filePath) {
   }
   const archive = new Unzip((entry) => {
     assertUnpackedSize(byteCount + (entry.originalSize ?? 0));
-    const scanChunk = createEntryScanner(findings);
+    const scanChunk = createEntryScanner(scanResult);
     entry.ondata = (error, bytes) => {
       if (error) throw error;
       byteCount += bytes.length;
       assertUnpackedSize(byteCount);
       scanChunk(bytes);
-      if (findings.cellCount > MAX_WORKBOOK_CELLS) {
+      if (scanResult.cellCount > MAX_WORKBOOK_CELLS) {
         throw createLimitError(`the limit of ${formatCount(MAX_WORKBOOK_CELLS)} cells in its used ranges`);
       }
     };
@@ -69,5 +70,5 @@ export async function inspectWorkbook(filePath) {
   });
   archive.register(UnzipInflate);
   for await (const bytes of createReadStream(filePath, { highWaterMark: 16_384 })) archive.push(bytes);
-  return findings;
+  return scanResult;
 }

@@ -35,8 +35,8 @@ function createSheetTable({ sheet, data: rows }, { hasErrorCells, hasUnread1904F
 /** Returns one table for each sheet. */
 export async function readWorkbookTables({ filePath }) {
   try {
-    const findings = await inspectWorkbook(filePath);
-    return (await readWorkbook(filePath)).map((sheet) => createSheetTable(sheet, findings));
+    const scanResult = await inspectWorkbook(filePath);
+    return (await readWorkbook(filePath)).map((sheet) => createSheetTable(sheet, scanResult));
   } catch (error) {
     if (error instanceof OperationError) throw error;
     const message =

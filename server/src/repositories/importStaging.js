@@ -2,9 +2,9 @@ import { pipeline } from 'node:stream/promises';
 import { from as copyFrom } from 'pg-copy-streams';
 
 // A file's lines exist only in the temporary table `import_lines`, which ends with the import's transaction. A line has
-// either an `order_id` or its own count in `orders`. Dimension `slot` n has its value ids in the column `value_n`.
+// either an `order_id` or its own count in `orders`. Dimension candidate n has its value ids in `value_n`.
 
-export const getValueColumn = ({ slot }) => `value_${slot}`;
+export const getValueColumn = ({ candidateIndex }) => `value_${candidateIndex}`;
 
 export const buildValueArray = (dimensions) => `ARRAY[${dimensions.map(getValueColumn).join(', ')}]::integer[]`;
 
@@ -14,8 +14,11 @@ const SALES_HASH = 'hashtextextended(round(sales, 6)::text, 0)';
 const buildRowHash = (dimensions) =>
   `hashtextextended(concat_ws(' ', ${['round(sales, 6)', 'round(cost, 6)', 'orders', ...dimensions.map(getValueColumn), 'order_id'].join(', ')}), 0)`;
 
-export async function createStagingTable(client, slotCount) {
-  const valueColumns = Array.from({ length: slotCount }, (_, slot) => `${getValueColumn({ slot })} integer, `);
+export async function createStagingTable(client, candidateCount) {
+  const valueColumns = Array.from(
+    { length: candidateCount },
+    (_, candidateIndex) => `${getValueColumn({ candidateIndex })} integer, `,
+  );
   // JIT compilation takes longer than the rollup statements of a usual file.
   await client.query(`
     SET LOCAL work_mem = '128MB';
@@ -41,8 +44,8 @@ export async function* formatCopyRows(lineBatches) {
 }
 
 /** Replaces the staged lines with those of `lineBatches`. */
-export async function stageLines(client, { slotCount, lineBatches }) {
-  await createStagingTable(client, slotCount);
+export async function stageLines(client, { candidateCount, lineBatches }) {
+  await createStagingTable(client, candidateCount);
   await pipeline(formatCopyRows(lineBatches), client.query(copyFrom('COPY import_lines FROM STDIN')));
 }
 

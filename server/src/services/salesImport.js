@@ -5,7 +5,8 @@ import { planDataRange } from '../import/dataRange.js';
 import { createImportError } from '../import/importError.js';
 import { validateImportOptions } from '../import/importOptions.js';
 import { buildImportResult } from '../import/importResult.js';
-import { formatCount, MAX_DAILY_ORDERS } from '../import/limits.js';
+import { MAX_DAILY_ORDERS } from '../import/limits.js';
+import { formatCount } from '../import/messageText.js';
 import { compareDays, createRepeatedRowsError, findOverlapError } from '../import/overlap.js';
 import { readSalesFile } from '../import/salesFile.js';
 import {

@@ -1,7 +1,6 @@
 import { formatMetric } from '@daymark/common/numberFormats';
 import cliProgress from 'cli-progress';
-import { quoteCell, quoteCells } from '../../import/importError.js';
-import { formatCount, formatQuantity } from '../../import/limits.js';
+import { formatCount, formatQuantity, quoteCell, quoteCells } from '../../import/messageText.js';
 import { importSales } from '../../services/salesImport.js';
 import { resolveCallerPath } from '../defineCommand.js';
 import { defineWorkspaceCommand } from '../defineWorkspaceCommand.js';

@@ -41,4 +41,5 @@ export function findTotalLabel(cells, previousCells = []) {
 export const isStatisticLabel = (cell) => typeof cell === 'string' && STATISTIC_LABEL.test(cell);
 
 /** Returns whether `cell` names nothing in particular: it is blank, or a word such as "All". */
-export const isGap = (cell = '') => typeof cell === 'string' && (isMissingValue(cell) || ALL_VALUES_LABEL.test(cell));
+export const isUnspecified = (cell = '') =>
+  typeof cell === 'string' && (isMissingValue(cell) || ALL_VALUES_LABEL.test(cell));

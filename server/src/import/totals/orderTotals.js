@@ -1,8 +1,9 @@
 // Checks for exports in which the rows of an order include the order's total. See mappingChecks.js for the interface.
-import { createImportError, quoteCell } from '../importError.js';
+import { createImportError } from '../importError.js';
+import { quoteCell } from '../messageText.js';
 import { RowCounter } from '../rowCounter.js';
 import { continuesOrder } from '../rowReader.js';
-import { isGap } from './labels.js';
+import { isUnspecified } from './labels.js';
 import { addToSum, isRoundAmount, isTotalOf, subtractSum, toSum } from './sums.js';
 
 // One repeated amount can be two equal lines.
@@ -42,7 +43,7 @@ export function createRepeatedTotalCheck({ columns, mapping, options }) {
 function findTotalRow({ firstRow, lastRow, sum }) {
   const isTotalRow = (row, oppositeRow) =>
     isTotalOf(toSum(row), subtractSum(sum, toSum(row))) &&
-    oppositeRow.cells.some((cell, index) => !isGap(cell) && isGap(row.cells[index]));
+    oppositeRow.cells.some((cell, index) => !isUnspecified(cell) && isUnspecified(row.cells[index]));
   if (isTotalRow(lastRow, firstRow)) return lastRow;
   return isTotalRow(firstRow, lastRow) ? firstRow : undefined;
 }

@@ -1,5 +1,5 @@
 import { MAX_LISTED_ROWS } from '../rowErrors.js';
-import { isGap } from './labels.js';
+import { isUnspecified } from './labels.js';
 import { addToSum, createSum, toSum } from './sums.js';
 
 const MAX_GROUP_COUNT = 1000;
@@ -15,7 +15,7 @@ export class RowGroup {
 
   constructor(key = PLAIN_KEY) {
     this.key = key;
-    this.gapCount = key.split(':')[0].split(',').length - 1;
+    this.unspecifiedCount = key.split(':')[0].split(',').length - 1;
     this.isLabelled = isLabelledKey(key);
   }
 
@@ -39,11 +39,11 @@ export class RowGroup {
   }
 }
 
-/** Returns the key shared by rows with the same totals `label`, if any, and gaps in the same columns. */
+/** Returns the key shared by rows with the same totals `label`, if any, and unspecified cells in the same columns. */
 export function getGroupKey({ cells, columnCount, label }) {
-  let gaps = '';
-  for (let index = 0; index < columnCount; index += 1) if (isGap(cells[index])) gaps += `${index},`;
-  return label === undefined ? gaps : `${gaps}:${label}`;
+  let columnIndexes = '';
+  for (let index = 0; index < columnCount; index += 1) if (isUnspecified(cells[index])) columnIndexes += `${index},`;
+  return label === undefined ? columnIndexes : `${columnIndexes}:${label}`;
 }
 
 export const isLabelledKey = (key) => key.includes(':');

@@ -31,8 +31,8 @@ function matchesEveryDate(group, sales) {
  * A row that equals one other row can be a second sale at the same price. Returns whether the rows of `group` rule that
  * out: they repeat several amounts, lack two cells that `plainGroup` has, or repeat a non-round sum of orders.
  */
-const rulesOutEqualSales = ({ firstRows, gapCount }, plainGroup) =>
-  gapCount - plainGroup.gapCount > 1 ||
+const rulesOutEqualSales = ({ firstRows, unspecifiedCount }, plainGroup) =>
+  unspecifiedCount - plainGroup.unspecifiedCount > 1 ||
   firstRows.some(({ sales, orders }) => sales !== firstRows[0].sales || (orders > 1 && !isRoundAmount(sales)));
 
 /** For each date on which `group` has a total of the other rows, returns how many more rows those are. */
@@ -67,7 +67,7 @@ const isConfirmedTotal = (group, sales) =>
 /** Classifies the `groups` of the rows that have a date. Those in neither `totalGroups` nor `ambiguousGroups` are sales. */
 export function classifyDatedGroups(groups, { hasOrderIds }) {
   const rankedGroups = groups.toSorted(
-    (a, b) => a.isLabelled - b.isLabelled || a.gapCount - b.gapCount || a.sum.sales - b.sum.sales,
+    (a, b) => a.isLabelled - b.isLabelled || a.unspecifiedCount - b.unspecifiedCount || a.sum.sales - b.sum.sales,
   );
   const sales = new RowGroup();
   const ambiguousGroups = [];
