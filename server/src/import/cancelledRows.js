@@ -32,8 +32,12 @@ export class CancelledRowFilter {
     this.#options = options;
   }
 
-  get skippedRowCount() {
-    return this.#skippedRows.rowCount;
+  /** Skips `row` and returns true if it is cancelled and has an invalid cell, such as the blank date of a draft. */
+  skipInvalidRow(row) {
+    if (!row.problem?.column || !this.#options.skipCancelled) return false;
+    const isCancelled = this.#columns.some(({ index }) => isCancelledStatus(toCellText(row.cells[index])));
+    if (isCancelled) this.#skippedRows.add(row);
+    return isCancelled;
   }
 
   filterRows(rows) {
@@ -55,7 +59,7 @@ export class CancelledRowFilter {
           'Pass --skip-cancelled to leave such rows out, or --keep-cancelled to count them.',
       );
     }
-    return this.skippedRowCount > 0 && `Skipped ${this.#skippedRows.describeRows()}.`;
+    return this.#skippedRows.rowCount > 0 && `Skipped ${this.#skippedRows.describeRows()}.`;
   }
 
   /** Returns whether `row` is a sale. */

@@ -46,6 +46,7 @@ async function runPass(file, totalKeys) {
     isNote: createNoteDetector(file),
     keepTotalRows: options.keepTotalRows,
   });
+  let rowCount = 0;
 
   function toLine({ date, sales, cost, orderId, orders, labels }) {
     const valueIds = candidates.map(({ values, candidateIndex }) => values.addRow(labels[candidateIndex]));
@@ -55,17 +56,19 @@ async function runPass(file, totalKeys) {
   async function* readLineBatches() {
     for await (const records of table.readBatches(file.onProgress)) {
       await resolveFormats(records, file);
-      const rows = records.map(readRow).filter((row) => classifier.add(row));
+      const rows = records.map(readRow).filter((row) => !cancelledRows.skipInvalidRow(row) && classifier.add(row));
       // After the first error, the rest is read only to count the bad rows.
       if (classifier.errors.rowCount > 0) continue;
-      for (const check of checks) for (const row of rows) check.observe(row);
-      yield cancelledRows.filterRows(rows).map(toLine);
+      const sales = cancelledRows.filterRows(rows);
+      rowCount += sales.length;
+      for (const check of checks) for (const row of sales) check.observe(row);
+      yield sales.map(toLine);
     }
     yield cancelledRows.listZeroRows().map(toLine);
   }
 
   await file.stageLines({ candidateCount: candidates.length, lineBatches: readLineBatches() });
-  return { candidates, checks, classifier, cancelledRows };
+  return { candidates, checks, classifier, cancelledRows, rowCount };
 }
 
 /**
@@ -79,14 +82,13 @@ export async function readSalesFile(settings) {
   const { table, mapping, options, storedDimensions } = file;
   const firstPass = await runPass(file, []);
   const totalKeys = firstPass.classifier.findTotalKeys();
-  const { candidates, checks, classifier, cancelledRows } =
+  const { candidates, checks, classifier, cancelledRows, rowCount } =
     totalKeys.length > 0 ? await runPass(file, totalKeys) : firstPass;
 
   const { sum, notices: rowNotices } = classifier.finish();
   if (sum.rowCount === 0) throw createImportError('The file has a header but no sales rows.');
   const mappingNotices = checks.map((check) => check.finish(sum));
   const cancelledNotice = cancelledRows.finish();
-  const rowCount = sum.rowCount - cancelledRows.skippedRowCount;
   const costNotice = options.zeroCost && 'Cost is 0, so the margin of these dates reads 100%.';
   const { dimensions, notices } = selectDimensions(candidates, { storedDimensions, rowCount: sum.rowCount });
   const roles = Object.keys(COLUMN_ROLES).filter((role) => mapping[role]);

@@ -53,6 +53,14 @@ test("a line without a status has that of its order's previous line", async () =
   ]);
 });
 
+test('--skip-cancelled also skips a cancelled row with a blank date or amount, but no other such row', async () => {
+  const content = joinLines(buildFile('A2,Cancelled,,,'), ',A3,Draft,,9,4');
+  expect(await readSales(content, { skipCancelled: true })).toMatchObject({ rowCount: 1, lines: [PAID_LINE] });
+  await expect(readSales(content.replace('Draft', 'Open'), { skipCancelled: true })).rejects.toThrow(
+    'Line 4, column "Date"',
+  );
+});
+
 test('a totals row that includes the cancelled rows is still recognized', async () => {
   const content = joinLines(buildFile('A2,Cancelled,,50,20'), ',,,,150,80');
   expect(await readLines(content, { skipCancelled: true })).toEqual([PAID_LINE]);
