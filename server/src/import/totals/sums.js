@@ -1,12 +1,12 @@
-// These sums are floating-point, since they only recognize totals rows. `cost` is NaN if a cost is unreadable, and
-// `orders` is NaN if the file has no order count column. A NaN field is left out of every comparison.
+// These sums are floating-point, since they only recognize totals rows. An unreadable cell makes `cost` or `orders` NaN,
+// which leaves that field out of comparisons. `orders` is 0 if the file has no order count column.
 
 export const createSum = () => ({ sales: 0, cost: 0, orders: 0, rowCount: 0 });
 
 export const toSum = (row) => ({
   sales: Number(row.sales) || 0,
   cost: Number(row.cost),
-  orders: row.hasOrderCount ? Number(row.orders) : NaN,
+  orders: row.hasOrderCount ? Number(row.orders) : 0,
   rowCount: 1,
 });
 
