@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { HIGH_IMPORTANCE_PCT } from './importance.js';
+import { HIGH_IMPORTANCE_PCT, NORMAL_IMPORTANCE_PCT } from './importance.js';
 import { isNewValue } from './metrics.js';
 
 export const MISSING_VALUE_TEXT = '—';
@@ -73,12 +73,12 @@ export function formatMetricChange(metric, amount, { isSigned = true, ...options
   return addSign(`${digits} ${digits === '1' ? 'point' : 'points'}`, amount, isSigned);
 }
 
-/** Formats `deltaPct` with at most one decimal, except where rounding would reach the importance threshold. */
+/** Formats `deltaPct` with at most one decimal, except where rounding would reach an importance threshold. */
 export function formatDeltaPct(deltaPct, { isSigned = true } = {}) {
   const magnitude = Math.abs(deltaPct);
   let rounded = roundMagnitude(deltaPct, 1);
-  if (rounded === HIGH_IMPORTANCE_PCT && magnitude < HIGH_IMPORTANCE_PCT) {
-    rounded = Math.min(roundMagnitude(deltaPct, 2), HIGH_IMPORTANCE_PCT - 0.01);
+  if ([NORMAL_IMPORTANCE_PCT, HIGH_IMPORTANCE_PCT].includes(rounded) && magnitude < rounded) {
+    rounded = Math.min(roundMagnitude(deltaPct, 2), rounded - 0.01);
   }
   // −100% is reserved for a value that fell to 0.
   if (rounded === 100 && deltaPct < 0 && magnitude !== 100) rounded = magnitude < 100 ? 99.9 : 100.1;

@@ -13,6 +13,7 @@ test.each([
   [1000, 0, '−100%', 'down'],
   [10_000, 9996, '0%', 'flat'],
   [10_000, 10_996, '+9.96%', 'up'],
+  [100_000, 102_996, '+2.99%', 'up'],
   [100_000, 90_001, '−9.99%', 'down'],
   ['1001.00', '1101.10', '+10%', 'up'],
   [1, 51, '+5,000%', 'up'],
@@ -56,9 +57,12 @@ test('a share has no decimals and no negative zero', () => {
   expect([71.05, -12.4, -0.2].map(formatSharePct)).toEqual(['71%', '−12%', '0%']);
 });
 
-test('a formatted change is on the same side of 10% as the change itself', () => {
-  const property = fc.property(fc.double({ min: 9.9, max: 10.1, noNaN: true }), (deltaPct) => {
-    expect(Number.parseFloat(formatDeltaPct(deltaPct)) >= 10).toBe(deltaPct >= 10);
-  });
+test.each([3, 10])('a formatted change is on the same side of %i%% as the change itself', (thresholdPct) => {
+  const property = fc.property(
+    fc.double({ min: thresholdPct - 0.1, max: thresholdPct + 0.1, noNaN: true }),
+    (deltaPct) => {
+      expect(Number.parseFloat(formatDeltaPct(deltaPct)) >= thresholdPct).toBe(deltaPct >= thresholdPct);
+    },
+  );
   fc.assert(property, { seed: 1, numRuns: 500 });
 });
