@@ -1,4 +1,4 @@
-import { toDayIndex } from '@daymark/common/calendar';
+import { getWeekday, toDayIndex } from '@daymark/common/calendar';
 import { describe, expect, it } from 'vitest';
 import { analyzeSales, changePeriod, listDriverValues, PERIOD_END } from './salesFixtures.js';
 
@@ -129,6 +129,31 @@ describe('trading days', () => {
     expect(analyzeSales(getFigures, { period: '30d' }).context.tradingDays).toBeNull();
   });
 
+  it.each([
+    [['2024-03-04', '2024-03-17']],
+    [['2024-03-04', '2024-03-06', '2024-03-17']],
+    [['2024-03-04', '2024-03-06', '2024-03-08', '2024-03-12', '2024-03-14', '2024-03-16']],
+  ])('infers no holiday from sales on only %j', (dates) => {
+    const getFigures = ({ date }) => ({ orders: dates.includes(date) ? 100 : 0 });
+    expect(analyzeSales(getFigures, { ...NO_DIMENSIONS, periodCount: 2 }).context.tradingDays).toBeNull();
+  });
+
+  it('counts the days of a partial prior period only when its unloaded dates are closed weekdays', () => {
+    const options = { period: '30d', periodCount: 2, periodEnd: '2024-07-30' };
+    expect(analyzeWeekdays({}, { ...options, firstDate: '2024-06-03' })).toMatchObject({
+      isPriorPartial: true,
+      context: { tradingDays: { count: 22, priorCount: 20, salesPerDay: { deltaPct: 0 } } },
+    });
+    expect(
+      analyzeWeekdays({ '2024-06-03': 0 }, { ...options, firstDate: '2024-06-04' }).context.tradingDays,
+    ).toBeNull();
+  });
+
+  it('does not list a date whose refunds cancel its sales as missing', () => {
+    const getFigures = ({ date, Region }) => date === '2024-03-14' && Region === 'West' && { orderSize: -300 };
+    expect(analyzeSales(getFigures).context.tradingDays).toBeNull();
+  });
+
   it('takes an empty day of an erratic small business for chance, but not an empty week', () => {
     function getFact(isEmpty) {
       const getFigures = ({ date }) => ({ orders: isEmpty(date) ? 0 : 1 + ((toDayIndex(date) * 5) % 8) });
@@ -183,6 +208,14 @@ describe('outliers', () => {
   it('names one exceptional day', () => {
     const { context } = analyzeSales(({ date }) => date === '2024-03-15' && { orders: 30 }, { noise: 0.3 });
     expect(context.outlier).toMatchObject({ kind: 'day', date: '2024-03-15', isInPriorPeriod: false });
+  });
+
+  it('names no day in a file of weekly totals', () => {
+    const getFigures = ({ date }) => ({
+      orders: getWeekday(date) === 0 ? 70 : 0,
+      orderSize: date === PERIOD_END ? 125 : 100,
+    });
+    expect(analyzeSales(getFigures)).toMatchObject({ importance: 'high', context: { outlier: null } });
   });
 
   it('names no ordinary day, although some day halves any small change', () => {

@@ -1,6 +1,8 @@
 import { getWeekday, listDates } from '@daymark/common/calendar';
 import { describe, expect, it } from 'vitest';
 import { analyzeReport } from '../../src/reports/analysis/analyzeReport.js';
+import { buildFacts } from '../../src/reports/summary/facts/buildFacts.js';
+import { validateSentence } from '../../src/reports/summary/validator/validateSentence.js';
 import { writeReportTexts } from '../../src/services/summaries.js';
 import { buildReportInput } from '../support/reportInput.js';
 
@@ -59,6 +61,49 @@ describe('summary of order lines', () => {
     const { headline, summary } = await writeTexts(lines, { period: '30d' });
     expect(headline).toBe('Sales rose 10%');
     expect(summary).toContain('22 trading days, up from 20, and sales per trading day did not move.');
+  });
+
+  it('gives the trading days of a file that starts on the first Monday of the prior period', async () => {
+    const lines = buildLines('2026-03-31', (date) => (date < '2026-02-02' || getWeekday(date) % 6 === 0 ? 0 : 100));
+    const { summary } = await writeTexts(lines, { period: '30d', firstDate: '2026-02-02' });
+    expect(summary).toContain('the comparison is incomplete');
+    expect(summary).toContain('22 trading days, up from 20, and sales per trading day did not move.');
+  });
+
+  it.each([
+    ['2026-03-02', true],
+    ['2026-03-03', false],
+  ])('for a Monday-to-Friday file from %s to Mar 13, naming the driver is %s', async (firstDate, isNamed) => {
+    const getSales = (date, region) => (date >= '2026-03-09' && region === 'West' ? 200 : 100);
+    const lines = buildLines('2026-03-13', getSales).filter(
+      ({ date }) => date >= firstDate && getWeekday(date) % 6 !== 0,
+    );
+    const { summary } = await writeTexts(lines, { firstDate });
+    expect(summary).toContain('the comparison is incomplete');
+    expect(summary.includes('West accounted for 100% of the rise')).toBe(isNamed);
+    expect(summary.includes('West')).toBe(isNamed);
+  });
+
+  it('calls a negative order a refund, and rejects a rewording that swaps the two', () => {
+    function buildOutlierFact(sales) {
+      const order = { date: '2026-03-11', sales, cost: sales / 2, segment: { Region: 'West' }, orderId: 'large' };
+      const analysis = analyzeReport(buildReportInput([...buildLines('2026-03-15'), order]));
+      return buildFacts(analysis, 'USD').find(({ id }) => id === 'outlier');
+    }
+    const [refundFact, orderFact] = [-9000, 9000].map(buildOutlierFact);
+    expect(refundFact.text).toContain('A single refund of $9.0K on Wed, Mar 11 (West) explains the drop');
+    expect(validateSentence(refundFact.text, refundFact)).toEqual([]);
+    expect(validateSentence(refundFact.text.replace('refund', 'order'), refundFact)).not.toEqual([]);
+    expect(validateSentence(orderFact.text.replace('order', 'refund'), orderFact)).not.toEqual([]);
+  });
+
+  it.each([
+    [-100, -50],
+    [100, -50],
+    [-100, 50],
+  ])('does not attribute a move of the average order from %i to %i to order size', async (priorSales, sales) => {
+    const lines = buildLines('2026-03-15', (date) => (date >= '2026-03-09' ? sales : priorSales));
+    expect((await writeTexts(lines)).summary).not.toMatch(/larger|smaller/i);
   });
 
   it('names one large order, and explains the next week by the same order', async () => {

@@ -37,7 +37,7 @@ function buildBreakdownList(dataset, metric) {
  */
 export function analyzeReport(input) {
   const dataset = buildDataset(input);
-  const { range, kpis, isPriorPartial } = dataset;
+  const { range, kpis } = dataset;
   const { importance, primaryMetric } = assessImportance(kpis);
   const lists = buildDriverLists(dataset, [...new Set([primaryMetric, 'sales', 'marginPct'])]);
   if (lists[0]?.metric !== primaryMetric) lists.unshift(buildBreakdownList(dataset, primaryMetric));
@@ -52,7 +52,7 @@ export function analyzeReport(input) {
   return {
     period: input.period,
     ...range,
-    isPriorPartial,
+    isPriorPartial: input.firstDate === null || range.priorStart < input.firstDate,
     kpis,
     importance,
     primaryMetric,

@@ -1,18 +1,10 @@
-import { addDays, listDates, toDayIndex } from '@daymark/common/calendar';
+import { toDayIndex } from '@daymark/common/calendar';
 import { buildKpis } from '@daymark/common/kpis';
-import { sumTotals, ZERO_TOTALS } from '@daymark/common/metrics';
+import { sumTotals } from '@daymark/common/metrics';
 import { getPeriodRange, PERIOD_DAY_COUNTS } from '@daymark/common/periods';
-import { getHistoryStart } from './historyRange.js';
+import { listKnownDays } from './knownDays.js';
 import { buildSegmentTable, splitByDimension, sumPeriods } from './segmentTable.js';
 import { buildTotals, hasActivity } from './totals.js';
-
-function listLoadedDays({ period, periodEnd, firstDate, points }) {
-  const pointsByDate = new Map(points.map((point) => [point.date, point]));
-  return listDates(getHistoryStart(period, periodEnd), periodEnd)
-    .filter((date) => date >= (firstDate ?? addDays(periodEnd, 1)))
-    .map((date) => pointsByDate.get(date) ?? { date, ...ZERO_TOTALS })
-    .reverse();
-}
 
 const listActiveSegments = (table, dimension) =>
   splitByDimension(table.combinations, dimension)
@@ -34,20 +26,21 @@ function listExtremeOrders({ extremeOrders, dimensions }, range) {
 
 /**
  * Returns the views of a report input that the analysis steps share:
- * - `days`: the exact totals of every loaded date, indexed by the number of days before `periodEnd`;
- * - `periodTotals`: the exact totals of every completely loaded period, the current one first;
+ * - `days`: the exact totals of every known date, indexed by the number of days before `periodEnd`;
+ * - `hasUnknownDays`: whether `days` lacks a date of the current or the prior period;
+ * - `periodTotals`: the exact totals of every completely known period, the current one first;
  * - `totalPair`: the totals of the current and the prior period as numbers;
- * - `isComparable`: whether both of those periods are completely loaded and have rows;
+ * - `isComparable`: whether both of those periods are completely known and have rows;
  * - `segmentsByDimension`: the values of each dimension that has more than one in those two periods.
  */
 export function buildDataset(input) {
   const { period, periodEnd, firstDate, points } = input;
   const range = getPeriodRange(period, periodEnd);
   const periodLength = PERIOD_DAY_COUNTS[period];
-  const days = listLoadedDays(input);
+  const days = listKnownDays(input);
   const sumPeriod = (index) => sumTotals(days.slice(index * periodLength, (index + 1) * periodLength));
   const totalPair = [0, 1].map(sumPeriod).map((totals) => buildTotals((field) => totals[field].toNumber()));
-  const isPriorPartial = days.length < 2 * periodLength;
+  const hasUnknownDays = days.length < 2 * periodLength;
   const table = buildSegmentTable(input);
   const segmentsByDimension = table.dimensions
     .map((dimension) => listActiveSegments(table, dimension))
@@ -56,8 +49,8 @@ export function buildDataset(input) {
     range,
     periodLength,
     firstDate,
-    isPriorPartial,
-    isComparable: !isPriorPartial && totalPair.every(hasActivity),
+    hasUnknownDays,
+    isComparable: !hasUnknownDays && totalPair.every(hasActivity),
     kpis: buildKpis({ points, range, firstDate }),
     days,
     periodTotals: Array.from({ length: Math.floor(days.length / periodLength) }, (_, index) => sumPeriod(index)),

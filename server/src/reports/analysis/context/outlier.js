@@ -9,6 +9,8 @@ const MIN_EXPLAINED_FRACTION = 0.5;
 // Among fewer orders, each one is a large part of its period.
 const MIN_PERIOD_ORDER_COUNT = 4;
 const MIN_ORDER_SIZE_MULTIPLE = 2;
+// With fewer days that have rows, as in a file of weekly totals, one day is the whole period or half of it.
+const MIN_PERIOD_DAY_COUNT = 3;
 const MIN_PEER_DAY_COUNT = 3;
 const MIN_DAY_Z = 4;
 
@@ -68,13 +70,15 @@ function listDayResiduals({ days, periodLength }, metric) {
 function findOutlierDay(dataset, metric) {
   const { days, periodLength } = dataset;
   const getItem = (dayOffset) => ({ ...days[dayOffset], periodIndex: dayOffset < periodLength ? 0 : 1, segment: {} });
+  const countActiveDays = ({ periodIndex }) =>
+    days.slice(periodIndex * periodLength, (periodIndex + 1) * periodLength).filter(hasActivity).length;
   const candidates = days
     .slice(0, 2 * periodLength)
     .map((_, dayOffset) => ({
       dayOffset,
       items: [dayOffset, getCounterpartOffset(dayOffset, periodLength)].map(getItem),
     }))
-    .filter(({ items }) => items.every(hasActivity))
+    .filter(({ items }) => items.every(hasActivity) && countActiveDays(items[0]) >= MIN_PERIOD_DAY_COUNT)
     .filter(({ items }) => getExplainedFraction(dataset, metric, items) >= MIN_EXPLAINED_FRACTION);
   if (candidates.length === 0) return null;
 
@@ -88,7 +92,7 @@ function findOutlierDay(dataset, metric) {
 
 /** Returns the `outlier` fact: one order, or else one day, without which the change of `metric` is at most half. */
 export function findOutlier(dataset, metric) {
-  if (dataset.isPriorPartial || isSteady(dataset.kpis[metric])) return null;
+  if (dataset.hasUnknownDays || isSteady(dataset.kpis[metric])) return null;
   const outlier = findOutlierOrder(dataset, metric) ?? findOutlierDay(dataset, metric);
   if (!outlier) return null;
   const [{ periodIndex, date, sales, cost, orders, segment }] = outlier.items;

@@ -8,8 +8,8 @@ const MIN_MARGIN_EFFECT = 0.05;
 const MIN_CONTINUING_WEIGHT_PCT = 90;
 
 /** Returns the `salesSplit` fact: the change of sales as the effects of the order count and of the order size. */
-export function splitSalesChange({ kpis: { sales, orders, aov }, isPriorPartial }) {
-  if (isPriorPartial || getChangeAmount(aov) === null) return null;
+export function splitSalesChange({ kpis: { sales, orders, aov }, hasUnknownDays }) {
+  if (hasUnknownDays || getChangeAmount(aov) === null) return null;
   const orderCountEffect = roundAmount((getChangeAmount(orders) * (aov.value + aov.priorValue)) / 2);
   const orderSizeEffect = roundAmount(getChangeAmount(sales) - orderCountEffect);
   return orderCountEffect === 0 && orderSizeEffect === 0 ? null : { orderCountEffect, orderSizeEffect };
@@ -30,8 +30,8 @@ function sumDimensionEffects(segments, totalPair) {
  * Returns the `marginSplit` fact: the change of margin as mix and rate effects, over the dimension with the largest
  * mix effect. With `leadingRow`, the first row of the margin list, only that row's dimensions are considered.
  */
-export function splitMarginChange({ kpis, segmentsByDimension, totalPair, isPriorPartial }, leadingRow) {
-  if (isPriorPartial || segmentsByDimension.length === 0 || getChangeAmount(kpis.marginPct) === null) return null;
+export function splitMarginChange({ kpis, segmentsByDimension, totalPair, hasUnknownDays }, leadingRow) {
+  if (hasUnknownDays || segmentsByDimension.length === 0 || getChangeAmount(kpis.marginPct) === null) return null;
   const splits = segmentsByDimension.map((segments) => sumDimensionEffects(segments, totalPair));
   const eligibleSplits = splits.filter((split) =>
     leadingRow

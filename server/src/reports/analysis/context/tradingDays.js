@@ -10,12 +10,14 @@ const MIN_EXTRA_DAY_SIZE = 0.4;
 const MAX_CHANCE_ORDER_COUNT = 20;
 const MIN_STEADY_Z = 3.5;
 const MIN_STEADY_SHARE = 0.75;
-// With sales on fewer of its open days, as in a file of monthly totals, a business has no trading calendar.
+// A trading calendar needs sales on this many days, and on more than this share of the open weekdays' dates. A file of
+// monthly totals, or of a few isolated dates, has none.
+const MIN_CALENDAR_DAY_COUNT = 5;
 const MIN_CALENDAR_SHARE = 0.5;
 const MIN_CLOSURE_DAY_COUNT = 7;
 const MIN_SEASON_SHARE = 0.25;
 
-const hasSales = ({ sales, cost }) => Number(sales) !== 0 || Number(cost) !== 0;
+const hasSales = (day) => day.hasSales;
 
 /** Returns a function that gives a day's sales and its orders as multiples of their medians among `days` with sales. */
 function createSizeGetter(days) {
@@ -66,7 +68,8 @@ function classifyDays(days) {
     };
   });
   const openDays = referenceDays.filter(({ weekdayIndex }) => weekdays[weekdayIndex].isOpen);
-  if (openDays.filter(hasSales).length < MIN_CALENDAR_SHARE * openDays.length) return [];
+  const salesDayCount = openDays.filter(hasSales).length;
+  if (salesDayCount < MIN_CALENDAR_DAY_COUNT || salesDayCount <= MIN_CALENDAR_SHARE * openDays.length) return [];
   const maxRunLength = getMaxChanceRunLength(openDays);
   return days.map((day, dayOffset) => {
     const { date } = day;
@@ -82,8 +85,8 @@ function classifyDays(days) {
 }
 
 /** Returns the `tradingDays` fact when the periods differ in their number of trading days, or one lacks a day. */
-export function compareTradingDays({ days, periodLength, periodTotals, isPriorPartial }) {
-  if (isPriorPartial) return null;
+export function compareTradingDays({ days, periodLength, periodTotals, hasUnknownDays }) {
+  if (hasUnknownDays) return null;
   const classifiedDays = classifyDays(days);
   const [current, prior] = [0, periodLength].map((startOffset) => {
     const periodDays = classifiedDays.slice(startOffset, startOffset + periodLength).reverse();

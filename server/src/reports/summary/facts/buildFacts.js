@@ -12,7 +12,10 @@ import { buildMarginSplitFact, buildSalesSplitFact } from './splitFacts.js';
 function buildCauseFacts(analysis, currency) {
   const { sales, orders } = analysis.kpis;
   const hasEmptyPeriod = ['value', 'priorValue'].some((field) => sales[field] === 0 && orders[field] === 0);
-  if (analysis.isPriorPartial || hasEmptyPeriod) return [];
+  // A prior period that lacks only closed weekdays is partial too, but its change can be explained.
+  const lacksPriorSales =
+    analysis.isPriorPartial && analysis.explanations.every(({ verdict }) => verdict === 'insufficientData');
+  if (lacksPriorSales || hasEmptyPeriod) return [];
   return [
     buildOutlierFact(analysis, currency),
     ...analysis.explanations.flatMap((explanation) => buildExplanationFacts(analysis, explanation, currency)),

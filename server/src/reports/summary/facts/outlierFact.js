@@ -12,9 +12,9 @@ import {
 import { createFact, PRIORITIES } from './createFact.js';
 
 function describeOrder({ metric, date, sales, profit }, { names, time, currency }) {
-  const { formatValue, formatAmount } = createFormatters('sales', currency);
+  const { formatAmount } = createFormatters('sales', currency);
   const result = metric === 'marginPct' ? ` at a ${profit < 0 ? 'loss' : 'profit'} of ${formatAmount(profit)}` : '';
-  const order = `A single order of ${formatValue(sales)}${result}`;
+  const order = `A single ${sales < 0 ? 'refund' : 'order'} of ${formatAmount(sales)}${result}`;
   const [dateText, label] = [formatWeekdayDate(date), names.join(', ')];
   if (time) return `${order}${time} (${dateText}${label && `, in ${label}`})`;
   return `${order} on ${dateText}${label && ` (${label})`}`;

@@ -54,6 +54,8 @@ export function buildSalesSplitFact(analysis, currency) {
   const { kpis, context, primaryMetric, importance } = analysis;
   // Beside an outlier or a missing trading day, the split would read as a second cause of the same change.
   if (!context.salesSplit || importance === 'low' || context.outlier || isExplainedByTradingDays(analysis)) return null;
+  // Where refunds exceed sales, the average order is negative and "larger orders" would mean smaller refunds.
+  if (kpis.aov.value < 0 || kpis.aov.priorValue < 0) return null;
   const { orderCountEffect, orderSizeEffect } = context.salesSplit;
   const hasRisen = (metric) => kpis[metric].value > kpis[metric].priorValue;
   const [countWord, sizeWord] = [hasRisen('orders') ? 'more' : 'fewer', hasRisen('aov') ? 'larger' : 'smaller'];
@@ -67,7 +69,7 @@ export function buildSalesSplitFact(analysis, currency) {
 
 /** Returns the fact that says whether margin moved through the sales mix or through the segments' own margins. */
 export function buildMarginSplitFact(analysis, currency) {
-  const { kpis, context, drivers } = analysis;
+  const { kpis, context, drivers, primaryMetric } = analysis;
   if (!context.marginSplit || isSteady(kpis.marginPct) || context.outlier) return null;
   const { dimension, mixEffect, rateEffect } = context.marginSplit;
   const mixName = `${formatDimensionName(dimension)} mix`;
@@ -79,6 +81,7 @@ export function buildMarginSplitFact(analysis, currency) {
   const isRepetition =
     Math.abs(rateEffect) > Math.abs(mixEffect) &&
     drivers.some((row) => row.metric === 'marginPct' && row.kind === 'driver');
-  const priority = isRepetition ? PRIORITIES.low : PRIORITIES.medium;
+  const basePriority = primaryMetric === 'marginPct' ? PRIORITIES.essential : PRIORITIES.medium;
+  const priority = isRepetition ? PRIORITIES.low : basePriority;
   return buildSplitFact(analysis, { metric: 'marginPct', terms, currency, priority, mixName });
 }

@@ -23,6 +23,7 @@ export const MEASURE_PHRASES = {
   'metric:rate': `{margin|margins} {within|inside|in} {the|each|individual|} {segment|segments}, {within|in|individual|} segment {level|} {margin|margins},
     segments own margins, {underlying|like for like} margins`,
   'metric:order': '{single|one|a single|individual|one single|} {large|big|} {order|purchase|sale|deal}',
+  'metric:order qualifier:refund': '{single|one|a single|individual|one single|} {large|big|} refund',
   average: 'on average',
   'metric:profit': 'profit',
   'metric:loss': 'loss',
