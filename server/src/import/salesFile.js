@@ -48,6 +48,10 @@ async function runPass(file, totalKeys) {
   });
   let rowCount = 0;
 
+  function observeSale(row) {
+    for (const check of checks) check.observe(row);
+  }
+
   function toLine({ date, sales, cost, orderId, orders, labels }) {
     const valueIds = candidates.map(({ values, candidateIndex }) => values.addRow(labels[candidateIndex]));
     return { date, sales, cost, orderId, orders, valueIds };
@@ -61,7 +65,7 @@ async function runPass(file, totalKeys) {
       if (classifier.errors.rowCount > 0) continue;
       const sales = cancelledRows.filterRows(rows);
       rowCount += sales.length;
-      for (const check of checks) for (const row of sales) check.observe(row);
+      sales.forEach(observeSale);
       yield sales.map(toLine);
     }
     yield cancelledRows.listZeroRows().map(toLine);
