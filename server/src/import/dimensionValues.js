@@ -13,11 +13,11 @@ function toValueKey(text) {
 
 const hasMixedCase = (label) => label !== label.toUpperCase() && label !== label.toLowerCase();
 
-/** Prefers "Polk" to "POLK" and "polk", and then the most frequent spelling. */
+/** Returns the most frequent spelling, so that the labels share the style of the file. A tie goes to mixed case. */
 function chooseLabel({ matchKey, spellings }) {
   if (matchKey === NOT_SET_LABEL) return NOT_SET_LABEL;
   const [best] = spellings.toSorted(
-    (a, b) => hasMixedCase(b.text) - hasMixedCase(a.text) || b.rowCount - a.rowCount || (a.text < b.text ? -1 : 1),
+    (a, b) => b.rowCount - a.rowCount || hasMixedCase(b.text) - hasMixedCase(a.text) || (a.text < b.text ? -1 : 1),
   );
   return normalizeSpacing(best.text);
 }

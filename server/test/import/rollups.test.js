@@ -47,9 +47,9 @@ test('blank values are "(not set)", and spellings that differ in case or spacing
   expect(await listValuePoints()).toEqual([
     '2025-06-01 (not set) 2 0 2',
     '2025-06-01 Des Moines 2 0 2',
-    '2025-06-01 Polk 3 0 3',
+    '2025-06-01 POLK 3 0 3',
     '2025-06-02 Café 2 0 2',
-    '2025-06-02 Polk 1 0 1',
+    '2025-06-02 POLK 1 0 1',
   ]);
 });
 
