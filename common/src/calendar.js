@@ -11,6 +11,9 @@ export const addDays = (date, dayCount) => fromDayIndex(toDayIndex(date) + dayCo
 /** Returns 0 for Sunday through 6 for Saturday. */
 export const getWeekday = (date) => new Date(date).getUTCDay();
 
+/** Returns the latest Sunday that is on or before `date`. */
+export const getLatestSunday = (date) => addDays(date, -getWeekday(date));
+
 /** Returns the first date of the month that is `monthOffset` months after the month of `date`. */
 export function getMonthStart(date, monthOffset = 0) {
   const [year, month] = date.split('-').map(Number);

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { HIGH_IMPORTANCE_PCT, NORMAL_IMPORTANCE_PCT } from './importance.js';
 import { isNewValue } from './metrics.js';
 
-export const MISSING_VALUE_TEXT = '—';
+const MISSING_VALUE_TEXT = '—';
 const MINUS_SIGN = '−';
 const SCALE_SUFFIXES = ['K', 'M', 'B', 'T'];
 // The magnitude from which the `short` style abbreviates each metric.
@@ -37,9 +37,11 @@ function abbreviateMagnitude(value) {
   return formatMagnitude(scaleValue(index), 1) + SCALE_SUFFIXES[index];
 }
 
+export const isRoundedToZero = (figureText) => !/[1-9]/.test(figureText);
+
 /** Prefixes `text` with the sign of `value`, unless `text` has rounded to zero. */
 function addSign(text, value, isSigned) {
-  if (!/[1-9]/.test(text)) return text;
+  if (isRoundedToZero(text)) return text;
   if (value < 0) return MINUS_SIGN + text;
   return isSigned ? `+${text}` : text;
 }

@@ -4,7 +4,6 @@ import { createContext } from '../core/context.js';
 import { escapeControlCharacters } from '../core/terminalText.js';
 import { assertSchemaIsCurrent } from '../services/schemaCheck.js';
 
-export const WORKSPACE_OPTION = ['--workspace <name-or-id>', "the workspace's name or id"];
 export const EMAIL_OPTION = ['--email <address>', "the user's e-mail address"];
 
 /**

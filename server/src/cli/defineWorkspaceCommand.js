@@ -1,5 +1,7 @@
 import { resolveWorkspace } from '../services/workspaces.js';
-import { defineCommand, WORKSPACE_OPTION } from './defineCommand.js';
+import { defineCommand } from './defineCommand.js';
+
+const WORKSPACE_OPTION = ['--workspace <name-or-id>', "the workspace's name or id"];
 
 /** Like `defineCommand`, with a required `--workspace` that `run` receives resolved as `options.workspace`. */
 export const defineWorkspaceCommand = (command, { run, format }) =>

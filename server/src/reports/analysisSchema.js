@@ -2,23 +2,11 @@ import { IMPORTANCE_LEVELS } from '@daymark/common/importance';
 import { METRICS } from '@daymark/common/metrics';
 import { REPORT_PERIODS } from '@daymark/common/periods';
 import { z } from 'zod';
+import { comparisonSchema, kpisSchema, nullableNumberSchema, seriesSchema } from '../core/kpiSchemas.js';
 
 // An "amount" is in the metric's own unit: money, orders, or percentage points for marginPct.
 const metricSchema = z.enum(METRICS);
-const nullableNumberSchema = z.number().nullable();
 const segmentSchema = z.record(z.string(), z.string()).describe('Dimension value by dimension name');
-
-export const seriesSchema = z.array(z.object({ date: z.iso.date(), value: nullableNumberSchema }));
-
-export const comparisonSchema = z.object({
-  value: nullableNumberSchema,
-  priorValue: nullableNumberSchema,
-  deltaPct: nullableNumberSchema,
-});
-
-export const kpiSchema = comparisonSchema.extend({ series: seriesSchema, priorSeries: seriesSchema });
-
-export const kpisSchema = z.object(Object.fromEntries(METRICS.map((metric) => [metric, kpiSchema])));
 
 const driverSchema = z.object({
   kind: z.enum(['driver', 'breakdown', 'remainder']),

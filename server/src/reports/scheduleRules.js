@@ -1,4 +1,4 @@
-import { addDays, getLatestMonthEnd, getWeekday } from '@daymark/common/calendar';
+import { addDays, getLatestMonthEnd, getLatestSunday } from '@daymark/common/calendar';
 import { HIGH_IMPORTANCE_PCT } from '@daymark/common/importance';
 import { compareMetric, computeMetric, sumTotals } from '@daymark/common/metrics';
 import { getPeriodRange } from '@daymark/common/periods';
@@ -10,7 +10,7 @@ const WARNING_WEEK_COUNT = 10;
 export function listRegularPeriods({ dataStartDate, dataEndDate }) {
   return [
     { period: '30d', periodEnd: getLatestMonthEnd(dataEndDate) },
-    { period: '7d', periodEnd: addDays(dataEndDate, -getWeekday(dataEndDate)) },
+    { period: '7d', periodEnd: getLatestSunday(dataEndDate) },
   ]
     .filter(({ period, periodEnd }) => getPeriodRange(period, periodEnd).priorStart >= dataStartDate)
     .sort((first, second) => first.periodEnd.localeCompare(second.periodEnd));

@@ -35,9 +35,11 @@ export async function lockDataRange(client, { workspaceId }) {
   return rows[0];
 }
 
+/** Returns the daily totals from `startDate` through `endDate`, each with the dimensions that it was loaded with. */
 export async function listKpiPoints(database, { workspaceId, startDate, endDate }) {
   const { rows } = await database.query(
-    'SELECT date, sales, cost, orders FROM kpi_points WHERE workspace_id = $1 AND date BETWEEN $2 AND $3',
+    `SELECT date, sales, cost, orders, dimension_ids AS "dimensionIds"
+     FROM kpi_points WHERE workspace_id = $1 AND date BETWEEN $2 AND $3 ORDER BY date`,
     [workspaceId, startDate, endDate],
   );
   return rows;

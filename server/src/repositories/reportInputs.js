@@ -1,6 +1,7 @@
 import { getPeriodRange } from '@daymark/common/periods';
+import { sumBy } from '../core/statistics.js';
 import { getHistoryStart } from '../reports/analysis/historyRange.js';
-import { sumBy } from '../reports/analysis/statistics.js';
+import { listKpiPoints } from './periodInputs.js';
 
 // A dimension with thousands of values gives nearly one combination per order line. Batches bound the memory.
 const COMBINATION_BATCH_SIZE = 20_000;
@@ -8,15 +9,6 @@ const COMBINATION_BATCH_SIZE = 20_000;
 async function selectFirstDate(database, workspaceId) {
   const { rows } = await database.query('SELECT data_start_date FROM workspaces WHERE id = $1', [workspaceId]);
   return rows[0]?.data_start_date ?? null;
-}
-
-async function selectPoints(database, { workspaceId, startDate, endDate }) {
-  const { rows } = await database.query(
-    `SELECT date, sales, cost, orders, dimension_ids AS "dimensionIds"
-     FROM kpi_points WHERE workspace_id = $1 AND date BETWEEN $2 AND $3 ORDER BY date`,
-    [workspaceId, startDate, endDate],
-  );
-  return rows;
 }
 
 /** Returns `[{ id, name, valueIds, labels }]`, where the last two are parallel arrays. */
@@ -122,7 +114,7 @@ async function selectHasSharedOrders(database, { workspaceId, dimensions, points
 export async function loadReportInput(database, { workspaceId, period, periodEnd }) {
   const { priorStart } = getPeriodRange(period, periodEnd);
   const startDate = getHistoryStart(period, periodEnd);
-  const points = await selectPoints(database, { workspaceId, startDate, endDate: periodEnd });
+  const points = await listKpiPoints(database, { workspaceId, startDate, endDate: periodEnd });
   const comparedPoints = points.filter(({ date }) => date >= priorStart);
   const dimensions = (await selectDimensions(database, workspaceId)).filter(({ id }) =>
     comparedPoints.every(({ dimensionIds }) => dimensionIds.includes(id)),

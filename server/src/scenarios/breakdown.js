@@ -1,5 +1,6 @@
 import { buildKpis } from '@daymark/common/kpis';
 import { compareMetric, sumTotals } from '@daymark/common/metrics';
+import { sumBy } from '../core/statistics.js';
 import Big from 'big.js';
 
 // The number of rows that each chart type shows, including "Other".
@@ -16,7 +17,7 @@ const negateTotals = (totals) => ({
 
 const hasUnrecordedRows = (segments) => segments.some((segment) => segment.kind === 'unrecorded');
 
-const sumOrders = (segments, field) => segments.reduce((sum, segment) => sum + segment[field].orders, 0);
+const sumOrders = (segments, field) => sumBy(segments, (segment) => segment[field].orders);
 
 /** Returns whether `metric` counts an order of the period `field` in more than one of `segments`. */
 function countsOrdersTwice({ metric, figures, segments }, field) {

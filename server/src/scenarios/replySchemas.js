@@ -1,7 +1,7 @@
 import { METRICS } from '@daymark/common/metrics';
 import { PERIODS } from '@daymark/common/periods';
 import { z } from 'zod';
-import { comparisonSchema, kpiSchema, kpisSchema, seriesSchema } from '../reports/analysisSchema.js';
+import { comparisonSchema, kpiSchema, kpisSchema, seriesSchema } from '../core/kpiSchemas.js';
 import { WIDGET_TYPES } from './definition.js';
 
 const rangeSchema = z.object({

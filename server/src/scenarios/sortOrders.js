@@ -1,7 +1,7 @@
 import { toMatchKey } from '../core/matchKey.js';
 
 /**
- * Returns the named `items` with `matchKey` and `sortOrder`. They share out the positions that they have in
+ * Returns the named `items` with `matchKey` and `sortOrder`. They reuse the positions that they have in
  * `existingRows`, and new items add positions at the end, so a file orders what it names and moves nothing else.
  */
 export function addSortOrders(items, existingRows) {

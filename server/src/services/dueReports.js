@@ -39,7 +39,7 @@ export async function generateDueReports(context, { workspaceId, signal }) {
   await generateUrgentReports(context, { workspace, periods: listRegularPeriods(workspace), signal });
   const periods = await listWarningPeriods(context, workspace);
   const errors = await generateUrgentReports(context, { workspace, periods, signal });
-  // With a slow model, a corrected year takes many minutes. The lock keeps later checks from joining in.
+  // With a slow model, a corrected year takes many minutes. The lock keeps later checks from repeating the work.
   await runWithBacklogLock(context.pool, workspaceId, async () => {
     errors.push(...(await refreshOutdatedReports(context, { workspaceId, isUrgent: false, signal })));
   });

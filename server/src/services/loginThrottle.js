@@ -6,7 +6,7 @@ import { deleteCounter, incrementCounter, readCounter } from '../repositories/lo
 // limit of its pairs, but never to zero, so that failures from elsewhere cannot lock a user out.
 const ATTEMPT_LIMIT = 10;
 const REDUCED_ATTEMPT_LIMIT = 3;
-const SUSPICIOUS_FAILURE_COUNT = 50;
+const FAILURE_COUNT_THRESHOLD = 50;
 
 /** Returns the rate-limited unit of `ipAddress`: an IPv4 address, or the /64 that one IPv6 subscriber controls. */
 export function getNetworkSource(ipAddress) {
@@ -15,16 +15,16 @@ export function getNetworkSource(ipAddress) {
   return address.kind() === 'ipv4' ? address.toString() : address.parts.slice(0, 4).join(':');
 }
 
-async function isUnderAttack(pool, { email, source }) {
+async function hasReachedFailureThreshold(pool, { email, source }) {
   const failureCounts = [await readCounter(pool, { email }), await readCounter(pool, { source })];
-  return Math.max(...failureCounts) >= SUSPICIOUS_FAILURE_COUNT;
+  return Math.max(...failureCounts) >= FAILURE_COUNT_THRESHOLD;
 }
 
 /** Counts `attempt`, `{ email, source }`, or throws 429. Counting before the password check bounds parallel guesses. */
 export async function admitAttempt({ pool }, attempt) {
   const { count, remainingMs } = await incrementCounter(pool, attempt);
   if (count <= REDUCED_ATTEMPT_LIMIT) return;
-  if (count <= ATTEMPT_LIMIT && !(await isUnderAttack(pool, attempt))) return;
+  if (count <= ATTEMPT_LIMIT && !(await hasReachedFailureThreshold(pool, attempt))) return;
   const retrySeconds = Math.max(1, Math.ceil(remainingMs / 1000));
   throw new OperationError('rate_limited', `Too many failed logins; retry in ${retrySeconds} seconds`, {
     statusCode: 429,

@@ -1,4 +1,5 @@
 import { toDayIndex } from '@daymark/common/calendar';
+import { sumBy } from '../core/statistics.js';
 import { getDateInZone } from '../core/workspaceDate.js';
 import { countJobs, countSummaries, listFailedReports } from '../repositories/status.js';
 import { listWorkspaces } from './workspaces.js';
@@ -9,7 +10,7 @@ function getFreshness({ id, name, timeZone, dataEndDate }, now) {
   return { id, name, dataEndDate, lateDayCount: dataEndDate && Math.max(0, yesterdayIndex - toDayIndex(dataEndDate)) };
 }
 
-const sumCounts = (groups) => groups.reduce((sum, group) => sum + group.count, 0);
+const sumCounts = (groups) => sumBy(groups, ({ count }) => count);
 
 function getSummaryStatistics(groups) {
   const fallbackGroups = groups.filter((group) => group.fallbackReason);

@@ -131,7 +131,7 @@ describe('credentials', () => {
 });
 
 describe('rate limits', () => {
-  test('ten of any number of parallel guesses are checked, then even the correct password waits', async () => {
+  test('ten of any number of parallel guesses are checked, then even the correct password is rate-limited', async () => {
     expect(await sendGuesses(40, (index) => ({ email: ' '.repeat(index) + user.email }))).toBe(10);
 
     const response = await postLogin();
@@ -146,7 +146,7 @@ describe('rate limits', () => {
     expect(await sendGuesses(12, () => ({ email: 'unknown@example.com' }))).toBe(10);
   });
 
-  test('a stranger blocks neither another address, nor a known device, nor another user', async () => {
+  test('failures from one address block neither another address, nor a known device, nor another user', async () => {
     const { email, password } = await createTestUser(context);
     await postLogin({ deviceId: 'phone' });
 

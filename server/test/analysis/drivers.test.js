@@ -90,7 +90,7 @@ describe('the driver list', () => {
     ]);
   });
 
-  it('does not blame the largest segment for a small one that moved', () => {
+  it('does not attribute the move of a small segment to the largest one', () => {
     const getFigures = ({ Region, periodIndex }) => ({
       orders: { West: periodIndex ? 100 : 115, East: periodIndex ? 10 : 22 }[Region] ?? (periodIndex ? 20 : 23),
     });
@@ -132,7 +132,7 @@ describe('the driver list', () => {
     expect(listDriverValues(analyzeSales(getFigures, { periodCount: 2 }))).toEqual([]);
   });
 
-  it('names a moderate move when the other segments stood still', () => {
+  it('names a moderate move when the other segments are unchanged', () => {
     const analysis = analyzeSales(changePeriod(0, [WEST, { orderSize: 110 }], [EAST, { orderSize: 90 }]), {
       periodCount: 2,
     });

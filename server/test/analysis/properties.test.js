@@ -5,7 +5,7 @@ import { reportInputArbitrary, salesCaseArbitrary } from '../support/reportArbit
 import { buildReportInput } from '../support/reportInput.js';
 import { analysisSchema } from '../../src/reports/analysisSchema.js';
 import { analyzeReport } from '../../src/reports/analysis/analyzeReport.js';
-import { sumBy } from '../../src/reports/analysis/statistics.js';
+import { sumBy } from '../../src/core/statistics.js';
 
 const SEED = 20_260_315;
 const analyses = fc.sample(reportInputArbitrary, { seed: SEED, numRuns: 400 }).map(analyzeReport);

@@ -110,7 +110,7 @@ test('a report whose worker is killed stays hidden, and the next worker publishe
   await expectOneReportAndMessage(api);
 });
 
-test('a worker whose connections go silent replaces them and takes the next job', async () => {
+test('a worker whose connections stop responding replaces them and takes the next job', async () => {
   const proxy = await startDatabaseProxy(context);
   onTestFinished(proxy.stop);
   await startProcess('worker', { DATABASE_URL: proxy.databaseUrl });

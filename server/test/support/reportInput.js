@@ -1,6 +1,6 @@
 import { getPeriodRange } from '@daymark/common/periods';
 import { getHistoryStart } from '../../src/reports/analysis/historyRange.js';
-import { findMaxBy, sumBy } from '../../src/reports/analysis/statistics.js';
+import { findMaxBy, sumBy } from '../../src/core/statistics.js';
 
 // Amounts are summed as integer ten-thousandths, and order shares as integer multiples of 1 / lcm(1..16).
 const AMOUNT_SCALE = 10_000;

@@ -1,11 +1,12 @@
 import { assessImportance } from '@daymark/common/importance';
 import { selectBreakdown } from './breakdown.js';
+import { getChangeAmount } from './comparisons.js';
 import { assessVariation, findUnusualPrior } from './context/history.js';
 import { findOutlier } from './context/outlier.js';
 import { splitMarginChange, splitSalesChange } from './context/splits.js';
 import { compareTradingDays } from './context/tradingDays.js';
 import { buildDataset } from './dataset.js';
-import { buildDriverRows, getChangeAmount } from './driverRows.js';
+import { buildDriverRows } from './driverRows.js';
 import { selectDrivers } from './selection/selectDrivers.js';
 import { WEIGHT_FIELDS } from './totals.js';
 import { getVerdict } from './verdict.js';

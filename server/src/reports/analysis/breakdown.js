@@ -1,5 +1,5 @@
+import { clampValue, findMaxBy, sumBy } from '../../core/statistics.js';
 import { computeContribution, roundAmount } from './contributions.js';
-import { clampValue, findMaxBy, sumBy } from './statistics.js';
 import { WEIGHT_FIELDS } from './totals.js';
 
 const MAX_ROW_COUNT = 5;

@@ -3,7 +3,8 @@ import { buildKpis } from '@daymark/common/kpis';
 import { sumTotals } from '@daymark/common/metrics';
 import { getPeriodRange, PERIOD_DAY_COUNTS } from '@daymark/common/periods';
 import { listKnownDays } from './knownDays.js';
-import { buildSegmentTable, splitByDimension, sumPeriods } from './segmentTable.js';
+import { splitByDimension, sumPeriods } from './segmentQueries.js';
+import { buildSegmentTable } from './segmentTable.js';
 import { buildTotals, hasActivity } from './totals.js';
 
 const listActiveSegments = (table, dimension) =>

@@ -1,25 +1,18 @@
 import { addDays } from '@daymark/common/calendar';
+import { toInlineName } from '@daymark/common/inlineName';
 import { buildKpis } from '@daymark/common/kpis';
 import { compareMetric, isRatioMetric } from '@daymark/common/metrics';
-import Big from 'big.js';
+import { findMaxBy, sumBy } from '../../core/statistics.js';
+import { getChangeAmount } from './comparisons.js';
 import { computeContribution, roundAmount, splitRatioContribution } from './contributions.js';
-import { filterCompared, sumDays, sumPeriods } from './segmentTable.js';
-import { findMaxBy, sumBy } from './statistics.js';
+import { filterCompared, sumDays, sumPeriods } from './segmentQueries.js';
 
 const REMAINDER_LABEL = 'Everything else';
 // A row above this multiple of the net change switches its list to the movement basis.
 const MAX_CHANGE_MULTIPLE = 2;
 
-/** Returns `value − priorValue` in decimal arithmetic, or null when either is null. */
-export const getChangeAmount = ({ value, priorValue }) =>
-  value === null || priorValue === null ? null : Big(value).minus(priorValue).toNumber() + 0;
-
-// Acronyms and mixed-case words, such as "SKU", keep their case.
-const lowerCaseWords = (name) =>
-  name.replace(/\p{L}+/gu, (word) => (/^\p{Lu}\p{Ll}+$/u.test(word) ? word.toLowerCase() : word));
-
 const formatDimensions = (conditions) =>
-  conditions.map(({ dimension: { name } }, index) => (index === 0 ? name : lowerCaseWords(name))).join(' and ');
+  conditions.map(({ dimension: { name } }, index) => (index === 0 ? name : toInlineName(name))).join(' and ');
 
 const formatLabels = (conditions) => conditions.map(({ label }) => label).join(', ');
 

@@ -1,5 +1,5 @@
-import { isSteady, isTypicalChange } from './context/history.js';
-import { getChangeAmount } from './driverRows.js';
+import { getChangeAmount, isSteady } from './comparisons.js';
+import { isTypicalChange } from './context/history.js';
 
 /** Returns the verdict for the driver `rows` of `metric`. A change that one order made is not a trend to go against. */
 function getDriverVerdict({ kpis }, { metric, rows }, { outlier }) {

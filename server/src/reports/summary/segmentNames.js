@@ -1,3 +1,4 @@
+import { toInlineName } from '@daymark/common/inlineName';
 import { hasTag, tokenizeText } from './validator/tokenize.js';
 
 const MAX_NAME_LENGTH = 80;
@@ -24,9 +25,7 @@ function formatName(text) {
 
 /** Returns a dimension's name as a common noun: "category". Acronyms keep their case. */
 export const formatDimensionName = (dimension) =>
-  (PLAIN_NAME_PATTERN.test(dimension) ? dimension : formatName(dimension)).replace(/\p{Lu}(?=\p{Ll})/gu, (letter) =>
-    letter.toLowerCase(),
-  );
+  PLAIN_NAME_PATTERN.test(dimension) ? toInlineName(dimension) : formatName(toInlineName(dimension));
 
 /** Returns one name per value of `segment`. A value that is meaningless alone gets its dimension: "Store 2633". */
 export const listSegmentNames = (segment) =>

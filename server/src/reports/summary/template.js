@@ -1,3 +1,4 @@
+import { sumBy } from '../../core/statistics.js';
 import { PRIORITIES } from './facts/createFact.js';
 
 // Longer summaries push the KPI tiles off a phone's first screen.
@@ -5,8 +6,7 @@ const TEMPLATE_LIMITS = { maxWordCount: 70, maxSentenceCount: 6 };
 // Low-priority facts are added only to reach this count.
 const MIN_SENTENCE_COUNT = 3;
 
-const countWords = (facts) =>
-  [...facts].reduce((count, { text, shortText = text }) => count + shortText.split(' ').length, 0);
+const countWords = (facts) => sumBy([...facts], ({ text, shortText = text }) => shortText.split(' ').length);
 
 /** Adds `fact` and, recursively, its dependencies among `facts` to the set `selection`, which it returns. */
 function addWithDependencies(selection, fact, facts) {

@@ -1,5 +1,5 @@
 import { formatDate } from '@daymark/common/dateFormats';
-import { formatDeltaPct, formatMetric, formatMetricChange } from '@daymark/common/numberFormats';
+import { formatDeltaPct, formatMetric, formatMetricChange, isRoundedToZero } from '@daymark/common/numberFormats';
 
 export const METRIC_NAMES = { sales: 'sales', marginPct: 'margin', orders: 'orders', aov: 'average order value' };
 
@@ -37,8 +37,6 @@ export const getDirectionWords = (amount) => (amount > 0 ? UP_WORDS : DOWN_WORDS
 export const getLinkingVerb = (metric) => (metric === 'sales' || metric === 'orders' ? 'were' : 'was');
 
 export const capitalizeText = (text) => text[0].toUpperCase() + text.slice(1);
-
-export const isRoundedToZero = (figureText) => !/[1-9]/.test(figureText);
 
 export const formatWeekdayDate = (date) => formatDate(date, { style: 'weekday' });
 

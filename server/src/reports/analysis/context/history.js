@@ -1,7 +1,6 @@
-import { NORMAL_IMPORTANCE_PCT } from '@daymark/common/importance';
-import { compareMetric, computeMetric, isNewValue } from '@daymark/common/metrics';
-import { getChangeAmount } from '../driverRows.js';
-import { computeMedian, computeRobustDeviation } from '../statistics.js';
+import { compareMetric, computeMetric } from '@daymark/common/metrics';
+import { computeMedian, computeRobustDeviation } from '../../../core/statistics.js';
+import { getChangeAmount, isSteady } from '../comparisons.js';
 
 const MIN_SAMPLE_SIZE = 3;
 // Three times the median absolute change is about two standard deviations.
@@ -11,10 +10,6 @@ const MIN_RANK_SAMPLE_SIZE = 6;
 const MIN_UNUSUAL_PRIOR_Z = 2.5;
 // The largest part of the prior period's deviation that may remain in a period that is "back to normal".
 const MAX_REMAINING_DEVIATION = 1 / 3;
-
-/** Returns whether `comparison` is too small a move to need an explanation. */
-export const isSteady = (comparison) =>
-  !isNewValue(comparison) && Math.abs(comparison.deltaPct ?? 0) < NORMAL_IMPORTANCE_PCT;
 
 /**
  * Returns the signed `history` of the changes of `metric`, oldest first, and as absolute values the current `change`

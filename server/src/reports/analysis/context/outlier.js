@@ -1,9 +1,8 @@
 import { compareMetric, computeMetric } from '@daymark/common/metrics';
 import Big from 'big.js';
-import { getChangeAmount } from '../driverRows.js';
-import { computeMedian, computeRobustDeviation, findMaxBy } from '../statistics.js';
+import { computeMedian, computeRobustDeviation, findMaxBy } from '../../../core/statistics.js';
+import { getChangeAmount, isSteady } from '../comparisons.js';
 import { buildTotals, hasActivity } from '../totals.js';
-import { isSteady } from './history.js';
 
 const MIN_EXPLAINED_FRACTION = 0.5;
 // Among fewer orders, each one is a large part of its period.

@@ -1,6 +1,6 @@
+import { findMaxBy, sumBy } from '../../../core/statistics.js';
+import { getChangeAmount } from '../comparisons.js';
 import { roundAmount, splitRatioContribution } from '../contributions.js';
-import { getChangeAmount } from '../driverRows.js';
-import { findMaxBy, sumBy } from '../statistics.js';
 
 // Smaller effects are displayed as "0 points".
 const MIN_MARGIN_EFFECT = 0.05;

@@ -1,5 +1,5 @@
 import { compareMetric } from '@daymark/common/metrics';
-import { computeMedian, sumBy } from '../statistics.js';
+import { computeMedian, sumBy } from '../../../core/statistics.js';
 
 // A weekday is regular when at least this share of its other dates are trading days.
 const MIN_REGULAR_SHARE = 0.75;

@@ -1,5 +1,5 @@
-import { filterByMark, splitByDimension, sumPeriods } from '../segmentTable.js';
-import { sumBy } from '../statistics.js';
+import { sumBy } from '../../../core/statistics.js';
+import { filterByMark, splitByDimension, sumPeriods } from '../segmentQueries.js';
 import { buildTotals, TOTAL_FIELDS } from '../totals.js';
 
 // A smaller segment cannot have a material effect. This also bounds the number of candidates in a group.

@@ -1,56 +1,11 @@
+import { clampValue } from '../../../core/statistics.js';
 import { HISTORY_PERIOD_COUNT } from '../historyRange.js';
-import { clampValue } from '../statistics.js';
+import { computeResiduals } from './residuals.js';
 
 const DAILY_FIELDS = ['sales', 'orders', 'lines', 'sizeResiduals', 'marginResiduals'];
 const SQUARE_SUM_COUNT = 2;
-const FIT_PASS_COUNT = 2;
-// Shrinks the fitted level of a value with few lines towards the overall level.
-const FIT_PRIOR_LINE_COUNT = 5;
 // Limits the influence of a line that was sold for a small fraction of its cost.
 const MAX_COST_RATIO = 2;
-
-/** Returns the level of each combination in an additive model with a term for each dimension value and its own. */
-function fitLevels(dimensions, sums, weights) {
-  const levels = new Float64Array(sums.length);
-  const addUp = (values) => values.reduce((sum, value) => sum + value, 0);
-  levels.fill(addUp(sums) / (addUp(weights) || 1));
-  for (let pass = 0; pass < FIT_PASS_COUNT; pass++) {
-    for (const { labels, valueIndexes } of dimensions) {
-      const residualSums = new Float64Array(labels.length);
-      const weightSums = new Float64Array(labels.length).fill(FIT_PRIOR_LINE_COUNT);
-      for (let index = 0; index < levels.length; index++) {
-        residualSums[valueIndexes[index]] += sums[index] - weights[index] * levels[index];
-        weightSums[valueIndexes[index]] += weights[index];
-      }
-      for (let index = 0; index < levels.length; index++) {
-        levels[index] += residualSums[valueIndexes[index]] / weightSums[valueIndexes[index]];
-      }
-    }
-  }
-  return levels.map(
-    (level, index) => level + (sums[index] - weights[index] * level) / (weights[index] + FIT_PRIOR_LINE_COUNT),
-  );
-}
-
-/** Returns, for each cell, `lines × (getValue(cell) − the usual value of its combination)`. */
-function computeResiduals({ cells: { starts }, dimensions, combinations }, lines, getValue) {
-  const residuals = new Float64Array(lines.length);
-  const [sums, weights] = [0, 1].map(() => new Float64Array(combinations.length));
-  for (let combination = 0; combination < combinations.length; combination++) {
-    for (let cell = starts[combination]; cell < starts[combination + 1]; cell++) {
-      if (lines[cell] > 0) residuals[cell] = lines[cell] * getValue(cell);
-      sums[combination] += residuals[cell];
-      weights[combination] += lines[cell];
-    }
-  }
-  const levels = fitLevels(dimensions, sums, weights);
-  for (let combination = 0; combination < combinations.length; combination++) {
-    for (let cell = starts[combination]; cell < starts[combination + 1]; cell++) {
-      residuals[cell] -= lines[cell] * levels[combination];
-    }
-  }
-  return residuals;
-}
 
 /** Returns views of `values`: a series lives in one array, because an analysis allocates thousands of them. */
 function wrapSeries(values) {

@@ -1,8 +1,7 @@
 import { isRatioMetric } from '@daymark/common/metrics';
-import { isSteady } from '../context/history.js';
+import { sumBy } from '../../../core/statistics.js';
+import { getChangeAmount, isSteady } from '../comparisons.js';
 import { computeRatio, splitRatioContribution } from '../contributions.js';
-import { getChangeAmount } from '../driverRows.js';
-import { sumBy } from '../statistics.js';
 import { WEIGHT_FIELDS } from '../totals.js';
 import { computeShare, LINE_MARGIN, LINE_SIZE, ORDER_SHARE, SALES_SHARE } from './measures.js';
 

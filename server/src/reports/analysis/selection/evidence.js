@@ -1,6 +1,6 @@
 // A finding's `score` approximates twice its log posterior odds: its squared z score, less a penalty for each reason
 // that makes it unlikely beforehand. It is significant above 0.
-import { findMaxBy, sumBy } from '../statistics.js';
+import { findMaxBy, sumBy } from '../../../core/statistics.js';
 import { buildTotals } from '../totals.js';
 import { omitDay } from './dailySeries.js';
 import { countOrders } from './scope.js';
@@ -20,7 +20,7 @@ const MIN_FRACTION_WITHOUT_ORDER = 0.5;
  * Returns whether it was `candidate` that moved, and not the rest. When the rest changed more, that is a general
  * trend only if the rest consists of enough segments.
  */
-function isMover(candidate, ownChange, restChange) {
+function isSourceOfShift(candidate, ownChange, restChange) {
   if (Math.abs(ownChange) >= Math.abs(restChange)) return true;
   const siblings = candidate.group.filter((other) => other !== candidate);
   const concentration = sumBy(siblings, ({ pair }) => (countOrders(pair) / countOrders(candidate.restPair)) ** 2);
@@ -70,7 +70,7 @@ function scoreMeasure(search, candidate, measure, earlierFindings) {
     measure.penalty +
     SMALL_SHIFT_PENALTY * Math.max(0, 1 - shiftSize) +
     getSequencePenalty(candidate, direction, earlierFindings);
-  if (zScore ** 2 <= penalty || !isMover(candidate, ownChange, restChange)) return [];
+  if (zScore ** 2 <= penalty || !isSourceOfShift(candidate, ownChange, restChange)) return [];
 
   const order = measure.dependsOnAmounts && findDominantOrder(search, candidate);
   const robustZScore = order

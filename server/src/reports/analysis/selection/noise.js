@@ -1,5 +1,5 @@
+import { computeMedian, sumBy } from '../../../core/statistics.js';
 import { HISTORY_PERIOD_COUNT } from '../historyRange.js';
-import { computeMedian, sumBy } from '../statistics.js';
 
 // Degrees of freedom (df) given to each prior when it is pooled with a segment's own estimate.
 const DAY_PRIOR_DF = 8;

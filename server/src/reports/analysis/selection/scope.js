@@ -1,5 +1,5 @@
-import { filterByMark, sumPeriods } from '../segmentTable.js';
-import { clampValue, sumBy } from '../statistics.js';
+import { clampValue, sumBy } from '../../../core/statistics.js';
+import { filterByMark, sumPeriods } from '../segmentQueries.js';
 import { hasActivity, subtractPairs } from '../totals.js';
 import { listCandidateGroups } from './candidates.js';
 import { createSeriesBuilder, subtractSeries } from './dailySeries.js';

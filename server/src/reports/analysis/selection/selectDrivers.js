@@ -1,8 +1,16 @@
+// The entry point of driver selection. The steps, in order:
+// 1. candidates.js lists the segments, and scope.js pairs each with the rest of the business as a "contrast" of two
+//    daily series (dailySeries.js).
+// 2. measures.js reduces a contrast to one value per period, noise.js estimates that value's variance, and shiftTest.js
+//    gives the z score of its change, a "shift".
+// 3. evidence.js turns a significant shift into a "finding". shiftSearch.js accepts the best one, removes its rows from
+//    the scope and repeats.
+// 4. This file keeps, as the "drivers" of each metric, the findings with a material effect on it (effects.js).
 import { isRatioMetric } from '@daymark/common/metrics';
+import { sumBy } from '../../../core/statistics.js';
+import { getChangeAmount } from '../comparisons.js';
 import { computeContribution } from '../contributions.js';
-import { getChangeAmount } from '../driverRows.js';
-import { filterByMark, sumPeriods } from '../segmentTable.js';
-import { sumBy } from '../statistics.js';
+import { filterByMark, sumPeriods } from '../segmentQueries.js';
 import { hasActivity, WEIGHT_FIELDS } from '../totals.js';
 import { getMaterialAmount, getRateEffect, getVolumeEffect } from './effects.js';
 import { computeRelativeChange } from './measures.js';
@@ -10,11 +18,11 @@ import { countOrders, createScope, MIN_ORDER_COUNT } from './scope.js';
 import { findMarginShifts, findVolumeShifts, MAX_DRIVER_COUNT } from './shiftSearch.js';
 import { MIN_SUPPORTING_Z } from './shiftTest.js';
 
-// A segment that stood still while the rest moved has an effect, but no contribution to show.
+// A segment that is unchanged while the rest moved has an effect, but no contribution to show.
 const MAX_CONTRIBUTION_MULTIPLE = 3;
 // For an effect opposite to the finding, such as more sales from fewer orders.
 const MIN_OPPOSING_Z = 4;
-const MIN_LEADER_FRACTION = 0.05;
+const MIN_FRACTION_OF_LARGEST = 0.05;
 // Nearly any shift of volume has some effect on a ratio, so its drivers must account for this part of its change.
 const MIN_RATIO_CHANGE_FRACTION = 0.15;
 const MAX_OFFSET_IMBALANCE = 0.15;
@@ -48,7 +56,7 @@ function listMaterialDrivers(dataset, metric, findings) {
     if (amount <= minAmount) continue;
     drivers.push({ segment, pair, amount });
     for (const combination of combinations) isListed[combination] = 1;
-    minAmount = Math.max(minAmount, MIN_LEADER_FRACTION * amount);
+    minAmount = Math.max(minAmount, MIN_FRACTION_OF_LARGEST * amount);
   }
   const minTotal = isRatioMetric(metric) ? MIN_RATIO_CHANGE_FRACTION * Math.abs(getChangeAmount(kpis[metric])) : 0;
   return sumBy(drivers, ({ amount }) => amount) >= minTotal ? drivers : [];

@@ -1,4 +1,4 @@
-import { computeMedian } from '../statistics.js';
+import { computeMedian } from '../../../core/statistics.js';
 import { subtractSeries } from './dailySeries.js';
 import { getMaterialAmount, getRateEffect, getVolumeEffect, RATE_MEASURES, VOLUME_MEASURES } from './effects.js';
 import { assessCandidate } from './evidence.js';
@@ -6,7 +6,7 @@ import { countOrders, MIN_ORDER_COUNT } from './scope.js';
 import { MIN_SUPPORTING_Z } from './shiftTest.js';
 
 export const MAX_DRIVER_COUNT = 5;
-const MAX_RIVAL_COUNT = 6;
+const MAX_ALTERNATIVE_COUNT = 6;
 // Among the many pairs within a shifted segment, one will have moved most by chance.
 const NARROWING_PENALTY = 3;
 // A single value with this share of the scope is tested even when its effect is immaterial. If it has shifted, it
@@ -47,20 +47,23 @@ function exceedsSpread(scope, { candidate, measure, shiftSize }) {
 }
 
 /** Of two overlapping findings, such as a category and its main vendor, the better one leaves less unexplained. */
-function isBetterFit(scope, rival, leader) {
-  if (rival.direction !== leader.direction) return false;
-  const both = scope.buildSharedSeries(leader.candidate, rival.candidate);
+function isBetterFit(scope, alternative, best) {
+  if (alternative.direction !== best.direction) return false;
+  const both = scope.buildSharedSeries(best.candidate, alternative.candidate);
   if (both === null) return false;
-  const [leaderOnly, rivalOnly] = [leader, rival].map(({ candidate }) =>
+  const [bestOnly, alternativeOnly] = [best, alternative].map(({ candidate }) =>
     subtractSeries(candidate.getContrast().segment, both),
   );
-  const neither = subtractSeries(leader.candidate.getContrast().rest, rivalOnly);
-  function getMisfit({ candidate }, ownPart, other, otherPart) {
-    const testParts = (...parts) => testDifference({ ...other, measure: leader.measure }, ...parts);
+  const neither = subtractSeries(best.candidate.getContrast().rest, alternativeOnly);
+  function computeFitError({ candidate }, ownPart, other, otherPart) {
+    const testParts = (...parts) => testDifference({ ...other, measure: best.measure }, ...parts);
     const penalty = candidate.penalty + (candidate.segment.parents.length > 0 ? NARROWING_PENALTY : 0);
     return testParts(otherPart, neither) ** 2 + testParts(both, ownPart) ** 2 + penalty;
   }
-  return getMisfit(rival, rivalOnly, leader, leaderOnly) < getMisfit(leader, leaderOnly, rival, rivalOnly);
+  return (
+    computeFitError(alternative, alternativeOnly, best, bestOnly) <
+    computeFitError(best, bestOnly, alternative, alternativeOnly)
+  );
 }
 
 function findStrongestShift(search, scope, earlierFindings) {
@@ -70,11 +73,13 @@ function findStrongestShift(search, scope, earlierFindings) {
     .flatMap((candidate) => assessCandidate(search, candidate, earlierFindings) ?? [])
     .filter((finding) => exceedsSpread(scope, finding))
     .sort((first, second) => second.score - first.score);
-  const rivals = [];
+  const alternatives = [];
   for (const finding of findings) {
-    if (rivals.length < MAX_RIVAL_COUNT && differsFromParents(scope, finding)) rivals.push(finding);
+    if (alternatives.length < MAX_ALTERNATIVE_COUNT && differsFromParents(scope, finding)) alternatives.push(finding);
   }
-  return rivals.slice(1).reduce((leader, rival) => (isBetterFit(scope, rival, leader) ? rival : leader), rivals[0]);
+  return alternatives
+    .slice(1)
+    .reduce((best, alternative) => (isBetterFit(scope, alternative, best) ? alternative : best), alternatives[0]);
 }
 
 /** Accepts the strongest shift, removes its rows and repeats. Returns the `findings` and the `remainingScope`. */

@@ -1,4 +1,4 @@
-import { sumBy } from '../statistics.js';
+import { sumBy } from '../../../core/statistics.js';
 import { computeWeightedMean, estimateNoise } from './noise.js';
 
 /** The z score that confirms a move for which there is other evidence. */

@@ -1,6 +1,6 @@
-import { formatSharePct } from '@daymark/common/numberFormats';
+import { formatSharePct, isRoundedToZero } from '@daymark/common/numberFormats';
 import { listSegmentNames } from '../segmentNames.js';
-import { capitalizeText, createFormatters, getDirectionWords, isRoundedToZero, METRIC_NAMES } from '../wording.js';
+import { capitalizeText, createFormatters, getDirectionWords, METRIC_NAMES } from '../wording.js';
 import { createFact, writeTextVariants } from './createFact.js';
 import { listDegreeWords } from './kpiFacts.js';
 

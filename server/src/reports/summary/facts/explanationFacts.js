@@ -1,46 +1,16 @@
 import { isRatioMetric } from '@daymark/common/metrics';
-import { isSteady } from '../../analysis/context/history.js';
-import { sumBy } from '../../analysis/statistics.js';
-import {
-  capitalizeText,
-  createFormatters,
-  formatChangeSize,
-  getDirectionWords,
-  isRoundedToZero,
-  METRIC_NAMES,
-} from '../wording.js';
-import { createFact, PRIORITIES, writeTextVariants } from './createFact.js';
+import { isRoundedToZero } from '@daymark/common/numberFormats';
+import { sumBy } from '../../../core/statistics.js';
+import { isSteady } from '../../analysis/comparisons.js';
+import { capitalizeText, createFormatters, formatChangeSize, getDirectionWords, METRIC_NAMES } from '../wording.js';
+import { createFact, PRIORITIES } from './createFact.js';
 import { buildDriverFact } from './driverFacts.js';
-import { hasVariationFact, isOrdinaryChange } from './historyFact.js';
+import { buildVerdictFact } from './verdictFact.js';
 
 // Named drivers that exceed the change by more than this fraction of it need a fact about what offset them.
 const MAX_UNEXPLAINED_EXCESS = 0.05;
 
 const sumContributions = (rows) => sumBy(rows, (row) => row.contributionAmount);
-
-/** Returns null when another fact is the explanation: the outlier, or the split of a workspace without dimensions. */
-function buildVerdictFact(analysis, { metric, verdict, changeAmount }) {
-  if (analysis.context.outlier || verdict === 'noDimensions') return null;
-  const { noun } = getDirectionWords(changeAmount);
-  const buildFact = (priority, writeText, implications = []) =>
-    createFact({ id: `${metric}-verdict`, metric, priority, implications, ...writeTextVariants(metric, writeText) });
-
-  if (verdict === 'broadBased') {
-    const writeText = (inMetric) => `The ${noun}${inMetric} was broad-based, with no single segment standing out.`;
-    return buildFact(PRIORITIES.essential, writeText, ['as']);
-  }
-  if (verdict === 'insufficientData') {
-    const writeText = (inMetric) => `There is too little data per segment to name a driver of the change${inMetric}.`;
-    return buildFact(PRIORITIES.essential, writeText, ['available']);
-  }
-  if (isOrdinaryChange(analysis) && !hasVariationFact(analysis)) {
-    const writeText = (inMetric) => `No segment stood out, and the change${inMetric} is within normal variation.`;
-    return buildFact(PRIORITIES.essential, writeText);
-  }
-  const implications = verdict === 'normalVariation' ? ['It is within normal variation.'] : [];
-  const writeText = (inMetric) => `No segment was a clear driver${inMetric && ` of the ${noun}${inMetric}`}.`;
-  return buildFact(PRIORITIES.medium, writeText, implications);
-}
 
 /** Returns whether the total moved clearly enough for a driver to be with it or against it. */
 function hasClearTrend({ metric, shareBasis }, { kpis }) {

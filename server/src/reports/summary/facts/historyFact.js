@@ -1,12 +1,5 @@
-import { formatDeltaPct } from '@daymark/common/numberFormats';
-import {
-  createFormatters,
-  getDirectionWords,
-  getLinkingVerb,
-  isRoundedToZero,
-  METRIC_NAMES,
-  PERIOD_WORDS,
-} from '../wording.js';
+import { formatDeltaPct, isRoundedToZero } from '@daymark/common/numberFormats';
+import { createFormatters, getDirectionWords, getLinkingVerb, METRIC_NAMES, PERIOD_WORDS } from '../wording.js';
 import { isExplainedByTradingDays } from './calendarFacts.js';
 import { createFact, PRIORITIES } from './createFact.js';
 

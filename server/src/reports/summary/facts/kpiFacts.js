@@ -1,6 +1,6 @@
 import { HIGH_IMPORTANCE_PCT } from '@daymark/common/importance';
 import { isNewValue, METRICS } from '@daymark/common/metrics';
-import { isSteady } from '../../analysis/context/history.js';
+import { isSteady } from '../../analysis/comparisons.js';
 import {
   capitalizeText,
   createFormatters,
@@ -20,7 +20,7 @@ export const hasPriorData = ({ isPriorPartial, kpis }) =>
 export const hasNoActivity = ({ kpis }) =>
   [kpis.sales, kpis.orders].every(({ value, priorValue }) => value === 0 && priorValue === 0);
 
-export const isLargeChange = (deltaPct) => Math.abs(deltaPct) >= HIGH_IMPORTANCE_PCT;
+const isLargeChange = (deltaPct) => Math.abs(deltaPct) >= HIGH_IMPORTANCE_PCT;
 
 /** Returns the adverbs of degree that are true of `deltaPct`. */
 export function listDegreeWords(deltaPct) {

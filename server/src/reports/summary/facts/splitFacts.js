@@ -1,13 +1,7 @@
-import { isSteady } from '../../analysis/context/history.js';
+import { isRoundedToZero } from '@daymark/common/numberFormats';
+import { isSteady } from '../../analysis/comparisons.js';
 import { formatDimensionName } from '../segmentNames.js';
-import {
-  capitalizeText,
-  createFormatters,
-  formatChangeSize,
-  getDirectionWords,
-  isRoundedToZero,
-  METRIC_NAMES,
-} from '../wording.js';
+import { capitalizeText, createFormatters, formatChangeSize, getDirectionWords, METRIC_NAMES } from '../wording.js';
 import { isExplainedByTradingDays } from './calendarFacts.js';
 import { createFact, PRIORITIES, writeTextVariants } from './createFact.js';
 

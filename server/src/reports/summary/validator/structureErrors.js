@@ -44,7 +44,7 @@ function listInvalidPairs({ opener, tokens }) {
 }
 
 /** Returns whether a clause only says that something moved, without a figure or a new claim: "as we expanded". */
-function isUnanchored({ tokens, topics, claims }, earlierClauses) {
+function isBareMove({ tokens, topics, claims }, earlierClauses) {
   const earlierKeys = earlierClauses.flatMap((clause) => clause.claims.map(([key]) => key));
   return (
     !tokens.some((token, index) => hasTag(token, 'preposition:baseline') && hasTag(tokens[index + 1], 'period')) &&
@@ -142,7 +142,7 @@ const INVALID_CLAUSES = [
 /** Returns the token sequences of `clauses` whose structure no fact supports. */
 export const listStructureErrors = (clauses) => [
   ...clauses.flatMap(listInvalidPairs),
-  ...clauses.filter((clause, index) => isUnanchored(clause, clauses.slice(0, index))).map(({ tokens }) => tokens),
+  ...clauses.filter((clause, index) => isBareMove(clause, clauses.slice(0, index))).map(({ tokens }) => tokens),
   ...clauses
     .filter((clause, index) => INVALID_CLAUSES.some((isInvalid) => isInvalid(clause, clauses[index - 1])))
     .map(({ tokens, topics }) => [...topics, ...tokens]),

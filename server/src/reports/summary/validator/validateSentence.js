@@ -1,3 +1,8 @@
+// A sentence and its fact go through the same pipeline: tokenize.js (a closed vocabulary), normalizeTokens.js,
+// clauses.js and claims.js, which gives a set of claim keys. "Sales rose 14% from $187K" has "metric sales",
+// "direction up total:sales", "figure 14 percent change total:sales" and "figure 187K money prior total:sales".
+// The sentence is valid when each of its keys is one of the fact's or its implications', and it omits no required key.
+// The patterns in this file match those keys. A structure or word order error is a key that the fact does not have.
 import { PRIORITIES } from '../facts/createFact.js';
 import { readClaims } from './claims.js';
 import { hasTag, tokenizeText } from './tokenize.js';
