@@ -106,6 +106,13 @@ describe('summary of order lines', () => {
     expect((await writeTexts(lines)).summary).not.toMatch(/larger|smaller/i);
   });
 
+  it('does not attribute a week whose refunds cancel its sales to order size or to missing data', async () => {
+    const lines = buildLines('2026-03-15', (date, region) => (date >= '2026-03-09' && region === 'West' ? -200 : 100));
+    const { summary } = await writeTexts(lines);
+    expect(summary).toContain('West accounted for 100% of the drop');
+    expect(summary).not.toMatch(/smaller|missing/i);
+  });
+
   it('names one large order, and explains the next week by the same order', async () => {
     const largeOrder = { date: '2026-03-04', sales: 9000, cost: 4500, segment: { Region: 'West' }, orderId: 'large' };
     const lines = [...buildLines('2026-03-15'), largeOrder];

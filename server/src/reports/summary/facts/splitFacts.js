@@ -48,8 +48,8 @@ export function buildSalesSplitFact(analysis, currency) {
   const { kpis, context, primaryMetric, importance } = analysis;
   // Beside an outlier or a missing trading day, the split would read as a second cause of the same change.
   if (!context.salesSplit || importance === 'low' || context.outlier || isExplainedByTradingDays(analysis)) return null;
-  // Where refunds exceed sales, the average order is negative and "larger orders" would mean smaller refunds.
-  if (kpis.aov.value < 0 || kpis.aov.priorValue < 0) return null;
+  // Where refunds cancel or exceed sales, the average order is not a size: "larger orders" would mean smaller refunds.
+  if (kpis.aov.value <= 0 || kpis.aov.priorValue <= 0) return null;
   const { orderCountEffect, orderSizeEffect } = context.salesSplit;
   const hasRisen = (metric) => kpis[metric].value > kpis[metric].priorValue;
   const [countWord, sizeWord] = [hasRisen('orders') ? 'more' : 'fewer', hasRisen('aov') ? 'larger' : 'smaller'];
