@@ -1,4 +1,4 @@
-import { toInlineName } from '@daymark/common/inlineName';
+import { toInlineName } from '@daymark/common/letterCase';
 
 const createTrendScenario = (name, metric) => ({
   name,

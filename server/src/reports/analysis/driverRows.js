@@ -1,5 +1,5 @@
 import { addDays } from '@daymark/common/calendar';
-import { toInlineName } from '@daymark/common/inlineName';
+import { toInlineName } from '@daymark/common/letterCase';
 import { buildKpis } from '@daymark/common/kpis';
 import { compareMetric, isRatioMetric } from '@daymark/common/metrics';
 import { findMaxBy, sumBy } from '../../core/statistics.js';

@@ -1,7 +1,8 @@
+import { capitalizeText } from '@daymark/common/letterCase';
 import { formatDateRange } from '@daymark/common/dateFormats';
 import { PERIOD_DAY_COUNTS } from '@daymark/common/periods';
 import { hasNoActivity, hasPriorData } from './facts/kpiFacts.js';
-import { capitalizeText, formatChangeSize, getDirectionWords, METRIC_NAMES, PERIOD_WORDS } from './wording.js';
+import { formatChangeSize, getDirectionWords, METRIC_NAMES, PERIOD_WORDS } from './wording.js';
 
 export const writeTitle = ({ period, periodStart, periodEnd }) =>
   `${PERIOD_DAY_COUNTS[period]}-day report, ${formatDateRange(periodStart, periodEnd)}`;

@@ -1,4 +1,4 @@
-import { toInlineName } from '@daymark/common/inlineName';
+import { toInlineName } from '@daymark/common/letterCase';
 import { hasTag, tokenizeText } from './validator/tokenize.js';
 
 const MAX_NAME_LENGTH = 80;

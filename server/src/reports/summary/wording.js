@@ -36,8 +36,6 @@ export const getDirectionWords = (amount) => (amount > 0 ? UP_WORDS : DOWN_WORDS
 
 export const getLinkingVerb = (metric) => (metric === 'sales' || metric === 'orders' ? 'were' : 'was');
 
-export const capitalizeText = (text) => text[0].toUpperCase() + text.slice(1);
-
 export const formatWeekdayDate = (date) => formatDate(date, { style: 'weekday' });
 
 /**

@@ -1,4 +1,4 @@
-import { toInlineName } from '@daymark/common/inlineName';
+import { capitalizeText, toInlineName } from '@daymark/common/letterCase';
 import { formatMetric, formatMetricChange, formatSharePct } from '@daymark/common/numberFormats';
 import { describeAmount } from '../../../i18n/figureTexts.js';
 import { translate } from '../../../i18n/index.js';
@@ -6,8 +6,6 @@ import { formatMove, formatMoveWithChange, joinSentences } from './moveTexts.js'
 import { roundShares } from './roundShares.js';
 
 const MIN_MIX_TO_RATE_RATIO = 1 / 3;
-
-const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** Returns the `earlierRows` that a row leaves out, as "outside West, Online", or null. */
 function describeExclusion({ segment, excludedValues }, earlierRows) {

@@ -1,4 +1,4 @@
-import { toInlineName } from '@daymark/common/inlineName';
+import { toInlineName } from '@daymark/common/letterCase';
 import { describeAmount } from '../../../i18n/figureTexts.js';
 import { translate } from '../../../i18n/index.js';
 import { formatMove } from './moveTexts.js';

@@ -1,5 +1,5 @@
 import { getGranularity } from '@daymark/common/granularity';
-import { toInlineName } from '@daymark/common/inlineName';
+import { toInlineName } from '@daymark/common/letterCase';
 import { isRatioMetric } from '@daymark/common/metrics';
 import { formatMetric } from '@daymark/common/numberFormats';
 import { buildSeriesRows } from '../../../components/table/tableRows.js';

@@ -1,19 +1,13 @@
+import { capitalizeText } from '@daymark/common/letterCase';
 import { isNewValue, isRatioMetric } from '@daymark/common/metrics';
-import {
-  capitalizeText,
-  createFormatters,
-  formatChangeSize,
-  formatWeekdayDate,
-  getDirectionWords,
-  PERIOD_WORDS,
-} from '../wording.js';
+import { createFormatters, formatChangeSize, formatWeekdayDate, getDirectionWords, PERIOD_WORDS } from '../wording.js';
 import { createFact, PRIORITIES } from './createFact.js';
 import { hasPriorData, listDegreeWords } from './kpiFacts.js';
 
 const MAX_LISTED_DATE_COUNT = 3;
 
 /** Returns whether the day counts differ in the direction of the primary metric's change, which has no outlier. */
-export function isExplainedByTradingDays({ primaryMetric, kpis, context: { tradingDays, outlier } }) {
+export function hasMovedWithTradingDays({ primaryMetric, kpis, context: { tradingDays, outlier } }) {
   if (!tradingDays || outlier || isRatioMetric(primaryMetric)) return false;
   const { value, priorValue } = kpis[primaryMetric];
   return (tradingDays.count - tradingDays.priorCount) * (value - priorValue) > 0;
@@ -55,7 +49,7 @@ function buildDayCountFact(analysis, currency) {
     id: 'trading-days',
     metric: 'sales',
     priority: PRIORITIES.required,
-    isCause: isExplainedByTradingDays(analysis),
+    isCause: hasMovedWithTradingDays(analysis),
     text: writeText(`against ${priorCount} ${inPrior}`),
     shortText: writeText(`${adverb} from ${priorCount}`),
     implications: [
@@ -78,7 +72,7 @@ function buildMissingDateFact(analysis) {
   const time = missingDates.length === 0 ? `${PERIOD_WORDS[analysis.period].inPrior}, ` : '';
   const cause = `${dates.length === 1 ? 'a holiday' : 'holidays'} or missing data`;
   const isCause =
-    isExplainedByTradingDays(analysis) && (count < priorCount ? missingDates : priorMissingDates).length > 0;
+    hasMovedWithTradingDays(analysis) && (count < priorCount ? missingDates : priorMissingDates).length > 0;
   return createFact({
     id: 'missing-dates',
     metric: 'sales',

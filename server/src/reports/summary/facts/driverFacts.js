@@ -1,6 +1,7 @@
+import { capitalizeText } from '@daymark/common/letterCase';
 import { formatSharePct, isRoundedToZero } from '@daymark/common/numberFormats';
 import { listSegmentNames } from '../segmentNames.js';
-import { capitalizeText, createFormatters, getDirectionWords, METRIC_NAMES } from '../wording.js';
+import { createFormatters, getDirectionWords, METRIC_NAMES } from '../wording.js';
 import { createFact, writeTextVariants } from './createFact.js';
 import { listDegreeWords } from './kpiFacts.js';
 

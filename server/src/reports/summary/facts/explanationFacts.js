@@ -1,8 +1,9 @@
+import { capitalizeText } from '@daymark/common/letterCase';
 import { isRatioMetric } from '@daymark/common/metrics';
 import { isRoundedToZero } from '@daymark/common/numberFormats';
 import { sumBy } from '../../../core/statistics.js';
 import { isSteady } from '../../analysis/comparisons.js';
-import { capitalizeText, createFormatters, formatChangeSize, getDirectionWords, METRIC_NAMES } from '../wording.js';
+import { createFormatters, formatChangeSize, getDirectionWords, METRIC_NAMES } from '../wording.js';
 import { createFact, PRIORITIES } from './createFact.js';
 import { buildDriverFact } from './driverFacts.js';
 import { buildVerdictFact } from './verdictFact.js';

@@ -1,6 +1,6 @@
 import { formatDeltaPct, isRoundedToZero } from '@daymark/common/numberFormats';
 import { createFormatters, getDirectionWords, getLinkingVerb, METRIC_NAMES, PERIOD_WORDS } from '../wording.js';
-import { isExplainedByTradingDays } from './calendarFacts.js';
+import { hasMovedWithTradingDays } from './calendarFacts.js';
 import { createFact, PRIORITIES } from './createFact.js';
 
 function describeUnusualPrior({ metric, priorValue, typicalValue }, period, currency) {
@@ -15,7 +15,7 @@ function describeUnusualPrior({ metric, priorValue, typicalValue }, period, curr
 /** Returns whether normal variation is the whole explanation of the primary metric's change. */
 export const isOrdinaryChange = (analysis) =>
   analysis.explanations[0]?.verdict === 'normalVariation' &&
-  (analysis.importance === 'low' || (!analysis.context.outlier && !isExplainedByTradingDays(analysis)));
+  (analysis.importance === 'low' || (!analysis.context.outlier && !hasMovedWithTradingDays(analysis)));
 
 function describeVariation(analysis) {
   const { metric, isUnusual, earlierChangeCount, largerChangeCount, largestEarlierChange } = analysis.context.variation;

@@ -1,8 +1,8 @@
+import { capitalizeText } from '@daymark/common/letterCase';
 import { HIGH_IMPORTANCE_PCT } from '@daymark/common/importance';
 import { isNewValue, METRICS } from '@daymark/common/metrics';
 import { isSteady } from '../../analysis/comparisons.js';
 import {
-  capitalizeText,
   createFormatters,
   formatChangeSize,
   getDirectionWords,

@@ -1,8 +1,9 @@
+import { capitalizeText } from '@daymark/common/letterCase';
 import { isRoundedToZero } from '@daymark/common/numberFormats';
 import { isSteady } from '../../analysis/comparisons.js';
 import { formatDimensionName } from '../segmentNames.js';
-import { capitalizeText, createFormatters, formatChangeSize, getDirectionWords, METRIC_NAMES } from '../wording.js';
-import { isExplainedByTradingDays } from './calendarFacts.js';
+import { createFormatters, formatChangeSize, getDirectionWords, METRIC_NAMES } from '../wording.js';
+import { hasMovedWithTradingDays } from './calendarFacts.js';
 import { createFact, PRIORITIES, writeTextVariants } from './createFact.js';
 
 // A term at least this many times the size of the other is the main one.
@@ -47,7 +48,7 @@ function buildSplitFact({ kpis }, { metric, terms, currency, ...fields }) {
 export function buildSalesSplitFact(analysis, currency) {
   const { kpis, context, primaryMetric, importance } = analysis;
   // Beside an outlier or a missing trading day, the split would read as a second cause of the same change.
-  if (!context.salesSplit || importance === 'low' || context.outlier || isExplainedByTradingDays(analysis)) return null;
+  if (!context.salesSplit || importance === 'low' || context.outlier || hasMovedWithTradingDays(analysis)) return null;
   // Where refunds cancel or exceed sales, the average order is not a size: "larger orders" would mean smaller refunds.
   if (kpis.aov.value <= 0 || kpis.aov.priorValue <= 0) return null;
   const { orderCountEffect, orderSizeEffect } = context.salesSplit;

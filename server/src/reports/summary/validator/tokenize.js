@@ -1,4 +1,4 @@
-import { capitalizeText } from '../wording.js';
+import { capitalizeText } from '@daymark/common/letterCase';
 import { LEXICON, MAX_PHRASE_WORD_COUNT } from './lexicon/lexicon.js';
 
 const WEEKDAY = '(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun)(?:day|sday|nesday|rsday|urday)?';
