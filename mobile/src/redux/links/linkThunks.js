@@ -1,13 +1,8 @@
 import { getErrorKind } from '../../services/http.js';
 import { reportEndpoints } from '../endpoints/reports.js';
 import { serverApi } from '../serverApi.js';
-import {
-  selectCurrentWorkspaceId,
-  selectIsSignedIn,
-  selectSessionEpoch,
-  selectUser,
-  selectWorkspaces,
-} from '../session/selectors.js';
+import { selectCurrentWorkspaceId, selectIsSignedIn, selectUser, selectWorkspaces } from '../session/selectors.js';
+import { createSessionEndCheck } from '../session/sessionEnd.js';
 import { switchWorkspace, syncWorkspaces } from '../session/workspaceThunks.js';
 import { linkFailed, linkResolved, selectLinkDestination, selectPendingLink } from './pendingLinkSlice.js';
 
@@ -37,7 +32,7 @@ const enterReportWorkspace = (report) => (dispatch) => {
 /** Looks up the report of the pending link. The current workspace changes only after the server has returned it. */
 export const resolveReportLink = () => async (dispatch, getState) => {
   const link = selectPendingLink(getState());
-  const epoch = selectSessionEpoch(getState());
+  const hasSessionEnded = createSessionEndCheck(getState);
   const destination = selectLinkDestination(getState());
   if (destination.type === 'invalidReport') {
     dispatch(linkFailed('notFound'));
@@ -45,7 +40,7 @@ export const resolveReportLink = () => async (dispatch, getState) => {
   }
 
   const { report, error } = await dispatch(fetchLinkedReport(destination));
-  if (link !== selectPendingLink(getState()) || epoch !== selectSessionEpoch(getState())) return;
+  if (link !== selectPendingLink(getState()) || hasSessionEnded()) return;
   const workspaceId = selectCurrentWorkspaceId(getState());
   if (report) {
     dispatch(enterReportWorkspace(report));

@@ -1,6 +1,7 @@
 import { serverApi } from '../serverApi.js';
 import { sendAuthorizedRequest } from '../session/authorizedRequest.js';
-import { selectDeviceId, selectLoginCount, selectSessionEpoch } from '../session/selectors.js';
+import { selectDeviceId, selectLoginCount } from '../session/selectors.js';
+import { createSessionEndCheck } from '../session/sessionEnd.js';
 import {
   disablingConfirmed,
   failureReasonChanged,
@@ -31,8 +32,7 @@ export const disableNotifications =
 export const enableNotifications =
   () =>
   async (dispatch, getState, { push }) => {
-    const epoch = selectSessionEpoch(getState());
-    const hasSessionEnded = () => epoch !== selectSessionEpoch(getState());
+    const hasSessionEnded = createSessionEndCheck(getState);
     dispatch(failureReasonChanged(null));
     const isPermitted = await push.requestPermission().catch(() => false);
     // Disabling first discards the messages that the server queued while the switch was off.

@@ -1,6 +1,7 @@
 import { sendRequest } from '../../services/http.js';
 import { renewSession } from './renewal.js';
-import { selectIsSignedIn, selectSessionEpoch } from './selectors.js';
+import { selectIsSignedIn } from './selectors.js';
+import { createSessionEndCheck } from './sessionEnd.js';
 
 const RENEWAL_MARGIN_MS = 60_000;
 const SESSION_ENDED_RESULT = { error: { kind: 'unauthorized' } };
@@ -11,8 +12,7 @@ const SESSION_ENDED_RESULT = { error: { kind: 'unauthorized' } };
  */
 export const sendAuthorizedRequest = (request) => async (dispatch, getState, services) => {
   if (!selectIsSignedIn(getState())) return SESSION_ENDED_RESULT;
-  const epoch = selectSessionEpoch(getState());
-  const hasSessionEnded = () => epoch !== selectSessionEpoch(getState());
+  const hasSessionEnded = createSessionEndCheck(getState);
   const getAccessToken = () => getState().session.accessToken;
   const getRemainingMs = () => getState().session.accessTokenExpiresAt - Date.now();
 

@@ -2,7 +2,8 @@ import { translate } from '../../i18n/index.js';
 import { biometricsSwitched } from './accountSlice.js';
 import { createSession, requestLogin } from './login.js';
 import { enqueueLogout } from './logoutQueue.js';
-import { selectSessionEpoch, selectUser } from './selectors.js';
+import { selectUser } from './selectors.js';
+import { createSessionEndCheck } from './sessionEnd.js';
 import { storeRefreshToken } from './sessionStart.js';
 import { expireSession } from './teardown.js';
 
@@ -25,9 +26,9 @@ export const promptForCredential =
 
 /** Creates a session from the keychain's credential. A failure leads to Sign-in, with its notice. */
 export const signInWithStoredCredential = (credential) => async (dispatch, getState) => {
-  const epoch = selectSessionEpoch(getState());
+  const hasSessionEnded = createSessionEndCheck(getState);
   const notice = await dispatch(createSession(credential));
-  if (!notice || epoch !== selectSessionEpoch(getState())) return;
+  if (!notice || hasSessionEnded()) return;
   await dispatch(notice.reason === 'badCredentials' ? discardCredential('passwordRejected') : expireSession(notice));
 };
 
@@ -35,8 +36,7 @@ export const signInWithStoredCredential = (credential) => async (dispatch, getSt
 export const enableBiometrics =
   (password) =>
   async (dispatch, getState, { biometrics, keychain }) => {
-    const epoch = selectSessionEpoch(getState());
-    const hasSessionEnded = () => epoch !== selectSessionEpoch(getState());
+    const hasSessionEnded = createSessionEndCheck(getState);
     const credential = { email: selectUser(getState()).email, password };
     const { reply, notice } = await dispatch(requestLogin(credential));
     if (notice) return notice;

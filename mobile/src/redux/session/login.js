@@ -1,7 +1,8 @@
 import { sendRequest } from '../../services/http.js';
 import { signInRequired } from './actions.js';
 import { enqueueLogout, flushLogoutQueue } from './logoutQueue.js';
-import { selectDeviceId, selectIsSignedIn, selectSessionEpoch, selectUser } from './selectors.js';
+import { selectDeviceId, selectIsSignedIn, selectUser } from './selectors.js';
+import { createSessionEndCheck } from './sessionEnd.js';
 import { applySessionReply, NO_WORKSPACE_NOTICE, startSession } from './sessionStart.js';
 import { revokeRefreshToken, signOut } from './teardown.js';
 
@@ -23,13 +24,13 @@ export const requestLogin =
 
 /** Creates a server session and makes it the device's session. Resolves to the notice of a failure, or else to null. */
 export const createSession = (credential) => async (dispatch, getState) => {
-  const epoch = selectSessionEpoch(getState());
+  const hasSessionEnded = createSessionEndCheck(getState);
   const { reply, notice } = await dispatch(requestLogin(credential));
   if (notice) return notice;
 
   const previousUser = selectUser(getState());
   const isSameUser = previousUser?.id === reply.user.id;
-  const isObsolete = epoch !== selectSessionEpoch(getState());
+  const isObsolete = hasSessionEnded();
   if (isObsolete || reply.workspaces.length === 0) {
     await Promise.allSettled([dispatch(enqueueLogout(reply.refreshToken))]);
     if (isObsolete) return null;

@@ -1,15 +1,16 @@
 import { sendRequest } from '../../services/http.js';
 import { promptForCredential, signInWithStoredCredential } from './biometricThunks.js';
-import { selectIsBiometricEnabled, selectSessionEpoch } from './selectors.js';
+import { selectIsBiometricEnabled } from './selectors.js';
+import { createSessionEndCheck } from './sessionEnd.js';
 import { applySessionReply } from './sessionStart.js';
 import { expireSession } from './teardown.js';
 
 /** Replaces a session that the server revoked: through biometrics if they are enabled, and otherwise through Sign-in. */
 const recoverSession = (unlockedCredential) => async (dispatch, getState) => {
-  const epoch = selectSessionEpoch(getState());
+  const hasSessionEnded = createSessionEndCheck(getState);
   const needsPrompt = !unlockedCredential && selectIsBiometricEnabled(getState());
   const credential = needsPrompt ? (await dispatch(promptForCredential())).credential : unlockedCredential;
-  if (epoch !== selectSessionEpoch(getState())) return;
+  if (hasSessionEnded()) return;
   await dispatch(credential ? signInWithStoredCredential(credential) : expireSession({ reason: 'sessionExpired' }));
 };
 
@@ -20,10 +21,11 @@ const recoverSession = (unlockedCredential) => async (dispatch, getState) => {
  */
 export const renewSession = (unlockedCredential) => (dispatch, getState, services) => {
   const { epoch, refreshToken } = getState().session;
+  const hasSessionEnded = createSessionEndCheck(getState);
   return services.runSingleFlight(`renewSession:${epoch}`, async () => {
     const request = { path: '/auth/refresh', method: 'POST', body: { refreshToken } };
     const { data, error } = await sendRequest(services, request);
-    if (epoch !== selectSessionEpoch(getState())) return {};
+    if (hasSessionEnded()) return {};
     if (error && error.kind !== 'unauthorized') return { error };
     await dispatch(error ? recoverSession(unlockedCredential) : applySessionReply(data, { isLogin: false }));
     return {};

@@ -1,5 +1,6 @@
 import { serverApi } from '../serverApi.js';
-import { selectCurrentWorkspaceId, selectSessionEpoch } from '../session/selectors.js';
+import { selectCurrentWorkspaceId } from '../session/selectors.js';
+import { createSessionEndCheck } from '../session/sessionEnd.js';
 import { snapshotsCleared } from './snapshotsSlice.js';
 
 /** Deletes every cached reply from memory and storage. RTK Query then drops the replies that are still in flight. */
@@ -16,10 +17,10 @@ export const cacheResetMiddleware =
   ({ dispatch, getState }) =>
   (next) =>
   (action) => {
-    const previousEpoch = selectSessionEpoch(getState());
+    const hasSessionEnded = createSessionEndCheck(getState);
     const previousWorkspaceId = selectCurrentWorkspaceId(getState());
     const result = next(action);
     const hasLeftWorkspace = previousWorkspaceId && previousWorkspaceId !== selectCurrentWorkspaceId(getState());
-    if (hasLeftWorkspace || previousEpoch !== selectSessionEpoch(getState())) dispatch(clearCache());
+    if (hasLeftWorkspace || hasSessionEnded()) dispatch(clearCache());
     return result;
   };
