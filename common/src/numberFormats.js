@@ -68,6 +68,13 @@ export function formatMetric(metric, value, { currency, style = 'short', isSigne
   return addSign(style === 'axis' ? trimZeroDecimals(text) : text, value, isSigned);
 }
 
+/** Formats two `values` of `metric` in the `short` style, or in the `full` style when their short forms are equal. */
+export function formatMetricPair(metric, values, { currency } = {}) {
+  const formatValues = (style) => values.map((value) => formatMetric(metric, value, { currency, style }));
+  const shortTexts = formatValues('short');
+  return shortTexts[0] === shortTexts[1] ? formatValues('full') : shortTexts;
+}
+
 /** Formats a difference between two values of `metric`: "+$26.6K", "−251" or, for margin, "+4 points". */
 export function formatMetricChange(metric, amount, { isSigned = true, ...options } = {}) {
   if (metric !== 'marginPct' || amount === null) return formatMetric(metric, amount, { ...options, isSigned });

@@ -1,5 +1,11 @@
 import { formatDate } from '@daymark/common/dateFormats';
-import { formatDeltaPct, formatMetric, formatMetricChange, isRoundedToZero } from '@daymark/common/numberFormats';
+import {
+  formatDeltaPct,
+  formatMetric,
+  formatMetricChange,
+  formatMetricPair,
+  isRoundedToZero,
+} from '@daymark/common/numberFormats';
 
 export const METRIC_NAMES = { sales: 'sales', marginPct: 'margin', orders: 'orders', aov: 'average order value' };
 
@@ -56,14 +62,9 @@ export function formatChangeSize(metric, { value, priorValue, deltaPct }) {
 
 /** Returns the figure formatters for `metric` in `currency`. */
 export function createFormatters(metric, currency) {
-  const formatValue = (value, style) => formatMetric(metric, value, { currency, style });
   return {
-    formatValue,
+    formatValue: (value) => formatMetric(metric, value, { currency }),
     formatAmount: (amount) => formatMetricChange(metric, Math.abs(amount), { currency, isSigned: false }),
-    /** Formats two values, in full when their short forms are equal. */
-    formatPair(first, second) {
-      const style = formatValue(first) === formatValue(second) ? 'full' : 'short';
-      return [formatValue(first, style), formatValue(second, style)];
-    },
+    formatPair: (first, second) => formatMetricPair(metric, [first, second], { currency }),
   };
 }

@@ -1,11 +1,9 @@
-import { describeChange, formatMetric } from '@daymark/common/numberFormats';
+import { describeChange, formatMetricPair } from '@daymark/common/numberFormats';
 import { translate } from '../../../i18n/index.js';
 
 /** Returns "$21.0K to $39.9K". Values that abbreviate to the same text are written in full. */
 export function formatMove(metric, { priorValue, value }, currency) {
-  const formatPair = (style) => [priorValue, value].map((figure) => formatMetric(metric, figure, { currency, style }));
-  const shortTexts = formatPair('short');
-  const [prior, current] = shortTexts[0] === shortTexts[1] ? formatPair('full') : shortTexts;
+  const [prior, current] = formatMetricPair(metric, [priorValue, value], { currency });
   return translate(prior === current ? 'drivers.row.noMove' : 'drivers.row.move', { prior, current });
 }
 
