@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createConfigurationError } from './errors.js';
 import { buildLinkConfig, checkAndroidVariables, linkVariables } from './linkConfig.js';
+import { createListSchema } from './validation.js';
 
 const DATABASE_URL_ERROR =
   'must have the form postgres://user:password@host:port/database, with the password URL-encoded';
@@ -25,11 +26,7 @@ const environmentSchema = z
     JWT_SECRET: z.string().min(32, 'must have at least 32 characters').optional(),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number('must be an integer from 0 to 65535').int().min(0).max(65535).default(4000),
-    TRUST_PROXY: z
-      .string()
-      .transform((text) => text.split(',').map((entry) => entry.trim()))
-      .refine((entries) => entries.every(isProxyAddress), PROXY_ERROR)
-      .optional(),
+    TRUST_PROXY: createListSchema(isProxyAddress, PROXY_ERROR).optional(),
     LOG_LEVEL: z
       .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
       .default('info'),

@@ -1,10 +1,8 @@
 import { z } from 'zod';
+import { createListSchema } from './validation.js';
 
-const createListSchema = (entryPattern, message) =>
-  z
-    .string()
-    .transform((text) => text.split(',').map((entry) => entry.trim()))
-    .refine((entries) => entries.every((entry) => entryPattern.test(entry)), message);
+const isLinkPath = (text) => /^\/\S*$/.test(text);
+const isFingerprint = (text) => /^[0-9a-f]{2}(:[0-9a-f]{2}){31}$/i.test(text);
 
 /** The environment variables behind the two association files. */
 export const linkVariables = {
@@ -12,13 +10,13 @@ export const linkVariables = {
     .string()
     .regex(/^[A-Z0-9]{10}\.[A-Za-z0-9.-]+$/, 'must be the team id, a dot and the bundle identifier')
     .optional(),
-  IOS_LINK_PATHS: createListSchema(/^\/\S*$/, 'must be comma-separated paths that start with /').default(['/*']),
+  IOS_LINK_PATHS: createListSchema(isLinkPath, 'must be comma-separated paths that start with /').default(['/*']),
   ANDROID_PACKAGE: z
     .string()
     .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, 'must be an application id such as com.example.daymark')
     .optional(),
   ANDROID_CERT_FINGERPRINTS: createListSchema(
-    /^[0-9a-f]{2}(:[0-9a-f]{2}){31}$/i,
+    isFingerprint,
     'must be comma-separated SHA-256 fingerprints, each 32 colon-separated bytes',
   ).optional(),
 };

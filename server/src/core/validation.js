@@ -12,6 +12,13 @@ export const nameSchema = z
   .max(MAX_NAME_LENGTH, `must have at most ${MAX_NAME_LENGTH} characters`)
   .refine((name) => !/[\p{Cc}\p{Cs}]/u.test(name), 'must not contain control characters');
 
+/** Returns a schema that splits comma-separated text into trimmed entries, each of which must pass `isValidEntry`. */
+export const createListSchema = (isValidEntry, message) =>
+  z
+    .string()
+    .transform((text) => text.split(',').map((entry) => entry.trim()))
+    .refine((entries) => entries.every(isValidEntry), message);
+
 /** Returns `value` as parsed by `schema`, or throws an OperationError whose message starts with `label`. */
 export function parseField(label, schema, value) {
   const result = schema.safeParse(value);
