@@ -1,4 +1,5 @@
 import { getWeekday, listDates, toDayIndex } from '@daymark/common/calendar';
+import { sumBy } from '@daymark/server/core/statistics';
 import { randomLcg, randomLogNormal, randomPoisson } from 'd3-random';
 
 // Events repeat, so that a database which is topped up for months keeps producing notable reports.
@@ -7,7 +8,7 @@ const DAYS_PER_YEAR = 365.25;
 const SECOND_LINE_PROBABILITY = 0.3;
 
 function pickWeighted(random, weightedValues) {
-  let remaining = random() * weightedValues.reduce((sum, [, weight]) => sum + weight, 0);
+  let remaining = random() * sumBy(weightedValues, ([, weight]) => weight);
   return weightedValues.find(([, weight]) => (remaining -= weight) < 0)[0];
 }
 

@@ -1,4 +1,4 @@
-import { addDays, getMonthStart, getWeekday } from '@daymark/common/calendar';
+import { addDays, getLatestSunday, getMonthStart } from '@daymark/common/calendar';
 import { getDateInZone } from '@daymark/server/core/workspaceDate';
 import { addMember } from '@daymark/server/services/members';
 import { applyScenarios, grantScenarios } from '@daymark/server/services/scenarios';
@@ -51,7 +51,7 @@ async function seedCompany(context, company, anchorDate) {
 /** Seeds an empty database, or tops up one seeded before. Returns false, and changes nothing, for any other. */
 export async function seedDatabase(context) {
   const yesterday = getYesterday(context, COMPANIES[0]);
-  const anchorDate = await claimDatabase(context.pool, addDays(yesterday, -getWeekday(yesterday)));
+  const anchorDate = await claimDatabase(context.pool, getLatestSunday(yesterday));
   if (!anchorDate) return false;
   await seedUsers(context);
   await Promise.all(COMPANIES.map((company) => seedCompany(context, company, anchorDate)));

@@ -1,5 +1,5 @@
 import { formatDate, isOutsideCurrentYear } from '@daymark/common/dateFormats';
-import { describeChange, formatMetricChange } from '@daymark/common/numberFormats';
+import { describeChange, formatMetricChange, isRoundedToZero } from '@daymark/common/numberFormats';
 import { translate } from './index.js';
 
 export const describeDataEnd = (dataEndDate) =>
@@ -14,6 +14,6 @@ export const describeFigure = (label, valueText, comparison) =>
 /** Returns `{ text, direction }` for a change of `amount` in `metric`. `direction` is `flat` if `text` rounds to 0. */
 export function describeAmount(metric, amount, currency) {
   const text = formatMetricChange(metric, amount, { currency });
-  if (!/[1-9]/.test(text)) return { text, direction: 'flat' };
+  if (isRoundedToZero(text)) return { text, direction: 'flat' };
   return { text, direction: amount > 0 ? 'up' : 'down' };
 }

@@ -1,4 +1,5 @@
 import { normalizeSpacing, toMatchKey } from '../core/matchKey.js';
+import { sumBy } from '../core/statistics.js';
 import { isMissingValue } from './cells.js';
 import { createImportError } from './importError.js';
 import { MAX_DIMENSION_VALUES } from './limits.js';
@@ -43,7 +44,7 @@ export class DimensionValues {
   }
 
   get blankRowCount() {
-    return (this.#valuesByKey.get(NOT_SET_LABEL)?.spellings ?? []).reduce((sum, { rowCount }) => sum + rowCount, 0);
+    return sumBy(this.#valuesByKey.get(NOT_SET_LABEL)?.spellings ?? [], ({ rowCount }) => rowCount);
   }
 
   /** Counts one row with `text` and returns its value id. */
